@@ -1,0 +1,77 @@
+import js from '@eslint/js'
+import react from 'eslint-plugin-react'
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+
+const forbidImports = (...folders) => ({
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: folders.map((folder) => ({
+        regex: `^(\\.\\./)+${folder}/`,
+        message: 'docs/architecture.md lists what each folder may import.'
+      }))
+    }
+  ]
+})
+
+export default [
+  { ignores: ['**/dist/', '.cache/', '.data/', 'app/ios/', 'app/android/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'max-lines': ['error', { max: 400, skipBlankLines: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'prefer-const': 'error'
+    }
+  },
+  {
+    ignores: ['app/src/**', 'protocol/**'],
+    languageOptions: { globals: globals.node }
+  },
+  {
+    files: ['protocol/**'],
+    languageOptions: { globals: globals['shared-node-browser'] },
+    rules: forbidImports('agent', 'app', 'lab', 'server')
+  },
+  {
+    files: ['server/**'],
+    ignores: ['server/test/**'],
+    rules: forbidImports('app', 'lab', 'tests')
+  },
+  {
+    files: ['agent/**'],
+    ignores: ['agent/test/**'],
+    rules: forbidImports('app', 'lab', 'server', 'tests')
+  },
+  {
+    files: ['tests/**', 'bench/**', 'scripts/**'],
+    languageOptions: { globals: globals.browser }
+  },
+  {
+    files: ['app/**'],
+    plugins: { react, 'react-hooks': reactHooks },
+    settings: { react: { version: 'detect' } },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: { ...globals.browser, __DEV__: 'readonly', require: 'readonly' }
+    },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error'
+    }
+  },
+  {
+    files: [
+      'app/**/__tests__/**',
+      'app/jest.setup.js',
+      'app/src/test-utils.js'
+    ],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } }
+  }
+]

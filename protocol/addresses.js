@@ -1,0 +1,63 @@
+import ipaddr from 'ipaddr.js'
+import * as z from 'zod/mini'
+
+const PRIVATE_RANGES = new Set([
+  'unspecified',
+  'loopback',
+  'private',
+  'linkLocal',
+  'uniqueLocal',
+  'carrierGradeNat'
+])
+const LOCAL_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/i
+
+/** Whether a host name or address lies inside a home. Documentation ranges do not. */
+export function isPrivateHost(host) {
+  const bare = host.replace(/^\[|\]$/g, '')
+  return ipaddr.isValid(bare)
+    ? PRIVATE_RANGES.has(ipaddr.process(bare).range())
+    : LOCAL_NAME.test(bare)
+}
+
+// React Native's URL class parses loosely, so the form is spelled out.
+const URL_FORM =
+  /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:.]+\])(:\d{1,5})?(\/[\w.~%/-]*)?(?:[?#]\S*)?$/i
+
+/**
+ * Reads an address as people type it, or returns null. Without a scheme, a
+ * host inside the home gets http and any other https.
+ */
+export function readUrl(text) {
+  const [, scheme, host, port = '', path = ''] =
+    URL_FORM.exec(text.trim()) ?? []
+  if (!host || port.slice(1) > 65535) return null
+  const local = isPrivateHost(host)
+  const protocol = scheme?.toLowerCase() ?? (local ? 'http' : 'https')
+  const origin = `${protocol}://${host.toLowerCase()}${port}`
+  return {
+    url: origin + path.replace(/\/+$/, ''),
+    origin,
+    local,
+    secure: protocol === 'https'
+  }
+}
+
+/** Whether tokens may travel to this server: over TLS, or inside the home. */
+export function isSafeServer(text) {
+  const address = readUrl(text)
+  return address !== null && (address.secure || address.local)
+}
+
+const ADDRESS = 'Enter an address, such as https://wifi.example.com.'
+const address = (part) =>
+  z.string(ADDRESS).check(
+    z.maxLength(256, ADDRESS),
+    z.refine((text) => readUrl(text) !== null, ADDRESS),
+    z.overwrite((text) => readUrl(text)?.[part] ?? text)
+  )
+
+/** A web address, which keeps its path. */
+export const webUrl = address('url')
+
+/** A Home Wi-Fi server, which is an origin: `/app/` and the like are dropped. */
+export const serverUrl = address('origin')

@@ -1,0 +1,143 @@
+// Who is paused, why and until when, and who has priority. The router enforces
+// what this returns, and the server and the app show it.
+import { DAY } from './limits.js'
+import { bedtimes, byStart, firstGap } from './schedule.js'
+
+export const PAUSE_REASONS = ['manual', 'group', 'bedtime', 'held']
+
+// Bedtimes that leave no gap in a week never end.
+const ENDLESS = 7 * DAY
+
+const endOf = (pause) => pause.until ?? Infinity
+
+/** Each grouped device's bedtimes around `now`, less its pass. */
+export function bedtimesByMac({ groups, passes, timeZone }, now) {
+  const byMac = new Map()
+  for (const group of groups) {
+    const spans = bedtimes(group.schedules, timeZone, now)
+    if (spans.length === 0) continue
+    for (const mac of group.macs) {
+      const own = spans
+        .map(([start, end]) => [
+          Math.max(start, passes[mac] ?? start),
+          end,
+          group.id
+        ])
+        .filter(([start, end]) => start < end)
+      byMac.set(mac, [...(byMac.get(mac) ?? []), ...own].sort(byStart))
+    }
+  }
+  return byMac
+}
+
+/** Stretches the bedtimes that held at `frozenAt` without end, and drops the rest. */
+function frozenBedtimes(state, frozenAt) {
+  const freeze = (spans) =>
+    spans
+      .filter(([start, end]) => start <= frozenAt && frozenAt < end)
+      .map(([, , groupId]) => [-Infinity, Infinity, groupId])
+  return new Map(
+    [...bedtimesByMac(state, frozenAt)].map(([mac, spans]) => [
+      mac,
+      freeze(spans)
+    ])
+  )
+}
+
+function pausesAt(state, sleeping, now) {
+  const pauses = new Map()
+  const add = (mac, reason, end, groupId = null) => {
+    if (end <= now) return
+    const first = pauses.get(mac) ?? { reason, groupId, until: end }
+    pauses.set(mac, { ...first, until: Math.max(first.until, end) })
+  }
+  for (const [mac, pause] of Object.entries(state.pauses))
+    add(mac, 'manual', endOf(pause))
+  for (const { id, macs, pause } of state.groups) {
+    if (pause) for (const mac of macs) add(mac, 'group', endOf(pause), id)
+  }
+  for (const [mac, spans] of sleeping) {
+    for (const [start, end, id] of spans)
+      if (start <= now) add(mac, 'bedtime', end, id)
+  }
+  for (const [mac, pause] of pauses) {
+    const until = firstGap(sleeping.get(mac) ?? [], pause.until)
+    pause.until = until - now > ENDLESS ? null : until
+  }
+  return pauses
+}
+
+/** A priority ends at its own time, or for good when a bedtime begins. */
+function priorityAt({ priority }, sleeping, now) {
+  if (!priority) return null
+  const bedtime = sleeping
+    .get(priority.mac)
+    ?.find(([, end]) => end > priority.since)
+  const until = Math.min(priority.until, bedtime?.[0] ?? Infinity)
+  return until > now ? { ...priority, until } : null
+}
+
+/**
+ * What a state means at an instant.
+ *
+ * - `pauses`: MAC to `{reason, groupId, until}`. `until` is when packets flow
+ *   again, through every pause and bedtime that follows on; null is never.
+ * - `priority`: the holder, with the time at which it really ends, or null.
+ * - `admitted`: a Set while new devices are held, or null.
+ * - `nextChange`: the next instant at which this can differ, or null.
+ *
+ * A router that does not know the time passes its last known time as
+ * `frozenAt`: timers run on, and bedtime stays as it was then.
+ */
+export function controlsAt(state, now, frozenAt = null) {
+  const sleeping =
+    frozenAt === null
+      ? bedtimesByMac(state, now)
+      : frozenBedtimes(state, frozenAt)
+  const priority = priorityAt(state, sleeping, now)
+  const nextChange = [
+    ...Object.values(state.pauses).map(endOf),
+    ...state.groups.map(({ pause }) => (pause ? endOf(pause) : Infinity)),
+    ...[...sleeping.values()].flat().flatMap(([start, end]) => [start, end]),
+    priority?.until ?? Infinity
+  ].reduce((next, time) => (time > now && time < next ? time : next), Infinity)
+  return {
+    pauses: pausesAt(state, sleeping, now),
+    priority,
+    admitted: state.admitted && new Set(state.admitted),
+    nextChange: nextChange === Infinity ? null : nextChange
+  }
+}
+
+const isoOrNull = (time) => (time == null ? null : new Date(time).toISOString())
+
+/** The control fields of a Device row, for `{mac, guest, protected}`. */
+export function deviceControls({ pauses, priority, admitted }, device) {
+  const pause = device.protected ? undefined : pauses.get(device.mac)
+  const held =
+    admitted !== null &&
+    !admitted.has(device.mac) &&
+    !device.guest &&
+    !device.protected
+  return {
+    paused: held || pause !== undefined,
+    pauseReason: pause?.reason ?? (held ? 'held' : null),
+    pausedUntil: held ? null : isoOrNull(pause?.until),
+    priorityUntil:
+      priority?.mac === device.mac ? isoOrNull(priority.until) : null
+  }
+}
+
+/** A group is paused while all its devices are, and until the first one is not. */
+export function groupControls({ pauses }, { macs }) {
+  const own = macs.map((mac) => pauses.get(mac))
+  if (own.length === 0 || own.includes(undefined)) {
+    return { paused: false, pauseReason: null, pausedUntil: null }
+  }
+  const first = own.reduce((a, b) => (endOf(b) < endOf(a) ? b : a))
+  return {
+    paused: true,
+    pauseReason: first.reason,
+    pausedUntil: isoOrNull(first.until)
+  }
+}

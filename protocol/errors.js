@@ -1,0 +1,109 @@
+import { LIMITS } from './limits.js'
+
+/** Every error code, with its HTTP status and the sentence that explains it. */
+const ERRORS = {
+  // Requests
+  invalid: [400, 'The request is not valid.'],
+  unauthorized: [401, 'Sign in again.'],
+  wrong_account_key: [401, 'No account on this server has that key.'],
+  owner_only: [403, 'Only the owner of this network can do that.'],
+  not_found: [404, 'That does not exist, or you have no access to it.'],
+  too_large: [413, 'The request is too large.'],
+  rate_limited: [429, 'Too many requests. Wait a moment and try again.'],
+  internal: [500, 'Something went wrong on the server.'],
+  unavailable: [503, 'The server cannot reach its database right now.'],
+  storage_full: [507, 'The disk is full, so the change was not saved.'],
+
+  // Networks and points
+  network_offline: [409, 'The router is offline.'],
+  too_many_networks: [
+    409,
+    `An account can own at most ${LIMITS.networksPerOwner} networks.`
+  ],
+  too_many_points: [409, `A network has at most ${LIMITS.points} points.`],
+  point_not_found: [404, 'That point is not in this network.'],
+  point_is_primary: [
+    409,
+    'The primary point cannot be removed alone. Delete the network instead.'
+  ],
+  same_as_main: [409, 'The guest name must differ from the main name.'],
+
+  // Control
+  timeout: [504, "Router didn't respond"],
+  device_not_found: [404, 'That device is not in this network.'],
+  device_paused: [
+    409,
+    'A paused device cannot have priority. Resume it first.'
+  ],
+  device_protected: [
+    409,
+    'This device runs the Home Wi-Fi server, so it cannot be paused.'
+  ],
+  device_in_use: [
+    409,
+    'Only an offline device with no pause, priority or group can be forgotten.'
+  ],
+  group_not_found: [404, 'That group is not in this network.'],
+  too_many_groups: [409, `A network has at most ${LIMITS.groups} groups.`],
+  speed_unknown: [
+    409,
+    'Priority needs the speed of your line. Run a check or type the speed.'
+  ],
+
+  // The router
+  apply_failed: [502, 'The router could not apply the change.'],
+  flow_offload: [
+    502,
+    'Flow offload is on, so traffic would bypass the pause. Turn it off on the router.'
+  ],
+  radio_failed: [502, 'The Wi-Fi radio would not start with these settings.'],
+  guest_unsupported: [502, "This router's radio cannot run a second network."],
+
+  // Setup
+  wrong_setup_code: [403, "That code is not this point's. Check its label."],
+  already_set_up: [409, 'This point is already set up. Reset it first.'],
+  server_unreachable: [502, 'The point could not reach the server.'],
+  insecure_server: [
+    400,
+    'A server on the internet needs an address that starts with https://.'
+  ],
+
+  // People
+  too_many_managers: [
+    409,
+    `A network has at most ${LIMITS.managers} managers, pending invites included.`
+  ],
+  already_member: [409, 'That person already has access to this network.'],
+  invite_closed: [410, 'This invite was used, revoked or has expired.']
+}
+
+export const isErrorCode = (code) => Object.hasOwn(ERRORS, code)
+
+export const errorMessage = (code) =>
+  ERRORS[isErrorCode(code) ? code : 'apply_failed'][1]
+
+/** A request or command that a rule turns down. Its message is fit to show. */
+export class Refusal extends Error {
+  constructor(code, message = errorMessage(code), options) {
+    super(message, options)
+    this.name = 'Refusal'
+    this.code = code
+    this.status = ERRORS[code][0]
+  }
+
+  toJSON() {
+    return { error: this.code, message: this.message }
+  }
+}
+
+/** Names a schema's first complaint, with the field that it is about. */
+export function describeIssues([{ path, message }]) {
+  return path.length > 0 ? `${path.join('.')}: ${message}` : message
+}
+
+/** Returns the cleaned value, or throws an `invalid` Refusal. */
+export function parse(schema, value) {
+  const result = schema.safeParse(value)
+  if (result.success) return result.data
+  throw new Refusal('invalid', describeIssues(result.error.issues))
+}

@@ -1,0 +1,188 @@
+// The rows that the server answers with and its events carry.
+import * as z from 'zod/mini'
+import { COMMAND_KINDS, COMMAND_STATUSES } from './commands.js'
+import { PAUSE_REASONS } from './controls.js'
+import { DEVICE_TYPES } from './fields.js'
+import { ROLES } from './roles.js'
+
+const id = z.string()
+const text = z.string()
+const flag = z.boolean()
+const number = z.number()
+const time = z.iso.datetime()
+const maybe = z.nullable
+const json = z.record(z.string(), z.unknown())
+
+const pauseFields = {
+  paused: flag,
+  pauseReason: maybe(z.enum(PAUSE_REASONS)),
+  pausedUntil: maybe(time)
+}
+
+export const errorRow = z.object({ error: text, message: text })
+
+export const userRow = z.object({
+  id,
+  displayName: text,
+  email: text,
+  pushToken: maybe(text),
+  createdAt: time,
+  notify: z.object({
+    networkOffline: flag,
+    deviceJoined: flag,
+    checkDone: flag
+  })
+})
+
+export const pointRow = z.object({
+  id,
+  networkId: id,
+  serial: text,
+  room: text,
+  role: z.enum(['primary', 'mesh']),
+  online: flag,
+  firmware: text,
+  lastSeenAt: maybe(time),
+  /** It has not yet taken the confirmed state: "Old Wi-Fi settings". */
+  outdated: flag,
+  backhaul: maybe(z.enum(['wired', 'wireless'])),
+  problems: z.array(z.object({ code: text, message: text }))
+})
+
+export const networkRow = z.object({
+  id,
+  ownerId: id,
+  name: text,
+  ssid: text,
+  status: z.enum(['online', 'offline', 'settingUp']),
+  /** False while the router is reachable and its uplink is down. */
+  internet: flag,
+  lastSeenAt: maybe(time),
+  createdAt: time,
+  timeZone: text,
+  pointCount: number
+})
+
+export const listedNetworkRow = z.extend(networkRow, { role: z.enum(ROLES) })
+
+export const groupRow = z.object({
+  id,
+  name: text,
+  deviceIds: z.array(id),
+  schedules: z.array(z.object({ days: z.array(number), from: text, to: text })),
+  ...pauseFields
+})
+
+const speed = z.object({ downMbps: number, upMbps: number })
+
+/** What `network:update` carries. */
+export const homeRow = z.extend(networkRow, {
+  points: z.array(pointRow),
+  guest: z.object({ enabled: flag, ssid: text }),
+  groups: z.array(groupRow),
+  holdNew: flag,
+  revision: number,
+  /** `publicState` of the confirmed state, for the app's optimistic view. */
+  state: json,
+  /** The speed that the owner typed. */
+  lineSpeed: maybe(speed),
+  testServerUrl: maybe(text),
+  /** Null until the owner has answered the offer. */
+  nightlyCheck: maybe(flag),
+  /** The server's clock, so that a phone with a wrong one still counts right. */
+  now: time
+})
+
+export const networkDetailRow = z.extend(homeRow, { role: z.enum(ROLES) })
+
+export const deviceRow = z.object({
+  id,
+  networkId: id,
+  mac: text,
+  name: text,
+  type: z.enum(DEVICE_TYPES),
+  online: flag,
+  pointId: maybe(id),
+  ...pauseFields,
+  priorityUntil: maybe(time),
+  rxBps: number,
+  txBps: number,
+  firstSeenAt: time,
+  lastSeenAt: time,
+  guest: flag,
+  /** First seen within a day, and after the home's first setup. */
+  isNew: flag,
+  /** It runs the server, so it cannot be paused. */
+  protected: flag,
+  privateAddress: flag,
+  maker: maybe(text),
+  hostname: maybe(text),
+  ipv4: maybe(text),
+  ipv6: z.array(text),
+  signal: maybe(number),
+  /** The known device that this may be, under a new address. */
+  resemblesId: maybe(id)
+})
+
+export const commandRow = z.object({
+  id,
+  networkId: id,
+  kind: z.enum(COMMAND_KINDS),
+  payload: json,
+  status: z.enum(COMMAND_STATUSES),
+  error: maybe(text),
+  /** The cause of a failure, fit to show. */
+  message: maybe(text),
+  requestId: maybe(text),
+  createdBy: maybe(id),
+  createdByName: maybe(text),
+  createdAt: time,
+  finishedAt: maybe(time)
+})
+
+const bytes = { bytesDown: number, bytesUp: number }
+const sample = z.object({ periodStart: time, ...bytes })
+
+export const usageRow = z.object({
+  /** One for each of the home's hours (24h) or days (7d), oldest first. */
+  samples: z.array(sample),
+  ...bytes,
+  /** The heaviest devices, for the whole network only. */
+  top: z.array(z.object({ deviceId: id, ...bytes }))
+})
+
+export const wifiRow = z.object({
+  ssid: text,
+  password: text,
+  guest: z.object({ enabled: flag, ssid: text, password: text })
+})
+
+export const inviteRow = z.object({
+  id,
+  networkId: id,
+  email: text,
+  status: z.enum(['pending', 'accepted', 'revoked', 'expired']),
+  expiresAt: time
+})
+
+export const managerRow = z.object({
+  networkId: id,
+  userId: id,
+  role: z.enum(ROLES),
+  displayName: text,
+  email: text,
+  addedAt: time,
+  /** Restored from a backup, and without access until the owner confirms. */
+  suspended: flag
+})
+
+export const insightRow = z.object({
+  id,
+  networkId: id,
+  kind: text,
+  text,
+  createdAt: time,
+  dismissed: flag,
+  /** The device or point that it is about. */
+  subjectId: maybe(id)
+})

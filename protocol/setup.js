@@ -1,0 +1,36 @@
+// The phone's one request to a point, and the label that leads it there.
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
+import * as z from 'zod/mini'
+import { serverUrl } from './addresses.js'
+import * as fields from './fields.js'
+import { backhaul } from './state.js'
+
+/** Where a point in setup mode listens, on its setup network alone. */
+export const SETUP_ADDRESS = '10.233.77.1'
+export const SETUP_PORT = 8477
+export const SETUP_PATH = '/setup'
+export const SETUP_URL = `http://${SETUP_ADDRESS}:${SETUP_PORT}${SETUP_PATH}`
+
+/** A request with `backhaul` makes a mesh point, and one without the primary. */
+export const setupRequest = z.object({
+  setupCode: fields.setupCode,
+  ssid: fields.ssid,
+  password: fields.password,
+  networkId: fields.id,
+  agentToken: z
+    .string('Give the token from the server.')
+    .check(z.regex(/^[\w-]{16,128}$/, 'Give the token from the server.')),
+  room: z.optional(fields.name),
+  serverUrl: z.optional(serverUrl),
+  backhaul: z.optional(backhaul)
+})
+
+/** The network that a point offers until it is set up. The code is its passphrase. */
+export function setupNetwork(setupCode) {
+  const digest = bytesToHex(sha256(utf8ToBytes(setupCode)))
+  return {
+    ssid: `HomeWiFi-Setup-${digest.slice(0, 4).toUpperCase()}`,
+    password: setupCode
+  }
+}

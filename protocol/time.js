@@ -1,0 +1,76 @@
+// A "wall" time is what the home's clocks show, written as if it were UTC.
+import { DAY, HOUR, MINUTE } from './limits.js'
+
+const formats = new Map()
+
+function formatOf(timeZone) {
+  const key = timeZone.toLowerCase()
+  if (!formats.has(key)) {
+    const options = { day: 'numeric', hour: 'numeric', minute: 'numeric' }
+    formats.set(
+      key,
+      new Intl.DateTimeFormat('en-US', {
+        ...options,
+        hourCycle: 'h23',
+        timeZone
+      })
+    )
+  }
+  return formats.get(key)
+}
+
+/** Whether this is a zone's name. Fixed offsets are not: older runtimes lack them. */
+export function isTimeZone(text) {
+  try {
+    return /^[a-z]/i.test(text) && Boolean(formatOf(text))
+  } catch {
+    return false
+  }
+}
+
+const floorTo = (time, step) => Math.floor(time / step) * step
+
+/** How far the zone's clocks are ahead of UTC at an instant, in milliseconds. */
+export function offsetAt(instant, timeZone) {
+  const [day, hour, minute] = formatOf(timeZone)
+    .format(instant)
+    .match(/\d+/g)
+    .map(Number)
+  const midnight = [0, DAY, -DAY]
+    .map((shift) => floorTo(instant, DAY) + shift)
+    .find((time) => new Date(time).getUTCDate() === day)
+  return (
+    midnight + (hour % 24) * HOUR + minute * MINUTE - floorTo(instant, MINUTE)
+  )
+}
+
+export const wallOf = (instant, timeZone) =>
+  instant + offsetAt(instant, timeZone)
+
+/**
+ * The first instant at which the home's clocks show this time or a later one.
+ * So a repeated time means its first occurrence, and a skipped time the jump.
+ */
+export function instantOf(wall, timeZone) {
+  const [before, after] = [-DAY, DAY].map((shift) =>
+    offsetAt(wall + shift, timeZone)
+  )
+  let instant = wall - Math.max(before, after)
+  if (before === after) return instant
+  while (wallOf(instant, timeZone) < wall) instant += MINUTE
+  return instant
+}
+
+/** The start of the home's hour that holds an instant. */
+export function hourStart(instant, timeZone) {
+  const offset = offsetAt(instant, timeZone)
+  return floorTo(instant + offset, HOUR) - offset
+}
+
+/** The wall time of the midnight that began the home's day. */
+export const wallMidnight = (instant, timeZone) =>
+  floorTo(wallOf(instant, timeZone), DAY)
+
+/** The start of the home's day that holds an instant, or of one `days` away. */
+export const dayStart = (instant, timeZone, days = 0) =>
+  instantOf(wallMidnight(instant, timeZone) + days * DAY, timeZone)
