@@ -59,6 +59,26 @@ const ERRORS = {
   radio_failed: [502, 'The Wi-Fi radio would not start with these settings.'],
   guest_unsupported: [502, "This router's radio cannot run a second network."],
 
+  // Speed checks
+  test_server_needed: [
+    409,
+    'Your Home Wi-Fi server is inside your home, so it cannot measure the internet. Choose a test server.'
+  ],
+  test_server_private: [
+    422,
+    'That test server is inside your home or on a private address, so it cannot measure the internet.'
+  ],
+  test_server_unreachable: [422, 'The router could not reach the test server.'],
+  test_server_slow: [422, 'The test server stopped answering.'],
+  test_server_redirects: [422, 'The test server redirects to another address.'],
+  test_server_wrong: [422, 'That address is not a LibreSpeed server.'],
+  test_server_refused: [422, 'The test server refused the check.'],
+  test_server_busy: [
+    429,
+    'The test server is busy with other checks. Try again in a minute.'
+  ],
+  check_timeout: [504, 'The router stopped answering during the check.'],
+
   // Setup
   wrong_setup_code: [403, "That code is not this point's. Check its label."],
   already_set_up: [409, 'This point is already set up. Reset it first.'],

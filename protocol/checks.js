@@ -1,0 +1,204 @@
+// The speed check: its row, its link messages and the rules that judge it.
+// docs/speed-check.md explains the method.
+import * as z from 'zod/mini'
+import { webUrl } from './addresses.js'
+import * as fields from './fields.js'
+import { DAY, LIMITS } from './limits.js'
+
+/** In order. A check waits only while our server measures another home. */
+export const CHECK_PHASES = ['waiting', 'latency', 'download', 'upload', 'mesh']
+
+/** Where our own server answers LibreSpeed's requests. */
+export const FAR_END_PATH = '/speed'
+
+/** Where a mesh point answers the primary's probes, over TCP and UDP. */
+export const MESH_PROBE_PORT = 8478
+
+/** The most that one upload request holds: under PHP's default limit. */
+export const UPLOAD_BYTES = 8_000_000
+
+export const CHECK_PAGE = { usual: 20, most: 500 }
+export const MEDIAN_PERIOD = 30 * DAY
+export const MEDIAN_LEAST_CHECKS = 3
+
+const maybe = z.nullable
+const orNull = (schema) => z._default(maybe(schema), null)
+const upTo = (most) => z.number().check(z.gte(0), z.lte(most))
+const text = (length) =>
+  z.string().check(z.overwrite((value) => fields.cleanText(value, length)))
+const mbps = upTo(LIMITS.lineMbps)
+const ms = upTo(60_000)
+
+/** `mbps` is the moving figure. The others fill in as their phase ends. */
+const progress = z.object({
+  phase: z.enum(CHECK_PHASES),
+  fraction: upTo(1),
+  mbps: orNull(mbps),
+  latencyMs: orNull(ms),
+  downMbps: orNull(mbps),
+  upMbps: orNull(mbps)
+})
+
+const meshLink = {
+  pointId: fields.id,
+  mbps: orNull(mbps),
+  /** The share of probes that got no answer, from 0 to 1. */
+  loss: orNull(upTo(1)),
+  backhaul: orNull(z.enum(['wired', 'wireless'])),
+  signal: orNull(z.number())
+}
+
+const figures = {
+  downMbps: mbps,
+  upMbps: mbps,
+  latencyMs: ms,
+  jitterMs: ms,
+  /** The round trip while the line was full, each way. */
+  loadedDownMs: maybe(ms),
+  loadedUpMs: maybe(ms),
+  /** The part of each speed that the household's own traffic carried. */
+  householdDownMbps: mbps,
+  householdUpMbps: mbps,
+  /** What the check cost, both ways together. */
+  bytes: upTo(Number.MAX_SAFE_INTEGER)
+}
+
+export const FIGURES = Object.keys(figures)
+
+/** What the primary sends while it runs a check, and when it is over. */
+export const CHECK_MESSAGES = {
+  checkProgress: z.object({ checkId: fields.id, progress }),
+  checkResult: z.object({
+    checkId: fields.id,
+    server: text(256),
+    outcome: z.union([
+      z.object(figures),
+      z.object({ error: text(40), message: text(300) })
+    ]),
+    mesh: z
+      .array(z.object({ ...meshLink, state: orNull(text(16)) }))
+      .check(z.maxLength(LIMITS.points))
+  })
+}
+
+/** The body of `PUT /networks/:id/test-server`. */
+export const testServerRequest = z.object({ url: maybe(webUrl) })
+
+/** Every figure is null unless the status is `done`. */
+export const checkRow = z.object({
+  id: z.string(),
+  networkId: z.string(),
+  /** Null for a nightly check, and once that account is deleted. */
+  startedBy: maybe(z.string()),
+  nightly: z.boolean(),
+  status: z.enum(['running', 'done', 'failed']),
+  startedAt: z.iso.datetime(),
+  finishedAt: maybe(z.iso.datetime()),
+  /** The host name of the far end. */
+  server: maybe(z.string()),
+  ...Object.fromEntries(FIGURES.map((name) => [name, maybe(z.number())])),
+  grade: maybe(z.string()),
+  /** Of the good checks in the 30 days before. Null with fewer than three. */
+  medianDownMbps: maybe(z.number()),
+  medianUpMbps: maybe(z.number()),
+  /** One for each mesh point. `quality` is 0 to 100, or null where unknown. */
+  meshResults: z.array(
+    z.object({
+      pointId: z.string(),
+      room: z.string(),
+      online: z.boolean(),
+      quality: maybe(z.number()),
+      mbps: maybe(z.number()),
+      loss: maybe(z.number()),
+      backhaul: maybe(z.string()),
+      signal: maybe(z.number())
+    })
+  ),
+  error: maybe(z.string()),
+  message: maybe(z.string()),
+  /** Only in the events of a running check. */
+  progress: maybe(z.record(z.string(), z.unknown()))
+})
+
+/** The middle value, or null for none. */
+export function median(values) {
+  if (values.length === 0) return null
+  const sorted = [...values].sort((a, b) => a - b)
+  const middle = (sorted.length - 1) / 2
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2
+}
+
+const GRADES = [
+  [5, 'A+'],
+  [30, 'A'],
+  [60, 'B'],
+  [200, 'C'],
+  [400, 'D'],
+  [Infinity, 'F']
+]
+
+/** How much longer a round trip took on a full line, the worse way. */
+export function addedDelay({ latencyMs, loadedDownMs, loadedUpMs }) {
+  const loaded = [loadedDownMs, loadedUpMs].filter((time) => time != null)
+  if (loaded.length === 0) return null
+  return Math.max(0, Math.max(...loaded) - latencyMs)
+}
+
+export function gradeOf(check) {
+  const added = addedDelay(check)
+  return added === null ? null : GRADES.find(([under]) => added < under)[1]
+}
+
+const FULL_MESH_MBPS = 200
+const RUINOUS_LOSS = 0.2
+const SIGNAL = { none: -90, full: -55 }
+
+const unit = (value) => Math.min(1, Math.max(0, value))
+
+/** Drivers report 0 or a positive number when they have no reading. */
+const believable = (dbm) => (dbm != null && dbm < 0 && dbm >= -127 ? dbm : null)
+
+/** A mesh link's quality from 0 to 100, or null where it cannot be known. */
+export function meshQuality({ mbps, loss, backhaul, signal, state }) {
+  const wireless = backhaul === 'wireless'
+  if (wireless && state != null && state !== 'ESTAB') return 0
+  if (loss === 1) return 0
+  if (mbps == null || loss == null) return null
+  if (wireless && believable(signal) === null) return null
+  const speed = Math.sqrt(unit(mbps / FULL_MESH_MBPS))
+  const delivery = unit(1 - loss / RUINOUS_LOSS)
+  const strength = wireless
+    ? 0.6 + 0.4 * unit((signal - SIGNAL.none) / (SIGNAL.full - SIGNAL.none))
+    : 1
+  return Math.round(100 * speed * delivery * strength)
+}
+
+/** A check's `meshResults`, from a home's points and what the primary measured. */
+export const meshResultsOf = (points, links) =>
+  points
+    .filter((point) => point.role === 'mesh')
+    .map(({ id, room, online }) => {
+      const link = (online && links.find((each) => each.pointId === id)) || {}
+      return {
+        pointId: id,
+        room,
+        online,
+        quality: meshQuality(link),
+        mbps: link.mbps ?? null,
+        loss: link.loss ?? null,
+        backhaul: link.backhaul ?? null,
+        signal: believable(link.signal)
+      }
+    })
+
+/** How many of the newest good checks say what the line can carry. */
+export const LINE_CHECKS = 5
+
+/** What priority shapes to: the typed speed, or the best of recent good checks. */
+export function lineSpeedOf(typed, goodChecks) {
+  if (typed) return typed
+  const recent = goodChecks.slice(0, LINE_CHECKS)
+  if (recent.length === 0) return null
+  const best = (field) => Math.max(...recent.map((check) => check[field]))
+  return { downMbps: best('downMbps'), upMbps: best('upMbps') }
+}
