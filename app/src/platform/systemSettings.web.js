@@ -1,0 +1,2 @@
+export const openAppSettings = null
+export const openWifiSettings = null
