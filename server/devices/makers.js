@@ -1,0 +1,80 @@
+// Who made a device, from the IEEE's registry of address prefixes.
+import { readFileSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { cleanText } from '#protocol/fields.js'
+
+const PREFIX_LENGTHS = [9, 7, 6]
+const NOBODY = /^(private|ieee registration authority)$/i
+const COMPANY_FORM =
+  /[\s,.，]+(inc|incorporated|corp|corporate|corporation|co|company|ltd|limited|llc|gmbh|ag|ab|sas|b\.v|pte|oy|technology|technologies|electronics|communications?)\.?$/i
+
+// Hypervisors use prefixes that are marked as local, so the registry lacks them.
+const VIRTUAL = new Map([
+  ['525400', 'QEMU'],
+  ['0A0027', 'VirtualBox']
+])
+
+const digitsOf = (mac) => mac.replaceAll(':', '').toUpperCase()
+
+/** A prefix and its length, as one number that sorts. */
+const keyOf = (prefix) => parseInt(prefix, 16) * 16 + prefix.length
+
+/**
+ * The registry as parsed holds 25 MB of postal addresses. This keeps its sorted
+ * prefixes and one string of names, about 2 MB, and is built at first use.
+ */
+function loadRegistry() {
+  const path = createRequire(import.meta.url).resolve('oui-data')
+  const entries = Object.entries(JSON.parse(readFileSync(path, 'utf8')))
+    .map(([prefix, address]) => [keyOf(prefix), address.split('\n', 1)[0]])
+    .sort(([a], [b]) => a - b)
+  let end = 0
+  return {
+    keys: Float64Array.from(entries, ([key]) => key),
+    ends: Uint32Array.from(entries, ([, name]) => (end += name.length)),
+    names: entries.map(([, name]) => name).join('')
+  }
+}
+
+let registry
+
+function registeredName(prefix) {
+  const { keys, ends, names } = (registry ??= loadRegistry())
+  const key = keyOf(prefix)
+  let [low, high] = [0, keys.length]
+  while (low < high) {
+    const middle = (low + high) >> 1
+    if (keys[middle] < key) low = middle + 1
+    else high = middle
+  }
+  return keys[low] === key ? names.slice(ends[low - 1] ?? 0, ends[low]) : null
+}
+
+/** `HUAWEI TECHNOLOGIES CO.,LTD` reads `Huawei`. */
+function brandOf(company) {
+  let brand = company.trim()
+  while (COMPANY_FORM.test(brand)) brand = brand.replace(COMPANY_FORM, '')
+  return cleanText(
+    brand.replace(
+      /\b[A-Z]{5,}\b/g,
+      (word) => word[0] + word.slice(1).toLowerCase()
+    )
+  )
+}
+
+/** Whether the device made this address up, as phones do to avoid tracking. */
+export const isPrivateAddress = (mac) =>
+  (parseInt(mac.slice(0, 2), 16) & 2) !== 0 &&
+  !VIRTUAL.has(digitsOf(mac).slice(0, 6))
+
+/** The maker's short name, or null. */
+export function makerOf(mac) {
+  if (isPrivateAddress(mac)) return null
+  const digits = digitsOf(mac)
+  const company =
+    VIRTUAL.get(digits.slice(0, 6)) ??
+    PREFIX_LENGTHS.map((length) =>
+      registeredName(digits.slice(0, length))
+    ).find(Boolean)
+  return company && !NOBODY.test(company) ? brandOf(company) : null
+}
