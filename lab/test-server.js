@@ -62,10 +62,12 @@ export function libreSpeedRoutes({ downMbps = Infinity, upMbps = Infinity }) {
 /**
  * Resolves `{url, close}`. `routes` replaces some of the three handlers, and
  * `pathOf` says where each is, so that tests can play other kinds of server.
+ * With `unref`, it does not keep the process alive.
  */
 export async function startTestServer({
   host = '127.0.0.1',
   port = 0,
+  unref = false,
   routes = {},
   pathOf = (name) => `/backend/${name}.php`,
   ...speeds
@@ -83,6 +85,7 @@ export async function startTestServer({
     }
   })
   await once(server.listen(port, host), 'listening')
+  if (unref) server.unref()
 
   return {
     url: `http://${host}:${server.address().port}`,

@@ -1,0 +1,33 @@
+import { setMaxListeners } from 'node:events'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+/** Waits, or throws the reason for which `signal` aborts. */
+export async function pause(ms, signal) {
+  await sleep(ms, null, { signal }).catch(() => signal.throwIfAborted())
+}
+
+/**
+ * Runs `work(signal, fail)`, and aborts that signal when the work ends, so that
+ * no connection or timer outlives it. The signal also aborts with `parent`,
+ * with `fail(reason)`, and with `limit.reason` after `limit.ms`.
+ */
+export async function scoped(parent, work, limit) {
+  parent.throwIfAborted()
+  const controller = new AbortController()
+  const { signal } = controller
+  setMaxListeners(0, signal)
+  const fail = (reason) => controller.abort(reason)
+  const follow = () => fail(parent.reason)
+  parent.addEventListener('abort', follow)
+  const timer = limit && setTimeout(fail, limit.ms, limit.reason)
+  const aborted = new Promise((resolve, reject) =>
+    signal.addEventListener('abort', () => reject(signal.reason))
+  )
+  try {
+    return await Promise.race([aborted, work(signal, fail)])
+  } finally {
+    clearTimeout(timer)
+    parent.removeEventListener('abort', follow)
+    controller.abort()
+  }
+}

@@ -1,0 +1,166 @@
+// LibreSpeed's three requests: `empty` for a ping or an upload, `garbage` for a
+// download and `getIP`. Any answer but the expected one becomes a Refusal.
+import { randomBytes } from 'node:crypto'
+import http from 'node:http'
+import https from 'node:https'
+import { isIP } from 'node:net'
+import { Readable } from 'node:stream'
+import { urlToHttpOptions } from 'node:url'
+import { Refusal } from '#protocol/errors.js'
+
+const MEBIBYTE = 1024 * 1024
+const DOWNLOAD_MEBIBYTES = 100
+const SHORT_ANSWER_BYTES = 4096
+
+// Random, so that nothing on the way can compress it.
+const noise = randomBytes(256 * 1024)
+
+export function* noiseOf(bytes) {
+  for (let left = bytes; left > 0; left -= noise.length)
+    yield noise.subarray(0, left)
+}
+
+function refusalFor({ statusCode: status, headers }, host) {
+  if (status >= 300 && status < 400) {
+    const target = headers.location ?? 'another address'
+    return new Refusal(
+      'test_server_redirects',
+      `${host} redirects to ${target}. Use the test server's final address.`
+    )
+  }
+  if (status === 413) {
+    return new Refusal(
+      'test_server_refused',
+      `${host} refused the upload as too large (HTTP 413). Its web server must accept uploads of 8 MB.`
+    )
+  }
+  if (status === 429) return new Refusal('test_server_busy')
+  if (status === 404 || status < 300) return notLibreSpeed(host)
+  return new Refusal(
+    'test_server_refused',
+    `${host} refused the check (HTTP ${status}).`
+  )
+}
+
+const notLibreSpeed = (host) =>
+  new Refusal(
+    'test_server_wrong',
+    `${host} does not answer as a LibreSpeed server does.`
+  )
+
+const CAUSES = {
+  ECONNREFUSED: 'refused the connection',
+  ECONNRESET: 'broke off the connection',
+  EPIPE: 'broke off the connection',
+  EPROTO: 'does not speak HTTPS at that address'
+}
+
+function connectionRefusal(error, host) {
+  if (error instanceof Refusal) return error
+  if (error.code?.startsWith('HPE_')) return notLibreSpeed(host)
+  const cause = CAUSES[error.code] ?? `could not be reached (${error.message})`
+  return new Refusal('test_server_unreachable', `${host} ${cause}.`, {
+    cause: error
+  })
+}
+
+/**
+ * One connection to a far end, kept open until `signal` aborts. It goes to
+ * `address`, which has been vetted, and never follows a redirect.
+ *
+ * @param farEnd `{url, address, pathOf, credential?}`
+ */
+export function connect({ url, address, pathOf, credential }, signal) {
+  const { protocol, host } = url
+  const { hostname, port } = urlToHttpOptions(url)
+  const transport = protocol === 'https:' ? https : http
+  const agent = new transport.Agent({ keepAlive: true, maxSockets: 1 })
+  signal.addEventListener('abort', () => agent.destroy(), { once: true })
+
+  /** Resolves, once the whole answer is in, to the time it took to begin. */
+  function exchange({ name, query = '', upload, read }) {
+    signal.throwIfAborted()
+    return new Promise((resolve, reject) => {
+      const fail = (error) => {
+        reject(signal.aborted ? signal.reason : connectionRefusal(error, host))
+        request.destroy()
+      }
+      const request = transport.request({
+        agent,
+        host: address,
+        port,
+        servername: isIP(hostname) ? '' : hostname,
+        method: upload ? 'POST' : 'GET',
+        path: `${pathOf(name)}?r=${Math.random()}${query}`,
+        headers: {
+          host,
+          'user-agent': 'homewifi',
+          'accept-encoding': 'identity',
+          ...(credential && { authorization: `Bearer ${credential}` }),
+          ...(upload && {
+            'content-type': 'application/octet-stream',
+            'content-length': upload
+          })
+        }
+      })
+
+      // A server may close after each answer, and a handshake is not latency.
+      let sentAt = performance.now()
+      const restart = () => (sentAt = performance.now())
+      request.on('error', fail).on('socket', (socket) => {
+        if (socket.connecting)
+          socket.once('connect', restart).once('secureConnect', restart)
+      })
+      request.on('response', (response) => {
+        const waited = performance.now() - sentAt
+        response.on('error', fail).on('end', () => resolve(waited))
+        if (response.statusCode !== 200) return fail(refusalFor(response, host))
+        // An answer before the upload has left confirms nothing.
+        if (!request.writableEnded) return fail(notLibreSpeed(host))
+        response.on('data', (chunk) => {
+          if (!read(chunk, response.headers)) fail(notLibreSpeed(host))
+        })
+      })
+      if (upload) Readable.from(noiseOf(upload)).pipe(request)
+      else request.end()
+    })
+  }
+
+  const isBlank = (chunk) => chunk.length < 8 && chunk.toString().trim() === ''
+
+  return {
+    /** Resolves to one round trip, in milliseconds. */
+    ping: () => exchange({ name: 'empty', read: isBlank }),
+
+    /** Resolves once the far end has confirmed all of these bytes. */
+    upload: (bytes) =>
+      exchange({ name: 'empty', upload: bytes, read: isBlank }),
+
+    /** Calls `onBytes` as the body of one long download arrives. */
+    async download(onBytes) {
+      let total = 0
+      await exchange({
+        name: 'garbage',
+        query: `&ckSize=${DOWNLOAD_MEBIBYTES}`,
+        read({ length }, headers) {
+          if (/^text\/|json/.test(headers['content-type'] ?? '')) return false
+          total += length
+          onBytes(length)
+          return true
+        }
+      })
+      if (total < MEBIBYTE) throw notLibreSpeed(host)
+    },
+
+    /** Resolves to the address that the far end sees us at, or null. */
+    async seenAddress() {
+      let text = ''
+      await exchange({
+        name: 'getIP',
+        read: (chunk) => (text += chunk).length < SHORT_ANSWER_BYTES
+      })
+      const seen = /"processedString":\s*"([\da-f.:]+)/i.exec(text)?.[1]
+      return isIP(seen ?? '') ? seen : null
+    }
+  }
+}

@@ -1,0 +1,50 @@
+// What the home's own devices move while a check runs. They share the line with
+// it, so their traffic is part of what the line carries.
+import { SECOND } from '#protocol/limits.js'
+import { pause } from './abort.js'
+import { Tally } from './tally.js'
+
+const SAMPLE_MS = 200
+
+// The counters hold whole packets, and a speed counts only their payload.
+const PAYLOAD_SHARE = 0.965
+
+const QUIET = { ms: 3 * SECOND, mbps: 1 }
+
+function bytesBetween(before, after, direction) {
+  const known = before.epoch === after.epoch ? before.devices : new Map()
+  let bytes = 0
+  for (const [mac, counts] of after.devices) {
+    const now = counts[direction]
+    const earlier = known.get(mac)?.[direction] ?? 0
+    bytes += now >= earlier ? now - earlier : now
+  }
+  return bytes * PAYLOAD_SHARE
+}
+
+/** A Tally of the household's `down` or `up` traffic, until `signal` aborts. */
+export function followHousehold(system, direction, signal, fail) {
+  const tally = new Tally()
+  async function follow() {
+    let before = await system.counters()
+    tally.add(0)
+    for (;;) {
+      await pause(SAMPLE_MS, signal)
+      const after = await system.counters()
+      tally.add(bytesBetween(before, after, direction))
+      before = after
+    }
+  }
+  follow().catch(fail)
+  return tally
+}
+
+/** Whether a check would disturb nobody right now. */
+export async function isLineQuiet(system, signal, quiet = QUIET) {
+  const before = await system.counters()
+  await pause(quiet.ms, signal)
+  const after = await system.counters()
+  const bytes =
+    bytesBetween(before, after, 'down') + bytesBetween(before, after, 'up')
+  return bytes / quiet.ms / 125 < quiet.mbps
+}

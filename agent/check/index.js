@@ -1,0 +1,155 @@
+// Runs speed checks on the primary, and answers their probes on a mesh point.
+import { setMaxListeners } from 'node:events'
+import { testServerRequest } from '#protocol/checks.js'
+import { Refusal, parse } from '#protocol/errors.js'
+import { TIMES } from '#protocol/limits.js'
+import { scoped } from './abort.js'
+import { isLineQuiet } from './household.js'
+import { networkInstruments } from './instruments.js'
+import { failureOf, measureInternet, tryFarEnd } from './internet.js'
+
+const PROGRESS_MS = 200
+
+/**
+ * @param send sends a message to the server, and resolves to its ack
+ * @param home returns `{serverUrl, credential, role, peers}` as they are now
+ */
+export function createChecks({
+  config,
+  system,
+  instruments = networkInstruments(config),
+  send,
+  home,
+  log
+}) {
+  const life = new AbortController()
+  setMaxListeners(0, life.signal)
+  let current = null
+  let unsent = null
+  let answering = null
+
+  // Progress is sent by the clock, so that the server can tell a slow phase
+  // from a dead router. One that is lost is replaced by the next.
+  function startProgress(checkId, signal) {
+    const progress = { phase: 'latency', fraction: 0 }
+    const tell = () =>
+      send('checkProgress', { checkId, progress }).catch((err) =>
+        log.debug({ err }, 'progress was not delivered')
+      )
+    const timer = setInterval(tell, PROGRESS_MS)
+    signal.addEventListener('abort', () => clearInterval(timer))
+    return (changes) => Object.assign(progress, changes)
+  }
+
+  async function measure({ checkId, testServerUrl }, signal) {
+    const { serverUrl, credential } = home()
+    const target = testServerUrl
+      ? { url: testServerUrl }
+      : { url: serverUrl, credential }
+    const report = startProgress(checkId, signal)
+    const locate = (inner) => instruments.locate(target, inner)
+    const outcome = await measureInternet({ locate, system, report }, signal)
+      // The mesh is still worth measuring when the internet is not.
+      .catch((error) => signal.throwIfAborted() ?? failureOf(error, log))
+
+    const points = home().peers.filter(
+      ({ role, online, address }) => role === 'mesh' && online && address
+    )
+    const onProgress = (fraction) =>
+      report({ phase: 'mesh', mbps: null, fraction })
+    if (points.length > 0) onProgress(0)
+    const mesh = await instruments.measureMesh(
+      { points, onProgress, log },
+      signal
+    )
+    return { checkId, server: new URL(target.url).host, outcome, mesh }
+  }
+
+  async function deliver() {
+    const result = unsent
+    if (!result) return
+    try {
+      const ack = await send('checkResult', result)
+      if (ack?.error) throw new Error(ack.message)
+      if (unsent === result) unsent = null
+    } catch (err) {
+      log.warn({ err }, "a check's result waits for the next connection")
+    }
+  }
+
+  async function run(order, signal) {
+    const limit = { ms: TIMES.check, reason: new Refusal('check_timeout') }
+    try {
+      unsent = await scoped(signal, (inner) => measure(order, inner), limit)
+      await deliver()
+    } catch (err) {
+      log.warn({ err }, 'a check was given up')
+    }
+  }
+
+  async function answerProbes(wanted) {
+    const previous = answering
+    if (wanted === (previous !== null)) return
+    answering = wanted ? openProbePort() : null
+    const open = await previous
+    open?.close()
+  }
+
+  const openProbePort = () =>
+    instruments
+      .answerProbes({
+        isPrimary: (from) =>
+          home().peers.some(
+            ({ role, address }) => role === 'primary' && address === from
+          ),
+        backhaul: () => system.observe().health.backhaul ?? null,
+        log
+      })
+      .catch((err) => {
+        log.error({ err }, 'the port for mesh probes did not open')
+        answering = null
+      })
+
+  return {
+    /** Starts a check. The server has given up on any other that still runs. */
+    start(order) {
+      if (current?.checkId === order.checkId) return
+      current?.controller.abort()
+      current = { checkId: order.checkId, controller: new AbortController() }
+      run(order, current.controller.signal)
+    },
+
+    /** Call after each hello, and when the role changes. */
+    follow() {
+      if (life.signal.aborted) return
+      answerProbes(home().role === 'mesh')
+      deliver()
+    },
+
+    /** What the server may ask, by the name of its message. */
+    answers: {
+      async tryTestServer(payload) {
+        try {
+          const { url } = parse(testServerRequest, payload)
+          const farEnd = await instruments.locate({ url }, life.signal)
+          await tryFarEnd(farEnd, life.signal)
+          return { ok: true }
+        } catch (error) {
+          return failureOf(error, log)
+        }
+      },
+
+      isLineQuiet: () =>
+        isLineQuiet(system, life.signal).then(
+          (quiet) => ({ quiet }),
+          (error) => failureOf(error, log)
+        )
+    },
+
+    async stop() {
+      life.abort()
+      current?.controller.abort()
+      await answerProbes(false)
+    }
+  }
+}

@@ -1,0 +1,87 @@
+// The internet part of a check, and the trial of a test server.
+import { Refusal } from '#protocol/errors.js'
+import { SECOND } from '#protocol/limits.js'
+import { pause, scoped } from './abort.js'
+import { connect } from './far-end.js'
+import { measureLatency } from './latency.js'
+import { answerLimit } from './locate.js'
+import { measureThroughput } from './throughput.js'
+
+const WAIT = { most: 45 * SECOND, gap: SECOND / 2 }
+const TRIAL_BYTES = 32_000
+
+/** Our server measures a few homes at a time, and has the others ask again. */
+async function awaitTurn(locate, report, signal) {
+  const start = performance.now()
+  for (;;) {
+    try {
+      return await locate(signal)
+    } catch (error) {
+      const fraction = (performance.now() - start) / WAIT.most
+      if (error.code !== 'test_server_busy' || fraction >= 1) throw error
+      report({ phase: 'waiting', fraction })
+      await pause(WAIT.gap, signal)
+    }
+  }
+}
+
+const round = (value, digits) => Number(value.toFixed(digits))
+
+/** Resolves to a check's figures. `report` is told how far it has come. */
+export async function measureInternet({ locate, system, report }, signal) {
+  report({ phase: 'latency', fraction: 0 })
+  const farEnd = await awaitTurn(locate, report, signal)
+  report({ phase: 'latency', fraction: 0.3 })
+  const idle = await measureLatency(farEnd, signal)
+  const latencyMs = Math.round(idle.latencyMs)
+
+  function measure(direction, phase, known) {
+    report({ phase, fraction: 0, mbps: null, ...known })
+    const onProgress = ({ mbps, fraction }) =>
+      report({ mbps: round(mbps, 2), fraction: round(fraction, 2) })
+    return measureThroughput(
+      { farEnd, direction, latencyMs, system, onProgress },
+      signal
+    )
+  }
+  const down = await measure('down', 'download', { latencyMs })
+  const downMbps = round(down.mbps, 2)
+  const up = await measure('up', 'upload', { downMbps })
+  const upMbps = round(up.mbps, 2)
+  report({ upMbps })
+
+  return {
+    downMbps,
+    upMbps,
+    latencyMs,
+    jitterMs: round(idle.jitterMs, 1),
+    loadedDownMs: Math.round(down.loadedMs),
+    loadedUpMs: Math.round(up.loadedMs),
+    householdDownMbps: round(down.householdMbps, 2),
+    householdUpMbps: round(up.householdMbps, 2),
+    bytes: down.bytes + up.bytes
+  }
+}
+
+/** Moves a little data each way. Throws a Refusal where a check would fail. */
+export async function tryFarEnd(farEnd, parent) {
+  async function attempt(signal) {
+    await connect(farEnd, signal).upload(TRIAL_BYTES)
+    let received = 0
+    await new Promise((resolve, reject) => {
+      const count = (bytes) => (received += bytes) >= TRIAL_BYTES && resolve()
+      connect(farEnd, signal).download(count).catch(reject)
+    })
+  }
+  await scoped(parent, attempt, answerLimit(farEnd.url))
+}
+
+/** A failure as the link carries it. */
+export function failureOf(error, log) {
+  if (error instanceof Refusal) return error.toJSON()
+  log.error({ err: error }, 'the speed check broke')
+  return {
+    error: 'apply_failed',
+    message: `The router could not run the check: ${error.message}`
+  }
+}

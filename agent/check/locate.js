@@ -1,0 +1,134 @@
+// Turns the address of a far end into a place that is known to be outside the
+// home and to speak LibreSpeed's protocol.
+import { lookup } from 'node:dns/promises'
+import { networkInterfaces } from 'node:os'
+import { urlToHttpOptions } from 'node:url'
+import ipaddr from 'ipaddr.js'
+import { isPrivateHost } from '#protocol/addresses.js'
+import { FAR_END_PATH } from '#protocol/checks.js'
+import { Refusal } from '#protocol/errors.js'
+import { SECOND } from '#protocol/limits.js'
+import { scoped } from './abort.js'
+import { connect } from './far-end.js'
+
+const ANSWER_TIME = 5 * SECOND
+
+/** The limit on a step that a working far end finishes at once. */
+export const answerLimit = ({ host }) => ({
+  ms: ANSWER_TIME,
+  reason: new Refusal(
+    'test_server_slow',
+    `${host} did not answer within ${ANSWER_TIME / SECOND} seconds.`
+  )
+})
+
+/** Whether an address is this router's own, or on a link of the home. */
+export function isOnOwnLink(text, wan, interfaces = networkInterfaces()) {
+  const address = ipaddr.process(text)
+  return Object.entries(interfaces).some(([name, entries]) =>
+    entries.some(({ cidr, internal }) => {
+      if (internal || !cidr) return false
+      const [own, bits] = ipaddr.parseCIDR(cidr)
+      if (own.kind() !== address.kind()) return false
+      // The rest of a public IPv4 subnet on the WAN is the provider's.
+      const beyond =
+        name === wan && own.kind() === 'ipv4' && !isPrivateHost(`${own}`)
+      return address.match(own, beyond ? 32 : bits)
+    })
+  )
+}
+
+async function addressesOf(url) {
+  try {
+    const found = await lookup(urlToHttpOptions(url).hostname, { all: true })
+    return found.sort((a, b) => a.family - b.family).map((each) => each.address)
+  } catch (cause) {
+    throw new Refusal(
+      'test_server_unreachable',
+      `The router could not look up ${url.hostname}. Check the name, and that the internet is up.`,
+      { cause }
+    )
+  }
+}
+
+/** The paths of LibreSpeed's PHP server, then of its Go server, under a URL. */
+function layoutsOf({ pathname }) {
+  const base = pathname.replace(/\/([^/]*\.(php|html?))?$/, '')
+  return ['.php', ''].flatMap((suffix) =>
+    ['/backend', ''].map(
+      (folder) => (name) => `${base}${folder}/${name}${suffix}`
+    )
+  )
+}
+
+const ownLayout = (name) => `${FAR_END_PATH}/${name}`
+
+async function findLayout(place, layouts, signal) {
+  const refusals = []
+  for (const pathOf of layouts) {
+    const farEnd = { ...place, pathOf }
+    try {
+      await scoped(signal, (inner) => connect(farEnd, inner).ping())
+      return farEnd
+    } catch (error) {
+      if (signal.aborted || error.code === 'test_server_unreachable')
+        throw error
+      refusals.push(error)
+    }
+  }
+  // A redirect or a refusal says more than a missing page does.
+  throw refusals.find(({ code }) => code !== 'test_server_wrong') ?? refusals[0]
+}
+
+async function findAddress(addresses, attempt) {
+  const [address, ...others] = addresses
+  try {
+    return await attempt(address)
+  } catch (error) {
+    if (others.length > 0 && error.code === 'test_server_unreachable')
+      return findAddress(others, attempt)
+    throw error
+  }
+}
+
+/** A public address can lead back into the home, through the provider's box. */
+async function loopsBack(farEnd, isInside, signal) {
+  try {
+    const seen = await connect(farEnd, signal).seenAddress()
+    return seen !== null && isInside(seen, farEnd.address)
+  } catch (error) {
+    // Measuring does not need `getIP`, and some servers leave it out.
+    signal.throwIfAborted()
+    if (error instanceof Refusal) return false
+    throw error
+  }
+}
+
+/** Tells which addresses lie inside the home, by this router's own links. */
+export const homeBoundary = (wan) => ({
+  holds: (address) => isPrivateHost(address) || isOnOwnLink(address, wan),
+  sees: (seen, address) => seen === address || isOnOwnLink(seen, wan)
+})
+
+/**
+ * Resolves to a far end for `connect`. Only our own server, which is the one
+ * given with a `credential`, ever receives it.
+ */
+export function locateFarEnd({ url: text, credential }, boundary, parent) {
+  const url = new URL(text)
+  const inside = new Refusal(
+    credential ? 'test_server_needed' : 'test_server_private'
+  )
+  const layouts = credential ? [ownLayout] : layoutsOf(url)
+
+  async function locate(signal) {
+    const addresses = await addressesOf(url)
+    if (addresses.some(boundary.holds)) throw inside
+    const farEnd = await findAddress(addresses, (address) =>
+      findLayout({ url, address, credential }, layouts, signal)
+    )
+    if (await loopsBack(farEnd, boundary.sees, signal)) throw inside
+    return farEnd
+  }
+  return scoped(parent, locate, answerLimit(url))
+}

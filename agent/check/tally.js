@@ -1,0 +1,62 @@
+const MERGE_MS = 10
+
+/**
+ * Bytes over time. Each addition is spread evenly since the one before, because
+ * bytes are counted in lumps: when an upload is confirmed, or when a lost packet
+ * arrives and releases those behind it.
+ */
+export class Tally {
+  #times
+  #totals = [0]
+
+  constructor(start = performance.now()) {
+    this.#times = [start]
+  }
+
+  get total() {
+    return this.#totals.at(-1)
+  }
+
+  /** The instant up to which the count is known. */
+  get knownUntil() {
+    return this.#times.at(-1)
+  }
+
+  add(bytes, time = performance.now()) {
+    const total = this.total + bytes
+    const merges =
+      this.#times.length > 1 && time - this.#times.at(-2) < MERGE_MS
+    const index = this.#times.length - (merges ? 1 : 0)
+    this.#times[index] = time
+    this.#totals[index] = total
+  }
+
+  at(time) {
+    const next = this.#times.findIndex((each) => each > time)
+    if (next === -1) return this.total
+    if (next === 0) return 0
+    const [from, to] = this.#times.slice(next - 1, next + 1)
+    const [before, after] = this.#totals.slice(next - 1, next + 1)
+    return before + ((after - before) * (time - from)) / (to - from)
+  }
+}
+
+const STEPS = 40
+
+/**
+ * The speed of some tallies together, in Mbps. It is the least-squares slope,
+ * so that a burst at either end of the period weighs little.
+ */
+export function mbpsOf(tallies, from, to) {
+  if (to <= from) return 0
+  let rise = 0
+  let run = 0
+  for (let step = 0; step <= STEPS; step++) {
+    const offset = (step / STEPS - 0.5) * (to - from)
+    const time = (from + to) / 2 + offset
+    for (const tally of tallies)
+      rise += offset * (tally.at(time) - tally.at(from))
+    run += offset * offset
+  }
+  return Math.max(0, rise / run / 125)
+}
