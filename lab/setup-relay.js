@@ -1,0 +1,62 @@
+import { once } from 'node:events'
+import { createServer, request } from 'node:http'
+import { buffer } from 'node:stream/consumers'
+import { cleanCode } from '#protocol/codes.js'
+
+const CODE_FIELD = /"setupCode"\s*:\s*"([^"]*)"/
+
+async function forward(incoming, body, target) {
+  const { method, url: path, headers } = incoming
+  const outgoing = request({
+    ...target,
+    method,
+    path,
+    headers,
+    agent: false,
+    timeout: 15_000
+  })
+  outgoing.on('timeout', () => outgoing.destroy(new Error('no answer')))
+  outgoing.end(body)
+  const [response] = await once(outgoing, 'response')
+  return { response, body: await buffer(response) }
+}
+
+/**
+ * Stands in for a phone that has joined a setup network. A request goes to the
+ * point whose code it carries. Any other goes to the first point that answers,
+ * so that the refusal is a real point's.
+ *
+ * @param points `{setupCode, target()}`, where `target` gives the options of
+ *   `http.request` that reach the point's setup endpoint, or null for none
+ */
+export function createSetupRelay(points) {
+  async function relay(incoming, outgoing) {
+    const body = await buffer(incoming)
+    const code = cleanCode(CODE_FIELD.exec(body)?.[1] ?? '')
+    const named = points.filter((point) => point.setupCode === code)
+    for (const point of named.length > 0 ? named : points) {
+      const target = await point.target()
+      const answer =
+        target && (await forward(incoming, body, target).catch(() => null))
+      if (!answer) continue
+      outgoing.writeHead(answer.response.statusCode, answer.response.headers)
+      return outgoing.end(answer.body)
+    }
+    outgoing.writeHead(incoming.method === 'OPTIONS' ? 204 : 502, {
+      'access-control-allow-origin': '*',
+      'access-control-allow-headers': 'content-type',
+      'content-type': 'application/json'
+    })
+    outgoing.end(
+      JSON.stringify({
+        ok: false,
+        error: 'not_found',
+        message:
+          'No point with that code is in setup mode. It is set up already, or switched off.'
+      })
+    )
+  }
+  return createServer((incoming, outgoing) =>
+    relay(incoming, outgoing).catch((error) => outgoing.destroy(error))
+  )
+}

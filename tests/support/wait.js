@@ -1,0 +1,24 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
+export { sleep }
+
+/**
+ * Resolves with the first truthy result of `probe`. A probe that throws counts
+ * as not yet, and its error is the cause if time runs out.
+ */
+export async function until(
+  probe,
+  { timeout = 30_000, every = 100, what = probe } = {}
+) {
+  const deadline = Date.now() + timeout
+  for (let cause; ; await sleep(every)) {
+    try {
+      const result = await probe()
+      if (result) return result
+    } catch (error) {
+      cause = error
+    }
+    if (Date.now() > deadline)
+      throw new Error(`Waited ${timeout} ms for: ${what}`, { cause })
+  }
+}
