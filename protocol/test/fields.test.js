@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict'
+import { randomInt } from 'node:crypto'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { isSafeServer, readUrl } from '../addresses.js'
+import { CODE_ALPHABET, groupCode, makeGuestPassword } from '../codes.js'
+import { parse } from '../errors.js'
+import * as fields from '../fields.js'
+import { makeAppLink, makeLink, readLink } from '../links.js'
+import { setupNetwork } from '../setup.js'
+import { SEEDED } from './support.js'
+
+const refused = (schema, value, message) =>
+  assert.throws(() => parse(schema, value), { code: 'invalid', message })
+
+test('W1, W2: a Wi-Fi name is 1 to 32 bytes, kept exactly', () => {
+  for (const name of ['🌝'.repeat(8), 'Flat #2=home', ' spaced ', 'x']) {
+    assert.equal(parse(fields.ssid, name), name)
+  }
+  refused(fields.ssid, '🌝'.repeat(9), /at most 32/)
+  refused(fields.ssid, '', /Enter a Wi-Fi name/)
+  refused(fields.ssid, 'two\nlines', /line breaks/)
+  refused(fields.ssid, 'half\ud83c', /control characters/)
+})
+
+test('a password is 8 to 63 printable ASCII characters, kept exactly', () => {
+  for (const password of [
+    ' padded ',
+    'x'.repeat(63),
+    makeGuestPassword(randomInt)
+  ]) {
+    assert.equal(parse(fields.password, password), password)
+  }
+  refused(fields.password, '1234567', /8 to 63/)
+  refused(fields.password, 'x'.repeat(64), /8 to 63/)
+  refused(fields.password, 'pässwörter', /printable ASCII/)
+  refused(fields.password, 'password\n', /printable ASCII/)
+})
+
+test('names, addresses and zones are read as people type them', () => {
+  assert.equal(parse(fields.name, '  <b>"{{x}}" 100%\r\n'), '<b>"{{x}}" 100%')
+  assert.equal(parse(fields.email, ' Sam@Example.COM\n'), 'sam@example.com')
+  assert.equal(parse(fields.timeZone, ' Europe/Berlin '), 'Europe/Berlin')
+  refused(fields.name, 'x'.repeat(65), /at most 64/)
+  refused(fields.name, 'a\0b', /control characters/)
+  refused(fields.email, 'sam@', /e-mail address/)
+  refused(fields.timeZone, 'Mars/Olympus', /time zone/)
+})
+
+const setupCode = fc.string({
+  unit: fc.constantFrom(...CODE_ALPHABET),
+  minLength: 12,
+  maxLength: 12
+})
+
+test('a setup code is read whatever its case, spaces and dashes', () => {
+  const gap = fc.constantFrom('', ' ', '-', ' - ', '\u2013', '\u00a0', '\r\n')
+  fc.assert(
+    fc.property(setupCode, gap, (code, between) => {
+      const typed = ` ${groupCode(code).toLowerCase().replaceAll('-', between)}\n`
+      assert.equal(parse(fields.setupCode, typed), code)
+      assert.match(setupNetwork(code).ssid, /^HomeWiFi-Setup-[0-9A-F]{4}$/)
+    }),
+    SEEDED
+  )
+  refused(fields.setupCode, 'ACDE-FGHJ', /12 letters and digits/)
+})
+
+test('plain HTTP is safe only inside the home', () => {
+  const safe = [
+    'wifi.example.com',
+    'HTTPS://8.8.8.8',
+    'http://192.168.1.9:8470/app/',
+    'localhost:1',
+    'http://[fd00::1]',
+    'http://homewifi.home.arpa'
+  ]
+  const unsafe = [
+    'http://wifi.example.com',
+    'http://203.0.113.10',
+    'http://134744072',
+    'http://[2001:db8::1]',
+    'http://10.0.0.1@example.com',
+    'http://10.0.0.1.example.com',
+    'ftp://nas.lan',
+    ''
+  ]
+  assert.deepEqual(safe.filter(isSafeServer), safe)
+  assert.deepEqual(unsafe.filter(isSafeServer), [])
+  assert.equal(
+    readUrl(' WiFi.Example.com/app/#x \n').origin,
+    'https://wifi.example.com'
+  )
+})
+
+test('a link is found again in the text around it', () => {
+  const server = 'https://wifi.example.com:8443'
+  fc.assert(
+    fc.property(
+      fc.uuid(),
+      fc.constantFrom(makeLink, makeAppLink),
+      (id, make) => {
+        const found = readLink(
+          `Join my Wi-Fi: ${make('invite', id, server)}\nSee you.`
+        )
+        assert.deepEqual(found, { kind: 'invite', value: id, server })
+      }
+    ),
+    SEEDED
+  )
+  assert.deepEqual(readLink(makeLink('setup', 'acde-fghj-kmnp')), {
+    kind: 'setup',
+    value: 'ACDEFGHJKMNP',
+    server: null
+  })
+})
+
+test('no text makes a reader throw', () => {
+  const part = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('http://', '#key=', '[', ']', ':', '.', '/', '1')
+  )
+  fc.assert(
+    fc.property(fc.array(part), (parts) => {
+      const text = parts.join('')
+      assert.ok(
+        [readUrl(text), readLink(text)].every(
+          (read) => typeof read === 'object'
+        )
+      )
+      assert.ok(
+        fields.cleanText(text).trim() === '' ||
+          fields.name.safeParse(fields.cleanText(text)).success
+      )
+    }),
+    { ...SEEDED, numRuns: 1000 }
+  )
+})
