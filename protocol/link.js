@@ -1,5 +1,6 @@
 // The messages that an agent sends over its link. docs/agent-link.md explains them.
 import * as z from 'zod/mini'
+import { CHECK_MESSAGES } from './checks.js'
 import * as fields from './fields.js'
 import { LIMITS } from './limits.js'
 import { homeState } from './state.js'
@@ -47,7 +48,21 @@ export const health = z.object({
   )
 })
 
+/** What a `command` or a `sync` asks a point to hold. */
+export const proposal = z.object({ revision: count, state: homeState })
+
+/** One of the home's points, as a hello's answer and `peers` list them. */
+export const peer = z.object({
+  id: z.string(),
+  role: z.string(),
+  macs: z._default(z.array(fields.mac), () => []),
+  address: orNull(z.ipv4()),
+  online: flag
+})
+
 export const AGENT_MESSAGES = {
+  ...CHECK_MESSAGES,
+
   hello: z.object({
     serial: text(64),
     setupCode: fields.setupCode,

@@ -1,0 +1,222 @@
+// The agent: takes a point from setup mode into a home, and back on a reset.
+//
+//   setup ──request──▶ joining ──the server confirms──▶ primary or mesh
+//     ▲                   │ refused, or 120 s                 │ reset order
+//     └───────────────────┴───────────────────────────────────┘
+import { setTimeout as sleep } from 'node:timers/promises'
+import { isDeepStrictEqual } from 'node:util'
+import { Refusal, parse } from '#protocol/errors.js'
+import {
+  SETUP_ADDRESS,
+  SETUP_PORT,
+  setupNetwork,
+  setupRequest
+} from '#protocol/setup.js'
+import { eraseHome, identityIn, saveIdentity } from './identity.js'
+import { saveRefusal, seedState } from './keeper.js'
+import { startMember } from './member.js'
+import { setupPlan } from './plan.js'
+import { listenForSetup } from './setup/endpoint.js'
+import { createCodeGuard, homeOf, serverOf } from './setup/request.js'
+import { openStore } from './store.js'
+import { createQueue } from './system/serial.js'
+import { AGENT_TIMES } from './times.js'
+
+/** Time for a last reply or ack to leave, before the network under it changes. */
+const LAST_WORD = 200
+
+/**
+ * Resolves once the first plan holds and, in setup mode, the endpoint listens.
+ * The options after `log` are for the simulated router and for tests: with a
+ * null `listen`, setup requests come only through the `setUp` that is returned.
+ */
+export async function startAgent({
+  config,
+  system,
+  log,
+  store,
+  times,
+  listen = { host: SETUP_ADDRESS, port: SETUP_PORT },
+  instruments
+}) {
+  store ??= await openStore(config.dataDir)
+  times = { ...AGENT_TIMES, ...times }
+  const { home: savedHome, ...label } = await identityIn(store)
+  const { macs } = await system.start()
+  const checkCode = createCodeGuard(
+    label.setupCode,
+    () => system.clock().uptime
+  )
+  const inTurn = createQueue()
+  let home = savedHome
+  let member = null
+  let endpoint = null
+  let joining = false
+  let stopped = false
+  let timer
+  /** The latest setup request, the home that it made and, if it failed, why. */
+  let attempt = null
+
+  /** Queues a change of mode that nobody waits on. */
+  const later = (step) =>
+    inTurn(() => stopped || step()).catch((error) =>
+      log.error({ err: error }, 'cannot change mode')
+    )
+
+  /** The same after a wait, unless another such step has replaced it by then. */
+  function schedule(wait, step) {
+    clearTimeout(timer)
+    const own = setTimeout(() => later(() => timer === own && step()), wait)
+    timer = own
+  }
+
+  async function openEndpoint() {
+    if (listen) endpoint ??= await listenForSetup({ ...listen, setUp, log })
+  }
+
+  async function leaveHome() {
+    clearTimeout(timer)
+    timer = null
+    member?.hangUp()
+    await member?.halt()
+    member = null
+  }
+
+  async function enterSetup() {
+    await leaveHome()
+    home = null
+    joining = false
+    await system.apply(setupPlan(label.setupCode))
+    await openEndpoint()
+    log.info('in setup mode')
+  }
+
+  const startOver = () => eraseHome(store, label).finally(enterSetup)
+
+  async function giveUp(failure) {
+    if (!home?.agentToken) return
+    log.warn(`setup failed: ${failure.message}`)
+    if (attempt) attempt.failure = failure
+    await leaveHome()
+    await startOver()
+  }
+
+  async function endJoining() {
+    joining = false
+    attempt = null
+    await endpoint?.close()
+    endpoint = null
+    await member.reframe()
+  }
+
+  async function claim() {
+    if (!home.agentToken) return
+    await saveIdentity(store, { ...label, home: { ...home, agentToken: null } })
+    home = { ...home, agentToken: null }
+    log.info(`set up as the ${home.role} point of ${home.networkId}`)
+    schedule(times.setupLinger, endJoining)
+  }
+
+  /** The disk forgets first, so that no crash can undo a reset that was acked. */
+  async function reset() {
+    log.info('reset by order of the server')
+    attempt = null
+    later(() => sleep(LAST_WORD).then(enterSetup))
+    await member.halt()
+    await eraseHome(store, label)
+  }
+
+  async function enterHome() {
+    const { role, backhaul, credential } = home
+    const serverUrl = serverOf(config, home.serverUrl)
+    const ifCurrent = (step) => () =>
+      inTurn(() =>
+        !stopped && home?.credential === credential ? step() : null
+      )
+    let reason = 'no answer'
+    joining = home.agentToken !== null
+    member = await startMember({
+      ...{ config, system, store, log, times, instruments },
+      point: { ...label, macs },
+      home: () => home,
+      frame: () => ({
+        mode: joining ? 'joining' : role,
+        role,
+        setup: joining ? setupNetwork(label.setupCode) : null,
+        backhaul,
+        serverUrl
+      }),
+      events: {
+        claimed: ifCurrent(claim),
+        reset: ifCurrent(reset),
+        down(cause) {
+          reason = cause.message
+          if (cause.code !== 'unauthorized' || !joining) return
+          const message = `${serverUrl} does not know this setup. It was cancelled, or it expired.`
+          const failure = new Refusal('server_unreachable', message)
+          later(() => home?.credential === credential && giveUp(failure))
+        }
+      }
+    })
+    if (!joining) return
+    schedule(times.setup, () => {
+      const message = `The point could not reach ${serverUrl} (${reason}). Check its cable.`
+      return giveUp(new Refusal('server_unreachable', message))
+    })
+    await openEndpoint()
+  }
+
+  async function accept(request) {
+    const reply = { ok: true, serial: label.serial }
+    const { failure, request: before } = attempt ?? {}
+    if (home && isDeepStrictEqual(request, before)) return reply
+    if (home && !home.agentToken) throw new Refusal('already_set_up')
+    if (failure && before.agentToken === request.agentToken) {
+      attempt.failure = null
+      throw failure
+    }
+
+    const next = homeOf(request, config, home ?? attempt?.home)
+    await leaveHome()
+    try {
+      await seedState(store, next)
+      await saveIdentity(store, { ...label, home: next.home })
+    } catch (error) {
+      log.error({ err: error }, 'cannot save the setup')
+      later(startOver)
+      throw saveRefusal(error)
+    }
+    home = next.home
+    attempt = { request, home, failure: null }
+    later(async () => {
+      // Starting the home's Wi-Fi can interrupt the setup network.
+      await sleep(LAST_WORD)
+      if (home === next.home) await enterHome()
+    })
+    return failure ? { ...reply, previousFailure: failure.toJSON() } : reply
+  }
+
+  async function setUp(body) {
+    const request = parse(setupRequest, body)
+    checkCode(request.setupCode)
+    return inTurn(() => accept(request))
+  }
+
+  async function stop() {
+    stopped = true
+    await inTurn(async () => {
+      await leaveHome()
+      await endpoint?.close()
+      endpoint = null
+      await system.stop()
+    })
+  }
+
+  try {
+    await inTurn(home ? enterHome : enterSetup)
+  } catch (error) {
+    await stop()
+    throw error
+  }
+  return { ...label, setUp, stop, setupUrl: () => endpoint?.url ?? null }
+}

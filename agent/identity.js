@@ -1,0 +1,79 @@
+// Who this point is, and which home it belongs to. It is kept apart from the
+// home's state, and twice, so that no damaged file can put a point in setup mode.
+import { randomBytes, randomInt } from 'node:crypto'
+import * as z from 'zod/mini'
+import { SETUP_CODE_LENGTH, makeCode } from '#protocol/codes.js'
+import * as fields from '#protocol/fields.js'
+import { backhaul } from '#protocol/state.js'
+import { eraseState } from './keeper.js'
+import { openStore } from './store.js'
+import { eraseLedger } from './usage/ledger.js'
+
+const COPIES = ['identity', 'identity.spare']
+
+const identitySchema = z.object({
+  serial: z.string(),
+  setupCode: fields.setupCode,
+  /** Null in setup mode. */
+  home: z.nullable(
+    z.object({
+      networkId: fields.id,
+      role: z.enum(['primary', 'mesh']),
+      room: z.nullable(z.string()),
+      serverUrl: z.string(),
+      backhaul,
+      credential: z.string(),
+      /** Null once the server has confirmed the credential. */
+      agentToken: z.nullable(z.string())
+    })
+  )
+})
+
+export async function saveIdentity(store, identity) {
+  for (const name of COPIES) await store.write(name, identity)
+}
+
+/** The identity in a store, made if there is none and mended if one copy is bad. */
+export async function identityIn(store) {
+  const copies = await Promise.allSettled(
+    COPIES.map((name) => store.read(name, identitySchema))
+  )
+  const found = copies.find(({ value }) => value)?.value
+  const bad = copies.findIndex(({ reason }) => reason)
+  if (!found && bad >= 0) {
+    throw new Error(
+      `Cannot read ${store.describe(COPIES[bad])}: ${copies[bad].reason.message}. ` +
+        'Restore it, or delete both identity files to start again with a new label.'
+    )
+  }
+  if (found) {
+    // A full disk must not stop a point that still knows who it is.
+    const damaged = COPIES.filter((name, index) => !copies[index].value)
+    await Promise.allSettled(damaged.map((name) => store.write(name, found)))
+    return found
+  }
+  const made = {
+    serial: `HW-${randomBytes(5).toString('hex').toUpperCase()}`,
+    setupCode: makeCode(SETUP_CODE_LENGTH, randomInt),
+    home: null
+  }
+  await saveIdentity(store, made)
+  return made
+}
+
+/** Erases all that a store knows of a home. The label stays valid. */
+export async function eraseHome(store, identity) {
+  await eraseLedger(store)
+  await eraseState(store)
+  await saveIdentity(store, { ...identity, home: null })
+}
+
+/** Resolves `{serial, setupCode, home}`. */
+export const loadIdentity = async (dataDir) =>
+  identityIn(await openStore(dataDir))
+
+/** A factory reset, for when the agent is not running. */
+export async function forgetHome(dataDir) {
+  const store = await openStore(dataDir)
+  await eraseHome(store, await identityIn(store))
+}

@@ -1,0 +1,129 @@
+// The point's one connection to the server. It retries by itself, because
+// socket.io gives up after a refused handshake, and it never sends late,
+// because socket.io would keep what is sent offline and replay it stale.
+import { io } from 'socket.io-client'
+import { Refusal, isErrorCode } from '#protocol/errors.js'
+import { AGENT_NAMESPACE } from '#protocol/link.js'
+
+const refusalOf = ({ error, message }) =>
+  new Refusal(isErrorCode(error) ? error : 'internal', message)
+
+/** Doubles up to the longest wait, and spreads a fleet over the second half. */
+export function retryDelay(failures, times, random = Math.random) {
+  const most = Math.min(times.firstRetry * 2 ** failures, times.longestRetry)
+  return (most * (1 + random())) / 2
+}
+
+/**
+ * @param auth gives the handshake's `auth`
+ * @param greet says hello over the new connection; the link is up once it resolves
+ * @param onDown hears why an attempt failed or a connection ended
+ */
+export function createLink({ url, auth, greet, onUp, onDown, log, times }) {
+  const handlers = new Map()
+  let socket = null
+  let up = false
+  let muted = false
+  let failures = 0
+  let timer
+
+  function drop(own, cause) {
+    if (own !== socket) return
+    // One line for each outage, not for each attempt.
+    if (up || failures === 0) log.warn(`no link to ${url}: ${cause.message}`)
+    close()
+    if (muted) return
+    timer = setTimeout(connect, retryDelay(failures++, times))
+    onDown(cause)
+  }
+
+  function close() {
+    const old = socket
+    socket = null
+    up = false
+    clearTimeout(timer)
+    old?.disconnect()
+  }
+
+  async function dispatch(event, ...args) {
+    const ack = typeof args.at(-1) === 'function' ? args.pop() : null
+    try {
+      const answer = await handlers.get(event)?.(args[0])
+      ack?.(answer ?? { ok: true })
+    } catch (error) {
+      log.error({ err: error }, `cannot handle "${event}" from the server`)
+      ack?.(error instanceof Refusal ? error : new Refusal('apply_failed'))
+    }
+  }
+
+  async function welcome(own) {
+    try {
+      await greet()
+      if (own !== socket || muted) return
+      clearTimeout(timer)
+      up = true
+      failures = 0
+      log.info(`linked to ${url}`)
+      onUp()
+    } catch (error) {
+      drop(own, error)
+    }
+  }
+
+  function connect() {
+    const own = io(url + AGENT_NAMESPACE, {
+      auth: auth(),
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true
+    })
+    socket = own
+    timer = setTimeout(drop, times.answer, own, new Error('no answer'))
+    own.on('connect', () => welcome(own))
+    own.on('disconnect', (reason) => drop(own, new Error(reason)))
+    own.on('connect_error', ({ data, description, message }) =>
+      drop(
+        own,
+        data?.error
+          ? refusalOf(data)
+          : new Error(description?.message || message)
+      )
+    )
+    own.onAny((...args) => own === socket && !muted && dispatch(...args))
+  }
+
+  return {
+    start: connect,
+    stop: close,
+    isUp: () => up && !muted,
+
+    /** Takes no more messages and makes no new connection. Acks still leave. */
+    mute() {
+      muted = true
+      clearTimeout(timer)
+    },
+
+    /** Sets the one handler of a server's message. What it returns is the ack. */
+    handle: (event, handler) => void handlers.set(event, handler),
+
+    /** Sends now or never. */
+    send(event, message) {
+      if (socket?.connected) socket.emit(event, message)
+    },
+
+    /** Resolves to the ack. A server that does not answer loses the connection. */
+    async request(event, message) {
+      const own = socket
+      if (!own?.connected) throw new Refusal('server_unreachable')
+      const answer = await own
+        .timeout(times.answer)
+        .emitWithAck(event, message)
+        .catch((error) => {
+          drop(own, error)
+          throw new Refusal('server_unreachable', undefined, { cause: error })
+        })
+      if (answer?.error) throw refusalOf(answer)
+      return answer
+    }
+  }
+}

@@ -1,0 +1,137 @@
+// A point's life in a home: its state, its link, and all that talks over it.
+import * as z from 'zod/mini'
+import { parse } from '#protocol/errors.js'
+import { peer } from '#protocol/link.js'
+import manifest from '../package.json' with { type: 'json' }
+import { createChecks } from './check/index.js'
+import { startKeeper } from './keeper.js'
+import { createLink } from './link.js'
+import { createReports } from './reports.js'
+import { startMeter } from './usage/meter.js'
+
+/**
+ * @param point `{serial, setupCode, macs}`
+ * @param home gives the identity's home, which changes when it is claimed
+ * @param frame gives the fields of a plan that are not the state's
+ * @param events `claimed()`, `down(cause)` and `reset()`, for the agent
+ */
+export async function startMember({ point, home, frame, events, ...parts }) {
+  const { config, system, log, times, instruments } = parts
+  const { role, credential } = home()
+  const { serverUrl } = frame()
+  let stopped = false
+  let watched = false
+  let alarm
+
+  const link = createLink({
+    url: serverUrl,
+    auth: () => ({ credential, agentToken: home().agentToken ?? undefined }),
+    greet,
+    onUp() {
+      meter?.watch(watched)
+      changed()
+    },
+    onDown(cause) {
+      if (watched) meter?.watch(false)
+      watched = false
+      events.down(cause)
+    },
+    log,
+    times
+  })
+  const keeper = await startKeeper({ ...parts, role, frame, onChange: changed })
+  const reports = createReports({ ...parts, keeper, link, role })
+  const meter =
+    role === 'primary' ? await startMeter({ ...parts, keeper, link }) : null
+  const checks = createChecks({
+    config,
+    system,
+    instruments,
+    log,
+    send: link.request,
+    home: () => ({ serverUrl, credential, role, peers: keeper.held().peers })
+  })
+
+  /** Sets the alarm for the next bedtime or end time, and reports what is new. */
+  function changed() {
+    if (stopped) return
+    clearTimeout(alarm)
+    const wait = keeper.dueIn()
+    // The heartbeat sets it again long before a far time comes.
+    if (wait !== null && wait <= 2 * times.heartbeat) {
+      alarm = setTimeout(keeper.tick, wait)
+    }
+    // After the reply, when a command is the cause.
+    setImmediate(reports.flush)
+  }
+
+  async function greet() {
+    const { revision, state } = keeper.held()
+    const sentAt = performance.now()
+    const answer = await link.request('hello', {
+      ...point,
+      ...reports.begin(),
+      firmware: manifest.version,
+      room: home().room,
+      state: role === 'primary' && revision > 0 ? state : null
+    })
+    if (answer.reset === true) return events.reset()
+    keeper.clock.hear(answer.now, performance.now() - sentAt)
+    // A `watch` can overtake this answer.
+    watched ||= answer.watched === true
+    await Promise.all([setPeers(answer), events.claimed()])
+  }
+
+  async function setPeers({ peers }) {
+    await keeper.setPeers(parse(z.array(peer), peers))
+    if (!stopped) checks.follow()
+  }
+
+  link.handle('command', async (command) => {
+    const reply = await keeper.command(command)
+    if (!reply) return
+    const applied = reply.status === 'applied'
+    if (applied && command.kind === 'runCheck' && !stopped) {
+      checks.start(command.payload)
+    }
+    link.send('reply', reply)
+    if (applied && link.isUp()) reports.replied(command.revision)
+  })
+  link.handle('sync', async (message) => void (await keeper.sync(message)))
+  link.handle('peers', setPeers)
+  link.handle('reset', events.reset)
+  for (const [name, answer] of Object.entries(checks.answers)) {
+    link.handle(name, answer)
+  }
+  link.handle('watch', (message) => {
+    watched = message.watched === true
+    meter?.watch(watched)
+  })
+
+  const heart = setInterval(() => {
+    reports.beat().then(changed)
+    meter?.beat()
+    keeper.tick()
+    keeper.keepSpare()
+  }, times.heartbeat)
+  system.on('change', reports.flush)
+  changed()
+  link.start()
+
+  return {
+    reframe: keeper.reframe,
+
+    /** Ends all that writes to the disk. The link stays, to carry a last ack. */
+    async halt() {
+      if (stopped) return
+      stopped = true
+      clearInterval(heart)
+      clearTimeout(alarm)
+      system.off('change', reports.flush)
+      link.mute()
+      await Promise.all([checks.stop(), meter?.stop(), keeper.stop()])
+    },
+
+    hangUp: link.stop
+  }
+}

@@ -1,0 +1,131 @@
+// Tells the server what has changed: health, devices and this point's clients.
+// One report is on its way at a time, so a flood costs only a larger batch.
+import { setTimeout as sleep } from 'node:timers/promises'
+import { LIMITS } from '#protocol/limits.js'
+import { controlledMacs } from '#protocol/state.js'
+
+const MOST_PROBLEMS = 16
+
+/** Past the limit, a newcomer never displaces a controlled or known device. */
+function withinLimit(devices, state, known) {
+  if (devices.length <= LIMITS.devices) return devices
+  const controlled = controlledMacs(state)
+  const rank = ({ mac }) => (controlled.has(mac) ? 0 : known?.has(mac) ? 1 : 2)
+  return [...devices].sort((a, b) => rank(a) - rank(b)).slice(0, LIMITS.devices)
+}
+
+/** The `devices` message that leads from one list to the next, or null. */
+export function deviceReport(before, after) {
+  const full = { full: true, devices: [...after.values()] }
+  if (!before) return full
+  const differs = (device) =>
+    JSON.stringify(device) !== JSON.stringify(before.get(device.mac))
+  const devices = [
+    ...full.devices.filter(differs),
+    ...[...before.values()]
+      .filter(({ mac }) => !after.has(mac))
+      .map((device) => ({ ...device, online: false }))
+  ]
+  if (devices.length > LIMITS.devices) return full
+  return devices.length > 0 ? { full: false, devices } : null
+}
+
+export function createReports({ system, keeper, link, role, log, times }) {
+  /** What the server has been told. Whatever is missing is sent in full. */
+  let told = {}
+  let running = false
+  let again = false
+
+  function status() {
+    const { health } = system.observe()
+    const problems = [...keeper.problems(), ...(health.problems ?? [])]
+    return {
+      revision: keeper.held().revision,
+      health: { ...health, problems: problems.slice(0, MOST_PROBLEMS) }
+    }
+  }
+
+  async function heartbeat() {
+    const message = status()
+    told.revision = message.revision
+    told.health = JSON.stringify(message.health)
+    const sentAt = performance.now()
+    const { now } = await link.request('heartbeat', message)
+    keeper.clock.hear(now, performance.now() - sentAt)
+  }
+
+  /** Sends one kind of report, and forgets what was told if that fails. */
+  async function tell(kind, message, summary) {
+    const own = told
+    own[kind] = undefined
+    await link.request(kind, message)
+    own[kind] = summary
+  }
+
+  /** Resolves to whether there was anything to say. */
+  async function sendChanges() {
+    const observed = system.observe()
+    const limited = (list) =>
+      withinLimit(list, keeper.held().state, told.devices)
+    const sending = []
+    if (role === 'primary') {
+      const devices = new Map(
+        limited(observed.devices).map((device) => [device.mac, { ...device }])
+      )
+      const report = deviceReport(told.devices, devices)
+      if (report) sending.push(tell('devices', report, devices))
+    }
+    const clients = limited(observed.clients)
+    const summary = JSON.stringify(clients)
+    if (summary !== told.clients) {
+      sending.push(tell('clients', { clients }, summary))
+    }
+    const { revision, health } = status()
+    if (revision !== told.revision || JSON.stringify(health) !== told.health) {
+      sending.push(heartbeat())
+    }
+    await Promise.all(sending)
+    return sending.length > 0
+  }
+
+  const logFailure = (error) => log.warn(`a report failed: ${error.message}`)
+
+  /** Sends what is new. After a failure, the next heartbeat tries again. */
+  async function flush() {
+    again = true
+    if (running) return
+    running = true
+    try {
+      while (again && link.isUp()) {
+        again = false
+        if (await sendChanges()) await sleep(times.report, null, { ref: false })
+      }
+    } catch (error) {
+      logFailure(error)
+    } finally {
+      running = false
+    }
+  }
+
+  return {
+    flush,
+
+    /** A hello's revision and health. The server is taken to know nothing else. */
+    begin() {
+      const { revision, health } = status()
+      told = { revision, health: JSON.stringify(health) }
+      return { revision, health }
+    },
+
+    /** An `applied` reply has carried this revision, so no heartbeat need follow. */
+    replied(revision) {
+      told.revision = revision
+    },
+
+    async beat() {
+      if (!link.isUp()) return
+      await heartbeat().catch(logFailure)
+      flush()
+    }
+  }
+}

@@ -1,0 +1,78 @@
+// The HTTP side of the setup request.
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import { Refusal } from '#protocol/errors.js'
+import { LIMITS, SECOND } from '#protocol/limits.js'
+import { SETUP_PATH } from '#protocol/setup.js'
+
+// The browser app asks from its server's origin. The setup code is the guard.
+const HEADERS = {
+  'access-control-allow-origin': '*',
+  'access-control-allow-methods': 'GET, POST',
+  'access-control-allow-headers': 'content-type',
+  'access-control-allow-private-network': 'true',
+  'cache-control': 'no-store',
+  connection: 'close'
+}
+
+async function readJson(request) {
+  const chunks = []
+  let size = 0
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    size += chunk.length
+    if (size > LIMITS.requestBytes) throw new Refusal('too_large')
+    chunks.push(chunk)
+  }
+  try {
+    return JSON.parse(Buffer.concat(chunks).toString())
+  } catch {
+    throw new Refusal('invalid', 'The setup request must be JSON.')
+  }
+}
+
+// Linux answers for an address on every interface, so binding is not enough.
+const subnetOf = (address = '') => address.replace(/\.\d+$/, '')
+
+async function answer(request, setUp) {
+  if (request.url.split('?')[0] !== SETUP_PATH) {
+    throw new Refusal('not_found', `Send the request to POST ${SETUP_PATH}.`)
+  }
+  // A GET tells the phone that it has reached a point.
+  if (request.method !== 'POST') return { ok: true }
+  return setUp(await readJson(request))
+}
+
+/** Serves `setUp(body)` to the neighbours of `host`. Resolves `{url, close}`. */
+export async function listenForSetup({ host, port, setUp, log }) {
+  const server = createServer(async (request, response) => {
+    if (request.method === 'OPTIONS') {
+      return response.writeHead(204, HEADERS).end()
+    }
+    const send = (status, body) =>
+      response
+        .writeHead(status, { ...HEADERS, 'content-type': 'application/json' })
+        .end(JSON.stringify(body))
+    try {
+      send(200, await answer(request, setUp))
+    } catch (error) {
+      const known = error instanceof Refusal
+      if (!known) log.error({ err: error }, 'a setup request failed')
+      const refusal = known ? error : new Refusal('apply_failed')
+      send(refusal.status, { ok: false, ...refusal.toJSON() })
+    }
+  })
+  server.maxConnections = 32
+  server.setTimeout(15 * SECOND)
+  server.on('connection', (socket) => {
+    if (subnetOf(socket.remoteAddress) !== subnetOf(host)) socket.destroy()
+  })
+  await once(server.listen(port, host), 'listening')
+  return {
+    url: `http://${host}:${server.address().port}${SETUP_PATH}`,
+    async close() {
+      const closed = once(server.close(), 'close')
+      server.closeAllConnections()
+      await closed
+    }
+  }
+}

@@ -1,0 +1,15 @@
+import { MINUTE, SECOND, TIMES } from '#protocol/limits.js'
+
+/** The agent's periods, in milliseconds. Tests may shorten them. */
+export const AGENT_TIMES = {
+  ...TIMES,
+  /** How long the setup network outlives the claim, for a phone that asks again. */
+  setupLinger: 5 * SECOND,
+  firstRetry: SECOND / 2,
+  longestRetry: 15 * SECOND,
+  /** How long the server has to answer before the link counts as dead. */
+  answer: 15 * SECOND,
+  /** The least time between two reports, so that a flood travels in batches. */
+  report: SECOND / 4,
+  unwatchedUsage: 5 * MINUTE
+}

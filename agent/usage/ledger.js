@@ -1,0 +1,219 @@
+// Counts each byte once. Bytes go on the open page, and a page is closed when
+// its hour or the system's counter epoch ends. The server keeps the highest
+// total that it has seen for a page and device, so sending again is harmless.
+//
+// The open page is saved together with the counters that it includes. After a
+// crash, all that the kernel has counted since lands on that same page, and so
+// covers whatever had been sent but not saved. That is why a page is never
+// sent before the disk knows of it and of its hour.
+import { randomBytes } from 'node:crypto'
+import * as z from 'zod/mini'
+import { LIMITS, MINUTE } from '#protocol/limits.js'
+import { USAGE_ROWS } from '#protocol/link.js'
+import { hourStart } from '#protocol/time.js'
+import { readOrNull } from '../store.js'
+import { deviceGrowth, heaviest } from './counts.js'
+
+const INDEX = 'usage'
+const fileOf = (page) => `usage.${page.id}`
+
+/** Until the server gives the time, pages are this short and have no hour. */
+const SLICE = 15 * MINUTE
+
+/** 41 days of hours, or 10 days of slices. */
+export const MOST_PAGES = 1000
+
+const count = z.int().check(z.gte(0))
+const totals = z.array(z.tuple([z.string(), count, count]))
+const pageSchema = z.object({
+  id: z.string().check(z.regex(/^[0-9a-f]{12}$/)),
+  hour: z.nullable(count),
+  bootId: z.string(),
+  /** The uptime at its first and last reading, and the clock at its first. */
+  from: z.number(),
+  to: z.number(),
+  time: z.number()
+})
+const indexSchema = z.object({
+  epoch: z.string(),
+  counters: totals,
+  open: pageSchema,
+  totals,
+  closed: z.array(pageSchema)
+})
+const pageFile = z.object({ totals })
+
+const pack = (map) => [...map].map(([mac, { down, up }]) => [mac, down, up])
+const unpack = (list) =>
+  new Map(list.map(([mac, down, up]) => [mac, { down, up }]))
+
+export async function eraseLedger(store) {
+  // An index that cannot be read names no pages, and goes all the same.
+  const [{ value }] = await Promise.allSettled([store.read(INDEX, indexSchema)])
+  for (const page of value ? [...value.closed, value.open] : []) {
+    await store.remove(fileOf(page))
+  }
+  await store.remove(INDEX)
+}
+
+const rowsOf = ({ id, hour }, list) =>
+  list.map(([mac, bytesDown, bytesUp]) => ({
+    mac,
+    epoch: id,
+    hour,
+    bytesDown,
+    bytesUp
+  }))
+
+/** Its calls must not overlap. Each `now` is a reading of the home's clock. */
+export async function openLedger({ store, log }) {
+  const saved = await readOrNull(store, INDEX, indexSchema, log)
+  let epoch = saved?.epoch
+  let counters = unpack(saved?.counters ?? [])
+  let open = saved?.open
+  let openTotals = unpack(saved?.totals ?? [])
+  let closed = saved?.closed ?? []
+  /** The totals of closed pages that have no file yet. */
+  const unwritten = new Map()
+  /** The open page's devices whose totals the server may lack. */
+  let unsent = new Set(openTotals.keys())
+  let sendable = datedIds()
+  let changed = false
+
+  function datedIds() {
+    const dated = [...closed, open].filter((page) => page?.hour != null)
+    return new Set(dated.map((page) => page.id))
+  }
+
+  function add(growth) {
+    for (const [mac, { down, up }] of growth) {
+      const total = openTotals.get(mac) ?? { down: 0, up: 0 }
+      openTotals.set(mac, { down: total.down + down, up: total.up + up })
+      unsent.add(mac)
+      changed = true
+    }
+    // A flood of made-up addresses moves few bytes each.
+    if (openTotals.size > USAGE_ROWS) {
+      openTotals = new Map(heaviest([...openTotals], LIMITS.devices))
+      unsent = new Set(openTotals.keys())
+    }
+  }
+
+  function turnPage({ bootId, uptime, time }, hour) {
+    if (openTotals.size > 0) {
+      closed.push(open)
+      unwritten.set(open.id, pack(openTotals))
+    }
+    const id = randomBytes(6).toString('hex')
+    open = { id, hour, bootId, from: uptime, to: uptime, time }
+    openTotals = new Map()
+    unsent = new Set()
+    changed = true
+  }
+
+  /** Uptime tells how long ago a page of this boot was. Others keep their guess. */
+  function datePages(now, timeZone) {
+    for (const page of closed.filter(({ hour }) => hour === null)) {
+      const start =
+        page.bootId === now.bootId
+          ? now.time - (now.uptime - page.from)
+          : page.time
+      const middle = start + Math.min(page.to - page.from, SLICE) / 2
+      page.hour = Math.max(0, hourStart(middle, timeZone))
+      changed = true
+    }
+  }
+
+  async function discard(pages) {
+    closed = closed.filter((page) => !pages.includes(page))
+    for (const page of pages) {
+      unwritten.delete(page.id)
+      await store.remove(fileOf(page))
+      changed = true
+    }
+  }
+
+  async function totalsOf(page) {
+    if (unwritten.has(page.id)) return unwritten.get(page.id)
+    return (await readOrNull(store, fileOf(page), pageFile, log))?.totals ?? []
+  }
+
+  return {
+    /** Takes a reading of `system.counters()`. */
+    record(reading, now, timeZone) {
+      const hour =
+        now.source === 'server' ? hourStart(now.time, timeZone) : null
+      const sameEpoch = open && String(reading.epoch) === epoch
+      if (sameEpoch) {
+        add(deviceGrowth(counters, reading.devices))
+        open.to = now.uptime
+      }
+      const sliceOver =
+        hour === null &&
+        Math.floor(now.time / SLICE) !== Math.floor(open?.time / SLICE)
+      // With no ledger, nothing says which of these bytes were sent before.
+      const fresh = open && !sameEpoch
+      if (!sameEpoch || hour !== open.hour || sliceOver) turnPage(now, hour)
+      if (fresh) add(deviceGrowth(new Map(), reading.devices))
+      if (hour !== null) datePages(now, timeZone)
+      epoch = String(reading.epoch)
+      counters = reading.devices
+    },
+
+    /** Whether a page waits on a save before it can be sent. */
+    holdsBack: () =>
+      [...closed, open].some(
+        (page) => page?.hour != null && !sendable.has(page.id)
+      ),
+
+    async save() {
+      if (!changed) return
+      await discard(closed.slice(0, -MOST_PAGES))
+      for (const [id, totals] of unwritten) {
+        await store.write(fileOf({ id }), { totals })
+        unwritten.delete(id)
+      }
+      await store.write(INDEX, {
+        epoch,
+        counters: pack(counters),
+        open,
+        totals: pack(openTotals),
+        closed
+      })
+      sendable = datedIds()
+      changed = false
+    },
+
+    /**
+     * The next message's rows, oldest first, or null. Call its `settle()` once
+     * the server has stored them. `more` says that a backlog remains.
+     */
+    async nextBatch() {
+      const rows = []
+      const pages = []
+      let more = false
+      for (const page of closed.filter(({ id }) => sendable.has(id))) {
+        const totals = await totalsOf(page)
+        more = rows.length + totals.length > USAGE_ROWS
+        if (more) break
+        rows.push(...rowsOf(page, totals))
+        pages.push(page)
+      }
+      const page = open
+      const ready = sendable.has(page?.id)
+        ? [...unsent].map((mac) => [mac, openTotals.get(mac)])
+        : []
+      more ||= rows.length + ready.length > USAGE_ROWS
+      const sent = more ? [] : ready
+      if (sent.length > 0) rows.push(...rowsOf(page, pack(sent)))
+      if (rows.length === 0 && pages.length === 0) return null
+      async function settle() {
+        for (const [mac, total] of sent) {
+          if (openTotals.get(mac) === total) unsent.delete(mac)
+        }
+        await discard(pages)
+      }
+      return { rows, more, settle }
+    }
+  }
+}
