@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { SECOND } from '#protocol/limits.js'
+import { House } from '../simulated/house.js'
+import { share } from '../simulated/traffic.js'
+
+const PLAN = { role: 'primary', paused: [], priority: null, admitted: null }
+
+function startHouse(downMbps) {
+  let now = 0
+  const house = new House({
+    ...{ points: 1, devices: 5, downMbps, upMbps: 20 },
+    uptime: () => now
+  })
+  const { mac } = house.devices[0]
+  const down = () => house.counters().devices.get(mac)?.down ?? 0
+  return {
+    mac,
+    hold: (changes) => house.hold(house.points[0], { ...PLAN, ...changes }),
+    /** What the first device downloads in the coming seconds. */
+    bytesIn(seconds) {
+      const before = down()
+      now += seconds * SECOND
+      return down() - before
+    }
+  }
+}
+
+test('a pause stops traffic, and a timed one ends with no agent', () => {
+  const { mac, hold, bytesIn } = startHouse(100)
+  hold({ paused: [{ mac, seconds: 60 }] })
+  assert.equal(bytesIn(60), 0)
+  assert.ok(bytesIn(1) > 0)
+  hold({ admitted: [] })
+  assert.equal(bytesIn(60), 0)
+})
+
+test('on a full line the others yield to priority', () => {
+  const [plain, chosen] = [startHouse(1), startHouse(1)]
+  plain.hold({})
+  chosen.hold({ priority: { mac: chosen.mac, seconds: 3600 } })
+  assert.ok(chosen.bytesIn(10) > 3 * plain.bytesIn(10))
+})
+
+test('a line gives nobody more than they ask, and wastes nothing', () => {
+  const demands = fc.array(fc.nat(1000), { minLength: 1, maxLength: 8 })
+  const first = fc.integer({ min: -1, max: 0 })
+  const sum = (list) => list.reduce((a, b) => a + b)
+  const property = fc.property(
+    demands,
+    fc.nat(3000),
+    first,
+    (asked, line, first) => {
+      const given = share(asked, line, first)
+      assert.ok(given.every((rate, index) => rate <= asked[index]))
+      assert.ok(Math.abs(sum(given) - Math.min(line, sum(asked))) < 1e-6)
+    }
+  )
+  fc.assert(property, { seed: 4 })
+})
