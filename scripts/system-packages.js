@@ -14,6 +14,7 @@ const NEEDS = {
     ...LAB_PROGRAMS,
     chromium: 'chromium',
     git: 'git',
+    socat: 'socat',
     iperf3: 'iperf3'
   }
 }

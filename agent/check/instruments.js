@@ -1,5 +1,6 @@
 import { MESH_PROBE_PORT } from '#protocol/checks.js'
-import { homeBoundary, locateFarEnd } from './locate.js'
+import { homeBoundary } from './boundary.js'
+import { locateFarEnd } from './locate.js'
 import { answerMeshProbes } from './mesh-answer.js'
 import { measureMesh } from './mesh-probe.js'
 

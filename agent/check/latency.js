@@ -37,7 +37,7 @@ export function followLatency(farEnd, signal, fail) {
       askedAt = performance.now()
       const ms = await connection.ping()
       trips.push({ ms, at: performance.now() })
-      await pause(LOADED_GAP_MS, signal)
+      await pause(Math.min(500, Math.max(LOADED_GAP_MS, 2 * ms)), signal)
     }
   }
   follow().catch(fail)

@@ -1,10 +1,7 @@
 // Turns the address of a far end into a place that is known to be outside the
 // home and to speak LibreSpeed's protocol.
 import { lookup } from 'node:dns/promises'
-import { networkInterfaces } from 'node:os'
 import { urlToHttpOptions } from 'node:url'
-import ipaddr from 'ipaddr.js'
-import { isPrivateHost } from '#protocol/addresses.js'
 import { FAR_END_PATH } from '#protocol/checks.js'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
@@ -21,22 +18,6 @@ export const answerLimit = ({ host }) => ({
     `${host} did not answer within ${ANSWER_TIME / SECOND} seconds.`
   )
 })
-
-/** Whether an address is this router's own, or on a link of the home. */
-export function isOnOwnLink(text, wan, interfaces = networkInterfaces()) {
-  const address = ipaddr.process(text)
-  return Object.entries(interfaces).some(([name, entries]) =>
-    entries.some(({ cidr, internal }) => {
-      if (internal || !cidr) return false
-      const [own, bits] = ipaddr.parseCIDR(cidr)
-      if (own.kind() !== address.kind()) return false
-      // The rest of a public IPv4 subnet on the WAN is the provider's.
-      const beyond =
-        name === wan && own.kind() === 'ipv4' && !isPrivateHost(`${own}`)
-      return address.match(own, beyond ? 32 : bits)
-    })
-  )
-}
 
 async function addressesOf(url) {
   try {
@@ -91,11 +72,10 @@ async function findAddress(addresses, attempt) {
   }
 }
 
-/** A public address can lead back into the home, through the provider's box. */
-async function loopsBack(farEnd, isInside, signal) {
+async function loopsBack(farEnd, boundary, signal) {
   try {
     const seen = await connect(farEnd, signal).seenAddress()
-    return seen !== null && isInside(seen, farEnd.address)
+    return seen !== null && boundary.loopsBack(farEnd.address, seen)
   } catch (error) {
     // Measuring does not need `getIP`, and some servers leave it out.
     signal.throwIfAborted()
@@ -103,12 +83,6 @@ async function loopsBack(farEnd, isInside, signal) {
     throw error
   }
 }
-
-/** Tells which addresses lie inside the home, by this router's own links. */
-export const homeBoundary = (wan) => ({
-  holds: (address) => isPrivateHost(address) || isOnOwnLink(address, wan),
-  sees: (seen, address) => seen === address || isOnOwnLink(seen, wan)
-})
 
 /**
  * Resolves to a far end for `connect`. Only our own server, which is the one
@@ -127,7 +101,7 @@ export function locateFarEnd({ url: text, credential }, boundary, parent) {
     const farEnd = await findAddress(addresses, (address) =>
       findLayout({ url, address, credential }, layouts, signal)
     )
-    if (await loopsBack(farEnd, boundary.sees, signal)) throw inside
+    if (await loopsBack(farEnd, boundary, signal)) throw inside
     return farEnd
   }
   return scoped(parent, locate, answerLimit(url))

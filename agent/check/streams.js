@@ -3,8 +3,13 @@
 import { UPLOAD_BYTES } from '#protocol/checks.js'
 
 const FIRST_UPLOAD_BYTES = 16_000
-const LEAST_UPLOAD_BYTES = 4000
+const REQUEST_BYTES = { least: 8000, most: UPLOAD_BYTES }
+const REQUEST_MS = { least: 300, most: 1000 }
+const REQUEST_TRIPS = 6
 const MOST_GROWTH = 8
+
+const within = ({ least, most }, value) =>
+  Math.min(most, Math.max(least, value))
 
 export const STREAMS = {
   async down(connection, tally) {
@@ -12,16 +17,17 @@ export const STREAMS = {
   },
 
   // Bytes that were written may sit in a buffer for seconds, so only requests
-  // that the far end has answered count. Each is sized to last several round
-  // trips, which keeps the line full and the count fine.
-  async up(connection, tally, latencyMs) {
-    const aim = Math.max(400, 6 * latencyMs)
+  // that the far end has answered count. Each is sized to last a few round
+  // trips: long enough to fill the line, short enough to keep the count fine.
+  async up(connection, tally, roundTrip) {
     let bytes = FIRST_UPLOAD_BYTES
     for (;;) {
-      const took = await connection.upload(bytes)
-      tally.add(bytes)
-      const next = Math.round(bytes * Math.min(MOST_GROWTH, aim / took))
-      bytes = Math.min(UPLOAD_BYTES, Math.max(LEAST_UPLOAD_BYTES, next))
+      // Streams that waited for their answers in step would leave the line idle.
+      const size = Math.round(bytes * (0.5 + Math.random() / 2))
+      const took = await connection.upload(size)
+      tally.add(size)
+      const aim = within(REQUEST_MS, REQUEST_TRIPS * roundTrip())
+      bytes = within(REQUEST_BYTES, size * Math.min(MOST_GROWTH, aim / took))
     }
   }
 }

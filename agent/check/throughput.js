@@ -14,23 +14,26 @@ const STALL_MS = 5 * SECOND
 const LEAST_MBPS = 0.05
 
 // A slow line moves few packets, so it needs longer for the same precision.
-const SLOW_MBPS = 8
+const SLOW_MBPS = 3
 const FAST_LINE = { warmUp: 700, least: 1500, most: 3200, lag: 800 }
-const SLOW_LINE = { warmUp: 2000, least: 4000, most: 11_000, lag: 3000 }
+const SLOW_LINE = { warmUp: 1500, least: 3000, most: 11_000, lag: 3000 }
 const WARM_UP_TRIPS = 16
-const SETTLED = 0.02
+const MOST_STREAMS = 8
+const SETTLED = 0.03
 
 // Uploads are counted as they leave the router, and the provider may drop them
 // after that. A sender that takes more than this many times our share is not
 // slowing down for loss, so the rest is not believed.
 const MOST_HOUSEHOLD_UPLOAD = 4
 
-/** Few streams keep a slow line free of loss. A fast or long one needs more. */
-function streamsFor(mbps, latencyMs) {
-  if (mbps < 4) return 2
-  const bytesInFlight = mbps * 125 * latencyMs
-  return bytesInFlight > 1_000_000 ? 8 : 4
-}
+// Uploads pause for each answer, and need others to fill the gaps. Otherwise few
+// streams are best, since many lose packets and make the count uneven.
+const firstStreams = (direction, latencyMs) =>
+  direction === 'up' || latencyMs >= 10 ? 4 : 2
+
+/** A fast and long line needs more streams, until its queue shows that it is full. */
+const hasRoom = (mbps, latencyMs, loadedMs) =>
+  mbps * 125 * latencyMs > 2_000_000 && loadedMs < 1.2 * latencyMs
 
 function timingFor(mbps, latencyMs) {
   const line = mbps < SLOW_MBPS ? SLOW_LINE : FAST_LINE
@@ -38,12 +41,13 @@ function timingFor(mbps, latencyMs) {
   return { ...line, warmUp, most: line.most + warmUp - line.warmUp }
 }
 
-/** Whether both halves of a period show the same speed. */
+/** Whether each third of a period shows the same speed. */
 function hasSettled(tallies, from, to) {
-  const middle = (from + to) / 2
-  const first = mbpsOf(tallies, from, middle)
-  const second = mbpsOf(tallies, middle, to)
-  return Math.abs(first - second) <= SETTLED * second
+  const third = (to - from) / 3
+  const speeds = [0, 1, 2].map((part) =>
+    mbpsOf(tallies, from + part * third, from + (part + 1) * third)
+  )
+  return Math.min(...speeds) >= (1 - SETTLED) * Math.max(...speeds)
 }
 
 const tooSlow = ({ url }, what) =>
@@ -62,6 +66,8 @@ export function measureThroughput(options, parent) {
     const start = performance.now()
     const household = followHousehold(system, direction, signal, fail)
     const loadedSince = followLatency(farEnd, signal, fail)
+    const roundTrip = () =>
+      Math.max(latencyMs, loadedSince(performance.now() - RECENT_MS))
     const own = []
 
     function widen(count) {
@@ -69,7 +75,7 @@ export function measureThroughput(options, parent) {
         const tally = new Tally()
         own.push(tally)
         const connection = connect(farEnd, signal)
-        STREAMS[direction](connection, tally, latencyMs).catch(fail)
+        STREAMS[direction](connection, tally, roundTrip).catch(fail)
       }
     }
 
@@ -81,10 +87,9 @@ export function measureThroughput(options, parent) {
       return { mbps: ownMbps + householdMbps, householdMbps }
     }
 
-    let recent = 0
     let timing = FAST_LINE
+    widen(firstStreams(direction, latencyMs))
     for (;;) {
-      widen(streamsFor(recent, latencyMs))
       await pause(TICK_MS, signal)
 
       const known = own.map((tally) => tally.knownUntil)
@@ -98,15 +103,21 @@ export function measureThroughput(options, parent) {
         Math.min(...known, household.knownUntil),
         newest - timing.lag
       )
-      recent = speeds(Math.max(start, to - RECENT_MS), to).mbps
+      const recent = speeds(Math.max(start, to - RECENT_MS), to).mbps
       const overall = speeds((start + to) / 2, to).mbps
       timing = timingFor(overall, latencyMs)
-      const from = start + Math.max(timing.warmUp, (to - start) / 4)
-      const fraction = Math.min(1, (to - start) / timing.most)
+      if (hasRoom(overall, latencyMs, roundTrip())) widen(MOST_STREAMS)
+      // The later part counts, since a start that lost packets takes time to even out.
+      const elapsed = to - start
+      const from =
+        start +
+        Math.max(timing.warmUp, Math.min(elapsed / 2, elapsed - timing.least))
+      const fraction = Math.min(1, elapsed / timing.most)
       onProgress({ mbps: recent, fraction })
 
       const settled =
-        to - from >= timing.least && hasSettled([...own, household], from, to)
+        elapsed >= timing.warmUp + timing.least &&
+        hasSettled([...own, household], from, to)
       if (!settled && fraction < 1) continue
 
       const result = speeds(from, to)

@@ -11,6 +11,7 @@ import {
   TEST_SERVER,
   WAN
 } from './addresses.js'
+import { addDelay } from './delay.js'
 import { bootHost, senderOptions, shell } from './host.js'
 
 const INTERNET_HOST = fileURLToPath(
@@ -73,6 +74,7 @@ export async function startProvider(options) {
       ip route add default via 203.0.113.1
       ip route add default via 2001:db8:ffff::1`)
   ])
+  if (options.delayMs) await addDelay(isp, ['line0', 'home0'], options.delayMs)
   isp.spawn([
     'dnsmasq',
     '--no-daemon',
