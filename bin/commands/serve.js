@@ -1,0 +1,67 @@
+// `homewifi serve`: the server alone.
+import { readFileSync } from 'node:fs'
+import { resolve } from 'node:path'
+import { Option } from 'commander'
+import { stopSignal, wholeNumberBetween } from '../options.js'
+import { dataOption, databaseOption, secretKey } from '../server-options.js'
+
+const port = wholeNumberBetween(0, 65535)
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent']
+
+function readTls({ tlsCert, tlsKey }) {
+  if (!tlsCert && !tlsKey) return undefined
+  if (!tlsCert || !tlsKey)
+    throw new Error('Give both --tls-cert and --tls-key, or neither.')
+  return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
+}
+
+async function serve(options) {
+  const stopped = stopSignal()
+  const { createLog } = await import('../../server/core/log.js')
+  const { startServer } = await import('../../server/server.js')
+  const log = createLog(options.logLevel)
+  const server = await startServer({
+    port: options.port,
+    host: options.host,
+    dataDir: resolve(options.data),
+    database: options.database,
+    secretKey: secretKey(),
+    tls: readTls(options),
+    trustProxy: options.trustProxy,
+    metricsPort: options.metricsPort,
+    log
+  })
+  const { url, metricsUrl } = server
+  log
+    .child({}, { level: 'info' })
+    .info({ url, metricsUrl }, 'Home Wi-Fi is ready')
+  log.info({ signal: await stopped }, 'stopping')
+  await server.close()
+}
+
+export default function register(program) {
+  program
+    .command('serve')
+    .description('run the server alone')
+    .option('--port <n>', 'the port to listen on', port, 8470)
+    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .addOption(dataOption())
+    .addOption(databaseOption())
+    .option('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain')
+    .option('--tls-key <file>', "the certificate's PEM private key")
+    .option(
+      '--trust-proxy <addresses>',
+      'believe X-Forwarded-For from these addresses or ranges, such as loopback'
+    )
+    .option(
+      '--metrics-port <n>',
+      'serve Prometheus metrics on this port of loopback',
+      port
+    )
+    .addOption(
+      new Option('--log-level <level>', 'how much to log')
+        .choices(LOG_LEVELS)
+        .default('info')
+    )
+    .action(serve)
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import * as rows from '#protocol/rows.js'
+import { issueToken, revokeToken } from './tokens.js'
+import { createUser, newAccountKey, userOfKey, userRow } from './users.js'
+
+async function signIn(tx, knownKey) {
+  const accountKey = knownKey ? undefined : newAccountKey()
+  const user = knownKey
+    ? await userOfKey(tx, knownKey)
+    : await createUser(tx, accountKey)
+  const token = await issueToken(tx, user.id)
+  return { token, user: userRow(user), accountKey }
+}
+
+export default function auth(core) {
+  core.route({
+    method: 'POST',
+    url: '/auth/signin',
+    access: 'public',
+    limit: 'signIn',
+    summary: 'Create an account, or resume one with its key',
+    body: z.object({ accountKey: z.optional(fields.accountKey) }),
+    response: z.object({
+      token: z.string(),
+      user: rows.userRow,
+      accountKey: z.optional(z.string())
+    }),
+    handler: ({ body }) => core.transaction((tx) => signIn(tx, body.accountKey))
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/auth/signout',
+    access: 'user',
+    summary: 'End this token',
+    handler: ({ tokenHash }) =>
+      core.transaction((tx) => revokeToken(tx, tokenHash))
+  })
+}

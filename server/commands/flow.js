@@ -1,0 +1,126 @@
+// Runs a home's queue inside a write: loads it, then stores, emits and sends
+// what it decides.
+import { randomUUID } from 'node:crypto'
+import { publicPayload } from '#protocol/commands.js'
+import { Refusal } from '#protocol/errors.js'
+import { confirmState } from '../networks/state.js'
+import { pointsOf, primaryOf } from '../points/records.js'
+import { contextFor } from './context.js'
+import { CommandQueue } from './queue.js'
+import {
+  commandRow,
+  findCommandRow,
+  insertCommand,
+  unfinishedCommands,
+  updateCommand
+} from './records.js'
+
+const PRIMARY = { role: 'primary' }
+
+export const syncMessage = ({ network, state, core }) => ({
+  revision: network.revision,
+  state,
+  now: core.now()
+})
+
+async function tellPrimary(tx, command) {
+  if (!command) return tx.toAgents('sync', syncMessage(tx), PRIMARY)
+  const { id, kind, payload, revision, state } = command
+  const message = { id, kind, payload: publicPayload(payload), revision, state }
+  await tx.tell('command:sending', { command, message })
+  tx.toAgents('command', { ...message, now: tx.core.now() }, PRIMARY)
+}
+
+/** Stores each command as it ended up, with one statement. */
+async function storeCommands(tx, steps) {
+  const last = new Map()
+  const isNew = new Set()
+  for (const { status, command } of steps) {
+    if (status === 'queued') {
+      await tx.tell('command:accepting', { command })
+      isNew.add(command.id)
+    }
+    last.set(command.id, command)
+  }
+  for (const [id, command] of last)
+    await (isNew.has(id) ? insertCommand : updateCommand)(tx, command)
+}
+
+async function carryOut(tx, queue, first) {
+  const steps = queue.steps.filter(({ command }) => command)
+  const adopted = steps.length < queue.steps.length
+  await storeCommands(tx, steps)
+
+  if (adopted) await tx.tell('state:adopted', { state: queue.state, first })
+  if (queue.revision !== tx.network.revision) {
+    await confirmState(tx, queue)
+    tx.toAgents('sync', syncMessage(tx), { role: 'mesh' })
+  }
+  if (queue.mustTell) await tellPrimary(tx, queue.inFlight)
+
+  for (const { status, command } of steps) {
+    if (command.finishedAt) await tx.tell(`command:${status}`, { command })
+    tx.emit('command:update', commandRow(command))
+  }
+}
+
+/**
+ * Lets `act` work on the home's queue, and then starts its next command.
+ *
+ * Only the node that holds the primary's link sends, since only it knows that a
+ * hello stands. Any other wakes that node.
+ */
+export async function runQueue(tx, { linked, first, incoming }, act) {
+  const { core, networkId, network, state } = tx
+  const commands = await unfinishedCommands(tx)
+  const unsent = [...commands, incoming].filter(
+    (command) => command && (command.status !== 'sent' || linked)
+  )
+  const queue = new CommandQueue(
+    { revision: network.revision, state, commands },
+    await contextFor(tx, unsent)
+  )
+  act?.(queue)
+  if (
+    linked ??
+    core.links.here(networkId, PRIMARY).some((link) => link.greeted)
+  )
+    queue.advance()
+  else if (!queue.inFlight && queue.commands.length > 0)
+    tx.share('commands:waiting', networkId)
+  await carryOut(tx, queue, Boolean(first))
+  return queue
+}
+
+/** The command that already answers a request: its repeat, or a running check's. */
+async function earlierCommand(tx, { kind, requestId }) {
+  const find = (column, value) =>
+    value && findCommandRow(tx.db, tx.networkId, column, value)
+  return (
+    (await find('requestId', requestId)) ||
+    (kind === 'runCheck' &&
+      (await find('id', await tx.core.ask('runningCheckCommandId', tx))))
+  )
+}
+
+/** Accepts a command from a user, or with null from the server, and returns its row. */
+export async function submitCommand(tx, request, user) {
+  const earlier = await earlierCommand(tx, request)
+  if (earlier) return earlier
+  const points = await pointsOf(tx.core, tx.db, tx.networkId)
+  if (!primaryOf(points)?.online) throw new Refusal('network_offline')
+
+  const incoming = {
+    id: randomUUID(),
+    networkId: tx.networkId,
+    kind: request.kind,
+    payload: { ...request.payload },
+    requestId: request.requestId ?? null,
+    createdBy: user?.id ?? null,
+    createdByName: user?.displayName,
+    createdAt: tx.now,
+    deadline: tx.now + tx.core.times.command
+  }
+  await runQueue(tx, { incoming }, (queue) => queue.submit(incoming))
+  return commandRow({ ...incoming, status: 'queued' })
+}

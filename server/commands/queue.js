@@ -1,0 +1,152 @@
+// The rules by which a home's commands become its confirmed state. There is no
+// database or socket here: flow.js loads a queue, and carries out what it decides.
+import { isDeepStrictEqual } from 'node:util'
+import { Refusal, errorMessage } from '#protocol/errors.js'
+import { nextState } from '#protocol/transitions.js'
+
+export const MOST_UNFINISHED = 100
+
+export const sameState = isDeepStrictEqual
+
+export class CommandQueue {
+  /** What happened, in order: `{status, command}`, or `{status: 'adopted'}`. */
+  steps = []
+  /** Whether the primary must be sent the command in flight, or else the state. */
+  mustTell = false
+  /** Whether the primary is ahead, so that its state must be asked for. */
+  needsHello = false
+
+  /**
+   * @param home `{revision, state, commands}`: what is confirmed, and the
+   *   unfinished commands, oldest first. Only the first can have been sent.
+   * @param context as `nextState` takes it
+   */
+  constructor({ revision, state, commands }, context) {
+    Object.assign(this, { revision, state, commands, context })
+    this.#expire()
+  }
+
+  get inFlight() {
+    return this.commands[0]?.status === 'sent' ? this.commands[0] : null
+  }
+
+  /** Accepts a command, or throws if the unfinished ones will make it break a rule. */
+  submit(request) {
+    if (this.commands.length >= MOST_UNFINISHED) {
+      throw new Refusal(
+        'rate_limited',
+        'The router has too many changes waiting. Try again in a moment.'
+      )
+    }
+    const expected = this.commands.reduce(
+      (state, each) => each.state ?? this.#attempt(state, each).state ?? state,
+      this.state
+    )
+    const { refusal } = this.#attempt(expected, request)
+    // Not a mistake of the sender's: the app answers this failure with a check.
+    if (refusal && refusal.code !== 'speed_unknown') throw refusal
+    const command = { ...request, status: 'queued' }
+    this.commands = [...this.commands, command]
+    this.steps.push({ status: 'queued', command })
+    if (refusal) this.#fail(command, refusal.code)
+  }
+
+  /** The primary's answer to a command. A late or repeated one changes nothing. */
+  reply({ commandId, status, error, message }) {
+    const command = this.inFlight
+    if (command?.id !== commandId) return
+    if (status === 'applied') this.#confirm(command)
+    else this.#fail(command, error || 'apply_failed', message)
+  }
+
+  /** The revision in the primary's heartbeat. */
+  report(revision) {
+    const { inFlight } = this
+    if (revision === inFlight?.revision) this.#confirm(inFlight)
+    else if (revision > this.revision) this.needsHello = true
+    else if (inFlight || revision < this.revision) this.mustTell = true
+  }
+
+  /**
+   * The primary's first message on a link. After a restore from a backup it can
+   * be ahead, or hold another state under a revision that was used again.
+   */
+  hello({ revision, state }) {
+    const known = [this, this.inFlight].find(
+      (each) => each?.revision === revision
+    )
+    const isNewer =
+      revision >= this.revision && !(known && sameState(known.state, state))
+    if (isNewer) this.adopt(revision, state?.wifi ? state : this.state)
+    else this.report(revision)
+  }
+
+  /** Takes the primary's state, under a revision that no point can hold yet. */
+  adopt(revision, state) {
+    this.revision = Math.max(revision, this.inFlight?.revision ?? 0) + 1
+    this.state = state
+    this.commands = this.commands.map((command) => ({
+      ...command,
+      status: 'queued',
+      state: undefined,
+      revision: null
+    }))
+    this.steps.push({ status: 'adopted' })
+    this.mustTell = true
+  }
+
+  /** Starts the next command. Call it only while the primary's hello stands. */
+  advance() {
+    while (!this.needsHello && !this.inFlight && this.commands.length > 0) {
+      const [next, ...rest] = this.commands
+      const { state, refusal } = this.#attempt(this.state, next)
+      if (refusal) {
+        this.#fail(next, refusal.code, refusal.message)
+        continue
+      }
+      const revision = this.revision + 1
+      const command = { ...next, status: 'sent', revision, state }
+      this.commands = [command, ...rest]
+      this.steps.push({ status: 'sent', command })
+      this.mustTell = true
+    }
+  }
+
+  #attempt(state, command) {
+    try {
+      return { state: nextState(state, command, this.context) }
+    } catch (error) {
+      if (error instanceof Refusal) return { refusal: error }
+      throw error
+    }
+  }
+
+  #expire() {
+    for (const command of this.commands)
+      if (command.deadline <= this.context.now) this.#fail(command, 'timeout')
+  }
+
+  #confirm(command) {
+    this.revision = command.revision
+    this.state = command.state
+    this.#finish(command, { status: 'applied' })
+  }
+
+  #fail(command, error, message) {
+    // It may land yet. A higher revision of the confirmed state undoes it.
+    if (command.status === 'sent') {
+      this.revision = command.revision + 1
+      this.mustTell = true
+    }
+    message ||= errorMessage(error)
+    this.#finish(command, { status: 'failed', error, message })
+  }
+
+  #finish(command, outcome) {
+    this.commands = this.commands.filter((each) => each !== command)
+    this.steps.push({
+      status: outcome.status,
+      command: { ...command, ...outcome, finishedAt: this.context.now }
+    })
+  }
+}

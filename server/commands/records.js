@@ -1,0 +1,106 @@
+import { publicPayload } from '#protocol/commands.js'
+import { iso } from '../core/times.js'
+
+const RECENT = 100
+
+const commandsOf = (db, networkId) =>
+  db
+    .selectFrom('commands')
+    .leftJoin('users', 'users.id', 'commands.createdBy')
+    .selectAll('commands')
+    .select('users.displayName as createdByName')
+    .where('commands.networkId', '=', networkId)
+
+export const commandRow = (command) => ({
+  id: command.id,
+  networkId: command.networkId,
+  kind: command.kind,
+  payload: publicPayload(command.payload),
+  status: command.status,
+  error: command.error ?? null,
+  message: command.message ?? null,
+  requestId: command.requestId,
+  createdBy: command.createdBy,
+  createdByName: command.createdByName || null,
+  createdAt: iso(command.createdAt),
+  finishedAt: iso(command.finishedAt)
+})
+
+const storedRow = (record) =>
+  commandRow({ ...record, payload: JSON.parse(record.payload) })
+
+/** The row of a network's command whose `id` or `requestId` is this. */
+export async function findCommandRow(db, networkId, column, value) {
+  const record = await commandsOf(db, networkId)
+    .where(`commands.${column}`, '=', value)
+    .executeTakeFirst()
+  return record && storedRow(record)
+}
+
+export async function recentCommandRows(db, networkId) {
+  const records = await commandsOf(db, networkId)
+    .orderBy('position', 'desc')
+    .limit(RECENT)
+    .execute()
+  return records.map(storedRow)
+}
+
+export async function unfinishedCommands({ core, db, networkId }) {
+  // Sorted here: asked to, the database would walk the home's whole history.
+  const records = await commandsOf(db, networkId)
+    .where('finishedAt', 'is', null)
+    .execute()
+  return records
+    .map((record) => ({ ...record, ...core.secrets.open(record.sealed) }))
+    .sort((a, b) => a.position - b.position)
+}
+
+/** The columns that change. A finished command keeps no secret. */
+const progressOf = ({ core }, { payload, state, ...command }) => ({
+  status: command.status,
+  revision: command.revision ?? null,
+  error: command.error ?? null,
+  message: command.message ?? null,
+  finishedAt: command.finishedAt ?? null,
+  sealed: command.finishedAt ? null : core.secrets.seal({ payload, state })
+})
+
+export const insertCommand = (tx, command) =>
+  tx.db
+    .insertInto('commands')
+    .values({
+      id: command.id,
+      networkId: command.networkId,
+      position: tx.network.writes,
+      kind: command.kind,
+      payload: JSON.stringify(publicPayload(command.payload)),
+      requestId: command.requestId,
+      createdBy: command.createdBy,
+      createdAt: command.createdAt,
+      deadline: command.deadline,
+      ...progressOf(tx, command)
+    })
+    .execute()
+
+export const updateCommand = (tx, command) =>
+  tx.db
+    .updateTable('commands')
+    .set(progressOf(tx, command))
+    .where('id', '=', command.id)
+    .execute()
+
+export const networksWithOverdueCommands = (db, now) =>
+  db
+    .selectFrom('commands')
+    .select('networkId')
+    .distinct()
+    .where('finishedAt', 'is', null)
+    .where('deadline', '<=', now)
+    .execute()
+
+export const deleteCommandsBefore = (db, networkId, time) =>
+  db
+    .deleteFrom('commands')
+    .where('networkId', '=', networkId)
+    .where('finishedAt', '<', time)
+    .execute()

@@ -1,0 +1,50 @@
+import { explain } from './log.js'
+
+/** Told when this node may have missed messages, and must catch up another way. */
+export const GAP = 'bus:gap'
+
+/** The carrier of a lone node: there is nobody else to tell. */
+const localCarrier = (deliver) => ({
+  attach: async () => {},
+  committed: deliver,
+  send: deliver,
+  isUp: () => true,
+  close: async () => {}
+})
+
+/**
+ * Carries `[topic, payload]` messages to every node, this one included. Those
+ * of a transaction go out only if it commits, and in the order of the commits.
+ */
+export async function createBus({ db, database, secrets, log }) {
+  const subscribers = new Map()
+
+  async function call(subscriber, payload) {
+    try {
+      await subscriber(payload)
+    } catch (error) {
+      explain(error, log)
+    }
+  }
+
+  function deliver(messages) {
+    for (const [topic, payload] of messages) {
+      for (const subscriber of subscribers.get(topic) ?? [])
+        call(subscriber, payload)
+    }
+  }
+
+  const carrier = database
+    ? await (
+        await import('./postgres-carrier.js')
+      ).postgresCarrier({ db, database, secrets, log, deliver })
+    : localCarrier(deliver)
+
+  return {
+    ...carrier,
+    share: (topic, payload) => carrier.send([[topic, payload]]),
+    onShared(topic, subscriber) {
+      subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber])
+    }
+  }
+}

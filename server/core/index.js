@@ -1,0 +1,52 @@
+import { openDatabase } from '../database/index.js'
+import { createBus } from './bus.js'
+import { createHooks } from './hooks.js'
+import { createJobs } from './jobs.js'
+import { loadKey } from './key.js'
+import { createLimits } from './limits.js'
+import { createLog, serializers } from './log.js'
+import { createSecrets } from './secrets.js'
+import { SERVER_TIMES } from './times.js'
+import { createWrites } from './writes.js'
+
+/** What every feature is given. docs/fleet.md says how it spans several nodes. */
+export async function createCore(options) {
+  const log = (options.log || createLog('silent')).child({}, { serializers })
+  const now = options.now ?? Date.now
+  const { db, close } = await openDatabase({ ...options, log })
+  let secrets, bus
+  try {
+    secrets = createSecrets(await loadKey(db, options))
+    bus = await createBus({ db, database: options.database, secrets, log })
+  } catch (error) {
+    await close()
+    throw error
+  }
+
+  const closers = []
+  const core = {
+    options,
+    log,
+    now,
+    db,
+    secrets,
+    times: { ...SERVER_TIMES, ...options.times },
+    limits: createLimits(options.limits),
+    jobs: createJobs({ db, log, now }),
+    ...createHooks(),
+    share: bus.share,
+    onShared: bus.onShared,
+    /** Whether this node hears the others. */
+    isInTouch: bus.isUp,
+    onClose: (closer) => closers.push(closer),
+
+    async close() {
+      await core.jobs.stop()
+      for (const closer of closers.reverse()) await closer()
+      await core.settled()
+      await bus.close()
+      await close()
+    }
+  }
+  return Object.assign(core, createWrites(core, bus))
+}

@@ -1,0 +1,85 @@
+import { MINUTE } from '#protocol/limits.js'
+import { explain } from './log.js'
+
+/** Timed work. A job never overlaps itself, and its failure is only logged. */
+export function createJobs({ db, log, now }) {
+  const jobs = []
+  let stopped = false
+
+  function run(job) {
+    job.running ??= job
+      .work()
+      .catch((error) => explain(error, log.child({ job: job.name })))
+      .finally(() => {
+        job.running = null
+      })
+    return job.running
+  }
+
+  function every(name, period, work) {
+    jobs.push({ name, period, work: async () => work(), running: null })
+  }
+
+  /** Whether this node won the period. A clock that was set back frees it too. */
+  async function claim(name, period) {
+    const ranAt = now()
+    const last = await db
+      .selectFrom('jobs')
+      .select('ranAt')
+      .where('name', '=', name)
+      .executeTakeFirst()
+    if (last && Math.abs(ranAt - last.ranAt) < period) return false
+    const won = await db
+      .insertInto('jobs')
+      .values({ name, ranAt })
+      .onConflict((conflict) =>
+        conflict
+          .column('name')
+          .doUpdateSet({ ranAt })
+          .where('jobs.ranAt', '=', last?.ranAt ?? -1)
+      )
+      .returning('name')
+      .executeTakeFirst()
+    return won !== undefined
+  }
+
+  return {
+    /** Runs on every node, so `work` must check again inside its write. */
+    every,
+
+    /** Runs on one node a period, whatever restarts there are. */
+    once(name, period, work) {
+      every(name, Math.min(period / 4, MINUTE), async () => {
+        if (await claim(name, period)) await work()
+      })
+    },
+
+    /** Does `work` for each item in turn. One that fails holds up no other. */
+    async forEach(items, work) {
+      for (const item of items) {
+        if (stopped) return
+        await work(item).catch((error) => explain(error, log))
+        // The embedded database never yields by itself.
+        await new Promise(setImmediate)
+      }
+    },
+
+    start() {
+      for (const job of jobs) job.timer = setInterval(run, job.period, job)
+    },
+
+    /** Runs whatever is due without waiting for its timer. */
+    async runDue() {
+      for (const job of jobs) {
+        await job.running
+        await run(job)
+      }
+    },
+
+    async stop() {
+      stopped = true
+      for (const job of jobs) clearInterval(job.timer)
+      await Promise.all(jobs.map((job) => job.running))
+    }
+  }
+}

@@ -1,0 +1,20 @@
+import { Refusal } from '#protocol/errors.js'
+
+const FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/
+
+// PostgreSQL's classes 08 and 57 are lost connections and shutdowns; 53300 is
+// too many connections and 40P01 a deadlock.
+const AWAY =
+  /^(SQLITE_BUSY.*|08...|57...|53300|40P01|25P03|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH)$/
+
+// pg gives these no code.
+const DROPPED =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/
+
+/** Names a fault of the database that trying again can cure, or returns null. */
+export function databaseRefusal(error) {
+  if (FULL.test(error.code)) return new Refusal('storage_full')
+  if (AWAY.test(error.code) || DROPPED.test(error.message))
+    return new Refusal('unavailable')
+  return null
+}

@@ -1,0 +1,41 @@
+import { PostgresDialect, sql } from 'kysely'
+import pg from 'pg'
+import { SECOND } from '#protocol/limits.js'
+
+const SCHEMA_LOCK = 0x77696669
+const { INT8, NUMERIC } = pg.types.builtins
+
+const types = {
+  getTypeParser: (type, format) =>
+    type === INT8 || type === NUMERIC
+      ? Number
+      : pg.types.getTypeParser(type, format)
+}
+
+export const clientOptions = (url) => ({
+  connectionString: url,
+  application_name: 'homewifi',
+  connectionTimeoutMillis: 10 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  types
+})
+
+export function connectPostgres(url, log) {
+  const pool = new pg.Pool({
+    ...clientOptions(url),
+    max: 16,
+    // A node that hangs must not keep a home locked.
+    idle_in_transaction_session_timeout: 20 * SECOND
+  })
+  const lost = (error) => log?.warn({ err: error }, 'database connection lost')
+  pool.on('error', lost)
+  // The pool listens only to idle clients, and an unheard error ends the process.
+  pool.on('connect', (client) => client.on('error', lost))
+  return {
+    dialect: new PostgresDialect({ pool }),
+    lockSchema: (db) =>
+      sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(db),
+    tune() {}
+  }
+}

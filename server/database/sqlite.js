@@ -1,0 +1,54 @@
+import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { dirname } from 'node:path'
+import Database from 'better-sqlite3'
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely'
+import { LRUCache } from 'lru-cache'
+
+class Driver extends SqliteDriver {
+  #sqlite
+
+  constructor(sqlite) {
+    // Kysely prepares a statement at every use, which costs more than running it.
+    const statements = new LRUCache({
+      max: 500,
+      memoMethod: (text) => sqlite.prepare(text)
+    })
+    super({
+      database: {
+        prepare: (text) => statements.memo(text),
+        close: () => sqlite.close()
+      }
+    })
+    this.#sqlite = sqlite
+  }
+
+  // Waits for an operator's tool at the start, where a plain BEGIN fails midway.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'))
+  }
+
+  // A full disk rolls back by itself, and a second rollback would hide its error.
+  async rollbackTransaction(connection) {
+    if (this.#sqlite.inTransaction) await super.rollbackTransaction(connection)
+  }
+}
+
+/** The embedded database: one file that only its owner can read. */
+export function connectSqlite(file) {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+  closeSync(openSync(file, 'a', 0o600))
+  const sqlite = new Database(file)
+  sqlite.pragma('foreign_keys = on')
+  const dialect = new SqliteDialect({})
+  dialect.createDriver = () => new Driver(sqlite)
+  return {
+    dialect,
+    /** Only one server uses the file, so there is nobody to lock out. */
+    lockSchema: async () => {},
+    /** Called once the file is known to be ours to change. */
+    tune() {
+      sqlite.pragma('journal_mode = wal')
+      sqlite.pragma('synchronous = normal')
+    }
+  }
+}

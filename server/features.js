@@ -1,0 +1,8 @@
+import auth from './auth/index.js'
+import commands from './commands/index.js'
+import health from './http/health.js'
+import networks from './networks/index.js'
+import points from './points/index.js'
+
+/** Each is called once with the core, and adds its routes, handlers and jobs. */
+export const FEATURES = [health, auth, networks, points, commands]

@@ -1,0 +1,90 @@
+import helmet from '@fastify/helmet'
+import Fastify, { LogController } from 'fastify'
+import { Refusal, parse } from '#protocol/errors.js'
+import { LIMITS, MINUTE, SECOND } from '#protocol/limits.js'
+import { SETUP_URL } from '#protocol/setup.js'
+import { serializers } from '../core/log.js'
+import { answerError } from './errors.js'
+
+// A home server speaks plain HTTP, where an upgrade to HTTPS would blank the
+// app. The wizard's setup request goes to a point, on another origin.
+const securityHeaders = (tls) => ({
+  contentSecurityPolicy: {
+    directives: {
+      'upgrade-insecure-requests': null,
+      'connect-src': ["'self'", new URL(SETUP_URL).origin, 'http:', 'ws:'],
+      'font-src': ["'self'", 'data:'],
+      'img-src': ["'self'", 'data:', 'blob:'],
+      'style-src': ["'self'", "'unsafe-inline'"]
+    }
+  },
+  strictTransportSecurity: tls ? { includeSubDomains: false } : false,
+  // Browsers complain of these two on plain HTTP.
+  crossOriginOpenerPolicy: Boolean(tls),
+  originAgentCluster: Boolean(tls)
+})
+
+/** Reads JSON, where an empty body is no body: clients label those too. */
+function acceptJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.removeAllContentTypeParsers()
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text === '' ? done(null, undefined) : parseJson(request, text, done)
+  )
+  app.addContentTypeParser('*', (request, stream, done) =>
+    request.headers['content-length'] === '0' || request.is404
+      ? done(null, undefined)
+      : done(new Refusal('invalid', 'Send the body as application/json.'))
+  )
+}
+
+function logRequest(request, reply, done) {
+  const { statusCode: status, elapsedTime } = reply
+  const level =
+    status === 429 || (request.method === 'GET' && status < 400)
+      ? 'debug'
+      : 'info'
+  request.log[level](
+    { ...serializers.req(request), status, ms: Math.round(elapsedTime) },
+    'request'
+  )
+  done()
+}
+
+/** Fastify, with this API's ways of reading, checking, answering and logging. */
+export async function createApp({ log, options }) {
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    https: options.tls ?? null,
+    trustProxy: options.trustProxy ?? false,
+    bodyLimit: LIMITS.requestBytes,
+    requestTimeout: MINUTE,
+    keepAliveTimeout: 72 * SECOND,
+    frameworkErrors: answerError,
+    return503OnClosing: false
+  })
+  acceptJson(app)
+  app.setValidatorCompiler(({ schema }) => (input) => {
+    try {
+      return { value: parse(schema, input ?? {}) }
+    } catch (error) {
+      return { error }
+    }
+  })
+  app.setSerializerCompiler(() => JSON.stringify)
+  app.setErrorHandler(answerError)
+  app.setNotFoundHandler(async () => {
+    throw new Refusal('not_found')
+  })
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store')
+    done()
+  })
+  app.addHook('onResponse', logRequest)
+  await app.register(helmet, securityHeaders(options.tls))
+  return app
+}

@@ -1,0 +1,52 @@
+// Who may call a route. Every route names one of these as its `access`.
+import { Refusal } from '#protocol/errors.js'
+import * as fields from '#protocol/fields.js'
+import { userOfToken } from '../auth/tokens.js'
+import { hashSecret } from '../core/secrets.js'
+import { roleOf } from '../networks/records.js'
+import { pointOfCredential } from '../points/records.js'
+
+function bearerHash({ headers }) {
+  const [, token] = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '') ?? []
+  if (!token) throw new Refusal('unauthorized')
+  return hashSecret(token)
+}
+
+async function user(core, request) {
+  request.tokenHash = bearerHash(request)
+  // By token first, so that a flood is turned away without a query.
+  await core.limits.spend('tokenRequests', request.tokenHash)
+  request.user = await userOfToken(core.db, request.tokenHash)
+  await core.limits.spend('requests', request.user.id)
+}
+
+async function member(core, request) {
+  await user(core, request)
+  const { data: networkId } = fields.id.safeParse(request.params.id)
+  request.role = await roleOf(core.db, networkId ?? '', request.user.id)
+}
+
+async function owner(core, request) {
+  await member(core, request)
+  if (request.role !== 'owner') throw new Refusal('owner_only')
+}
+
+async function agent(core, request) {
+  request.point = await pointOfCredential(core.db, bearerHash(request))
+  if (!request.point) throw new Refusal('unauthorized')
+}
+
+const GUARDS = { public: async () => {}, user, member, owner, agent }
+
+/** Throws at start-up for a route that would be left open by mistake. */
+export function guardFor({ method, url, access }) {
+  if (!Object.hasOwn(GUARDS, access ?? ''))
+    throw new Error(`${method} ${url} must name its access.`)
+  const guardsNetwork = access === 'member' || access === 'owner'
+  if (url.startsWith('/networks/:') !== guardsNetwork) {
+    throw new Error(
+      `${method} ${url}: routes under /networks/:id, and no others, are for a member or the owner.`
+    )
+  }
+  return GUARDS[access]
+}

@@ -1,0 +1,74 @@
+import { deepStrictEqual } from 'node:assert'
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import { errorRow } from '#protocol/rows.js'
+import { guardFor } from './guards.js'
+
+function idParams(url) {
+  const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name)
+  return names.length > 0
+    ? z.object(Object.fromEntries(names.map((name) => [name, fields.id])))
+    : undefined
+}
+
+const withoutUndefined = (object) =>
+  Object.fromEntries(
+    Object.entries(object).filter(([, value]) => value !== undefined)
+  )
+
+/** For tests: an answer must hold its schema's fields and no others. */
+function requireExact(schema, answer) {
+  const sent = JSON.parse(JSON.stringify(answer))
+  deepStrictEqual(sent, JSON.parse(JSON.stringify(z.parse(schema, sent))))
+}
+
+/** Gives `core.route`, the one way in which features add to the API. */
+export function installRoutes(core, app) {
+  for (const name of ['user', 'tokenHash', 'role', 'point'])
+    app.decorateRequest(name, null)
+
+  // This also catches a route that was added to Fastify directly.
+  app.addHook('onRoute', (route) => {
+    const { access, limit } = route.config ?? {}
+    const guard = guardFor({ ...route, access })
+    async function admit(request) {
+      await guard(core, request)
+      const caller = request.user?.id ?? request.point?.id ?? request.ip
+      if (limit) await core.limits.spend(limit, caller)
+    }
+    route.onRequest = [admit, route.onRequest ?? []].flat()
+  })
+
+  core.routes = []
+  core.route = (route, scope = app) => {
+    const { method, url, access, limit, summary, handler, ...rest } = route
+    const { params = idParams(url), query, body, response, ...options } = rest
+    core.routes.push({ method, url, access })
+    scope.route({
+      ...options,
+      method,
+      url,
+      config: { access, limit },
+      schema: withoutUndefined({
+        summary,
+        description: access === 'owner' ? 'For the owner only.' : undefined,
+        security: access === 'public' ? [] : undefined,
+        params,
+        querystring: query,
+        body,
+        response: {
+          ...(response ? { 200: response } : { 204: z.null() }),
+          default: errorRow
+        }
+      }),
+      async handler(request, reply) {
+        const answer = await handler(request, reply)
+        if (reply.sent) return reply
+        if (answer === undefined) return reply.code(204).send()
+        if (response && core.options.checkAnswers)
+          requireExact(response, answer)
+        return answer
+      }
+    })
+  }
+}

@@ -1,0 +1,104 @@
+// The agents' connections to this node, and the way to those on any node.
+import { randomUUID } from 'node:crypto'
+import { Refusal, parse } from '#protocol/errors.js'
+import { AGENT_NAMESPACE, agentAuth } from '#protocol/link.js'
+import { hashSecret } from '../core/secrets.js'
+import { handleMessages, handshake } from '../live/sockets.js'
+import { identifyAgent } from '../points/records.js'
+import { Link } from './link.js'
+import { createQuestions } from './questions.js'
+
+// A large report costs more of a point's rate than a heartbeat does.
+const BYTES_A_POINT = 8 * 1024
+
+export function createLinks(core, io, watchers) {
+  const agents = io.of(AGENT_NAMESPACE)
+  const byNetwork = new Map()
+  const handlers = new Map()
+
+  /** This node's links to a home, all or those that match `{pointId}` or `{role}`. */
+  const here = (networkId, { pointId, role } = {}) =>
+    (byNetwork.get(networkId) ?? []).filter(
+      (link) =>
+        (!pointId || link.pointId === pointId) && (!role || link.role === role)
+    )
+
+  function forget(link) {
+    const others = here(link.networkId).filter((each) => each !== link)
+    if (others.length > 0) byNetwork.set(link.networkId, others)
+    else byNetwork.delete(link.networkId)
+  }
+
+  async function handle(link, event, message, ack) {
+    const handler = handlers.get(event)
+    if (!handler) throw new Refusal('invalid', 'That message is not known.')
+    if (!link.greeted && event !== 'hello')
+      throw new Refusal('invalid', 'Say hello first.')
+    if (handler.role && handler.role !== link.role)
+      throw new Refusal('invalid', `Only a ${handler.role} point sends that.`)
+    const answer = await handler.handle(link, parse(handler.schema, message))
+    link.heardAt = core.now()
+    ack(answer ?? { ok: true })
+    if (link.greeted) link.release()
+  }
+
+  agents.use(
+    handshake(core, async (socket) => {
+      const { data } = agentAuth.safeParse(socket.handshake.auth)
+      if (!data) throw new Refusal('unauthorized')
+      const credentialHash = hashSecret(data.credential)
+      await core.limits.spend('agentConnections', credentialHash)
+      if (!core.isInTouch()) throw new Refusal('unavailable')
+      const tokenHash = data.agentToken && hashSecret(data.agentToken)
+      const identity = await identifyAgent(core.db, credentialHash, tokenHash)
+      socket.data = { ...identity, credentialHash }
+    })
+  )
+
+  agents.on('connection', (socket) => {
+    const link = new Link(randomUUID(), socket)
+    // The handshake's request and its secrets are not needed again.
+    socket.handshake.auth = {}
+    if (link.networkId) {
+      byNetwork.set(link.networkId, [...here(link.networkId), link])
+      socket.on('disconnect', () => forget(link))
+    }
+    handleMessages(core, socket, {
+      spend: (bytes) =>
+        core.limits.spend(
+          'agentMessages',
+          link.pointId ?? link.credentialHash,
+          1 + Math.floor(bytes / BYTES_A_POINT)
+        ),
+      handle: (event, message, ack) => handle(link, event, message, ack)
+    })
+  })
+
+  core.onShared('agents', ({ networkId, to, event, payload }) => {
+    for (const link of here(networkId, to)) link.send(event, payload)
+  })
+
+  // A point has one link. An earlier one may linger, half dead, on any node.
+  core.onShared('link:greeted', ({ networkId, pointId, linkId }) => {
+    for (const link of here(networkId, { pointId }))
+      if (link.id !== linkId && link.greeted) link.close()
+  })
+
+  watchers.onChange((networkId, watched) => {
+    for (const link of here(networkId)) link.send('watch', { watched })
+  })
+
+  return {
+    here,
+    count: () => agents.sockets.size,
+    ask: createQuestions(core, here),
+
+    /**
+     * Handles a message from agents, or with `role` from one kind of point.
+     * What `handle(link, message)` returns is the ack.
+     */
+    on(event, { schema, role }, handle) {
+      handlers.set(event, { schema, role, handle })
+    }
+  }
+}

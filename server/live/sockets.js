@@ -1,0 +1,68 @@
+import { Server } from 'socket.io'
+import { SECOND } from '#protocol/limits.js'
+import { MESSAGE_BYTES } from '#protocol/link.js'
+import { explain } from '../core/log.js'
+
+/** The socket.io server that phones and agents share. */
+export function attachSockets(core, app) {
+  const io = new Server(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MESSAGE_BYTES,
+    connectTimeout: 30 * SECOND
+  })
+  // Closing the transports, unlike a disconnect, makes clients try again.
+  app.addHook('preClose', async () => {
+    io.engine.use((request, response, next) => next(new Error('closing')))
+    io.engine.close()
+  })
+  return io
+}
+
+/** A handshake's check. A refusal reaches the client as `error.data`. */
+export const handshake = (core, check) => (socket, next) =>
+  check(socket).then(
+    () => next(),
+    (error) => {
+      const refusal = explain(error, core.log)
+      next(Object.assign(new Error(refusal.code), { data: refusal.toJSON() }))
+    }
+  )
+
+/**
+ * Handles a socket's messages one at a time and in order. `handle` calls the
+ * ack, and what it throws is acked as an error. `spend` counts each message
+ * against a rate; a socket that keeps on past its refusals is dropped.
+ */
+export function handleMessages(core, socket, { spend, handle }) {
+  let last = Promise.resolve()
+  let bytes = 0
+  let refusedInARow = 0
+
+  socket.conn.prependListener('packet', ({ data }) => {
+    bytes += data?.length ?? 0
+  })
+
+  socket.onAny(async (event, ...parts) => {
+    const ack = typeof parts.at(-1) === 'function' ? parts.pop() : () => {}
+    const refuse = (error) => ack(explain(error, core.log).toJSON())
+    const size = bytes
+    bytes = 0
+    try {
+      await spend(size)
+      refusedInARow = 0
+    } catch (error) {
+      refuse(error)
+      if (++refusedInARow === 20) socket.conn.close()
+      return
+    }
+    last = last.then(async () => {
+      if (!socket.connected) return
+      try {
+        await handle(event, parts[0], ack)
+      } catch (error) {
+        refuse(error)
+      }
+    })
+  })
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto'
+import { Refusal } from '#protocol/errors.js'
+import { LIMITS } from '#protocol/limits.js'
+import { newState } from '#protocol/state.js'
+import { deleteDraftPoint, insertDraftPoint } from '../points/drafts.js'
+import { eraseNetwork } from './removal.js'
+import { networkRow } from './rows.js'
+
+async function requireRoom({ db }, ownerId) {
+  // Writing the owner's row makes their racing requests take turns.
+  await db
+    .updateTable('users')
+    .set((row) => ({ createdAt: row.ref('createdAt') }))
+    .where('id', '=', ownerId)
+    .execute()
+  const { owned } = await db
+    .selectFrom('networks')
+    .select((row) => row.fn.countAll().as('owned'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst()
+  if (owned >= LIMITS.networksPerOwner) throw new Refusal('too_many_networks')
+}
+
+/** A hidden network that waits for its primary point's first hello. */
+export async function createDraftNetwork(tx, ownerId, { name, timeZone }) {
+  await requireRoom(tx, ownerId)
+  const state = newState({ timeZone })
+  const network = await tx.db
+    .insertInto('networks')
+    .values({
+      id: randomUUID(),
+      ownerId,
+      name: name ?? '',
+      ssid: '',
+      status: 'settingUp',
+      timeZone: state.timeZone,
+      revision: 0,
+      state: tx.core.secrets.seal(state),
+      createdAt: tx.now
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  await tx.db
+    .insertInto('memberships')
+    .values({
+      networkId: network.id,
+      userId: ownerId,
+      role: 'owner',
+      addedAt: tx.now
+    })
+    .execute()
+  const { agentToken } = await insertDraftPoint(tx, network.id, 'primary')
+  return { ...networkRow(network, []), agentToken }
+}
+
+/** Deletes the drafts that no agent has claimed in time. */
+export async function expireDrafts(core) {
+  const expired = await core.db
+    .selectFrom('points')
+    .select(['id', 'networkId'])
+    .where('credentialHash', 'is', null)
+    .where('createdAt', '<=', core.now() - core.times.draft)
+    .execute()
+  await core.jobs.forEach(expired, ({ id, networkId }) =>
+    core.write(networkId, (tx) =>
+      tx.network.status === 'settingUp'
+        ? eraseNetwork(tx)
+        : deleteDraftPoint(tx, id)
+    )
+  )
+}

@@ -1,0 +1,122 @@
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import * as rows from '#protocol/rows.js'
+import { createDraftNetwork, expireDrafts } from './drafts.js'
+import { findNetwork, networksOfUser, stateOf } from './records.js'
+import { deleteNetwork } from './removal.js'
+import {
+  emitNetwork,
+  groupRows,
+  listedNetworkRow,
+  networkDetailRow
+} from './rows.js'
+import { publishDueChanges } from './state.js'
+
+async function changeSettings(tx, { lineSpeed, nightlyCheck }) {
+  if (lineSpeed !== undefined)
+    await tx.update({ lineSpeed: lineSpeed && JSON.stringify(lineSpeed) })
+  if (nightlyCheck !== undefined)
+    await tx.update({ nightlyCheck: Number(nightlyCheck) })
+  await emitNetwork(tx)
+  return networkDetailRow(tx.core, tx.db, tx.network, 'owner')
+}
+
+export default function networks(core) {
+  const { db } = core
+  const stateFor = async ({ id }) => stateOf(core, await findNetwork(db, id))
+
+  core.jobs.every('timed changes', core.times.sweep, () =>
+    publishDueChanges(core)
+  )
+  core.jobs.once('drafts', core.times.draftSweep, () => expireDrafts(core))
+
+  core.route({
+    method: 'GET',
+    url: '/networks',
+    access: 'user',
+    summary: "The user's networks",
+    response: z.array(rows.listedNetworkRow),
+    async handler({ user }) {
+      const found = await networksOfUser(db, user.id)
+      return Promise.all(
+        found.map((each) => listedNetworkRow(core, db, each, each.role))
+      )
+    }
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/networks',
+    access: 'user',
+    limit: 'drafts',
+    summary: 'Begin the setup of a network',
+    body: z.object({
+      name: z.optional(fields.name),
+      timeZone: z.optional(fields.timeZone)
+    }),
+    response: z.extend(rows.networkRow, { agentToken: z.string() }),
+    handler: ({ user, body }) =>
+      core.transaction((tx) => createDraftNetwork(tx, user.id, body))
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id',
+    access: 'member',
+    summary: 'A network, with its points, guest network and groups',
+    response: rows.networkDetailRow,
+    handler: async ({ params, role }) =>
+      networkDetailRow(core, db, await findNetwork(db, params.id), role)
+  })
+
+  core.route({
+    method: 'PATCH',
+    url: '/networks/:id',
+    access: 'owner',
+    summary: "Set the line's speed or the nightly check",
+    body: z.object({
+      lineSpeed: z.optional(z.nullable(fields.lineSpeed)),
+      nightlyCheck: z.optional(z.boolean('Give true or false.'))
+    }),
+    response: rows.networkDetailRow,
+    handler: ({ params, body }) =>
+      core.write(params.id, (tx) => changeSettings(tx, body))
+  })
+
+  core.route({
+    method: 'DELETE',
+    url: '/networks/:id',
+    access: 'owner',
+    summary: 'Delete a network and reset its points',
+    response: z.object({
+      offlinePoints: z.array(z.object({ id: z.string(), room: z.string() }))
+    }),
+    handler: ({ params }) => deleteNetwork(core, params.id)
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/wifi',
+    access: 'member',
+    summary: 'The Wi-Fi names and passwords',
+    response: rows.wifiRow,
+    async handler({ params }) {
+      const { wifi, guest } = await stateFor(params)
+      const blank = { ssid: '', password: '' }
+      return {
+        ...(wifi ?? blank),
+        guest: guest ?? { enabled: false, ...blank }
+      }
+    }
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/groups',
+    access: 'member',
+    summary: 'The groups of devices',
+    response: z.array(rows.groupRow),
+    handler: async ({ params }) =>
+      groupRows(core, db, params.id, await stateFor(params))
+  })
+}

@@ -1,0 +1,30 @@
+import { pointsOf } from '../points/records.js'
+import { buryPoints, resetPoint } from '../points/removal.js'
+import { memberIds } from './records.js'
+
+/** Deletes every row of the network. Its points are left to be reset. */
+export async function eraseNetwork(tx) {
+  const points = await pointsOf(tx.core, tx.db, tx.networkId)
+  await buryPoints(tx, points)
+  for (const userId of await memberIds(tx.db, tx.networkId))
+    tx.endAccess(userId)
+  await tx.db.deleteFrom('networks').where('id', '=', tx.networkId).execute()
+  return points
+}
+
+/** Deletes a network, resets its points, and names those that did not answer. */
+export async function deleteNetwork(core, networkId) {
+  const points = await core.write(networkId, eraseNetwork)
+  const offlinePoints = []
+  // A mesh point's link runs through the primary.
+  for (const role of ['mesh', 'primary']) {
+    const resets = points
+      .filter((point) => point.role === role)
+      .map(async (point) => {
+        if (!(await resetPoint(core, point)))
+          offlinePoints.push({ id: point.id, room: point.room })
+      })
+    await Promise.all(resets)
+  }
+  return { offlinePoints }
+}

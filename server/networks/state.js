@@ -1,0 +1,83 @@
+// Storing a home's confirmed state, and telling everyone what it changes.
+import { isDeepStrictEqual } from 'node:util'
+import { controlsAt } from '#protocol/controls.js'
+import { emitPoints } from '../points/records.js'
+import { emitNetwork } from './rows.js'
+
+/** The devices whose rows read differently under two `controlsAt`, or null for all. */
+function changedMacs(before, after) {
+  if ((before.admitted === null) !== (after.admitted === null)) return null
+  const macs = new Set()
+  for (const [one, other] of [
+    [before, after],
+    [after, before]
+  ]) {
+    for (const [mac, { reason, until }] of one.pauses) {
+      const pause = other.pauses.get(mac)
+      if (pause?.reason !== reason || pause.until !== until) macs.add(mac)
+    }
+    for (const mac of one.admitted ?? [])
+      if (!other.admitted.has(mac)) macs.add(mac)
+    const { mac, until } = one.priority ?? {}
+    if (mac && (other.priority?.mac !== mac || other.priority.until !== until))
+      macs.add(mac)
+  }
+  return [...macs]
+}
+
+/** Stores `fields`, and emits the rows that `state` or the time has changed. */
+async function publish(tx, state, fields) {
+  // Phones were last told how things stood before the next change fell due.
+  const told = Math.min(tx.now, (tx.network.nextChangeAt ?? Infinity) - 1)
+  const before = controlsAt(tx.state, told)
+  const after = controlsAt(state, tx.now)
+  await tx.update({ ...fields, nextChangeAt: after.nextChange })
+  const macs = changedMacs(before, after)
+  if (macs?.length !== 0) await tx.tell('controls:changed', { macs })
+  await emitNetwork(tx)
+}
+
+async function markMeshOutdated(tx) {
+  const marked = await tx.db
+    .updateTable('points')
+    .set({ outdated: 1 })
+    .where('networkId', '=', tx.networkId)
+    .where('role', '=', 'mesh')
+    .where('credentialHash', 'is not', null)
+    .returning('id')
+    .execute()
+  await emitPoints(
+    tx,
+    marked.map(({ id }) => id)
+  )
+}
+
+const radioSettings = ({ wifi, guest }) => [wifi, guest]
+
+export async function confirmState(tx, { revision, state }) {
+  if (!isDeepStrictEqual(radioSettings(tx.state), radioSettings(state)))
+    await markMeshOutdated(tx)
+  const { ssid } = state.wifi
+  await publish(tx, state, {
+    revision,
+    state: tx.core.secrets.seal(state),
+    timeZone: state.timeZone,
+    ssid,
+    name: ssid
+  })
+}
+
+/** Tells phones of each timed pause, priority and bedtime that began or ended. */
+export async function publishDueChanges(core) {
+  const due = await core.db
+    .selectFrom('networks')
+    .select('id')
+    .where('nextChangeAt', '<=', core.now())
+    .execute()
+  await core.jobs.forEach(due, ({ id }) =>
+    core.write(id, async (tx) => {
+      if ((tx.network.nextChangeAt ?? Infinity) <= tx.now)
+        await publish(tx, tx.state, {})
+    })
+  )
+}

@@ -1,0 +1,97 @@
+import * as z from 'zod/mini'
+import { Refusal } from '#protocol/errors.js'
+import * as fields from '#protocol/fields.js'
+import { AGENT_MESSAGES } from '#protocol/link.js'
+import * as rows from '#protocol/rows.js'
+import { backhaul } from '#protocol/state.js'
+import { createDraftPoint, deleteDraftPoint } from './drafts.js'
+import { createHeartbeats } from './heartbeats.js'
+import { answerHello } from './hello.js'
+import {
+  emitPoints,
+  findPoint,
+  pointRow,
+  pointsOf,
+  updatePoint
+} from './records.js'
+import { removePoint } from './removal.js'
+import { watchForSilence } from './silence.js'
+
+async function renamePoint(tx, pointId, room) {
+  const found = await findPoint(tx, pointId)
+  if (!found?.credentialHash) throw new Refusal('point_not_found')
+  await updatePoint(tx, pointId, { room })
+  const [point] = await emitPoints(tx, [pointId])
+  return pointRow(point)
+}
+
+async function cancelDraft(tx, pointId) {
+  const point = await findPoint(tx, pointId)
+  if (!point) throw new Refusal('point_not_found')
+  if (point.role === 'primary') throw new Refusal('point_is_primary')
+  if (point.credentialHash) {
+    throw new Refusal(
+      'already_set_up',
+      'This point has been set up. Remove it from the list of points.'
+    )
+  }
+  await deleteDraftPoint(tx, pointId)
+}
+
+export default function points(core) {
+  const heartbeats = createHeartbeats(core)
+  core.links.on('hello', { schema: AGENT_MESSAGES.hello }, (link, hello) => {
+    heartbeats.greeted(link, hello)
+    return answerHello(core, link, hello)
+  })
+  core.links.on(
+    'heartbeat',
+    { schema: AGENT_MESSAGES.heartbeat },
+    heartbeats.hear
+  )
+  core.jobs.every('heartbeats', core.times.presence, heartbeats.storeGathered)
+  watchForSilence(core)
+
+  core.on('command:applied', async (tx, { command }) => {
+    if (command.kind !== 'removePoint') return
+    const all = await pointsOf(core, tx.db, tx.networkId)
+    const point = all.find(({ id }) => id === command.payload.pointId)
+    if (point) await removePoint(tx, point)
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/networks/:id/points',
+    access: 'owner',
+    limit: 'drafts',
+    summary: 'Begin the setup of another point',
+    response: z.object({
+      id: z.string(),
+      agentToken: z.string(),
+      ssid: z.string(),
+      password: z.string(),
+      backhaul
+    }),
+    handler: ({ params }) => core.write(params.id, createDraftPoint)
+  })
+
+  core.route({
+    method: 'PATCH',
+    url: '/networks/:id/points/:pointId',
+    access: 'owner',
+    summary: "Rename a point's room",
+    body: z.object({ room: fields.name }),
+    response: rows.pointRow,
+    handler: ({ params, body }) =>
+      core.write(params.id, (tx) => renamePoint(tx, params.pointId, body.room))
+  })
+
+  core.route({
+    method: 'DELETE',
+    url: '/networks/:id/points/:pointId',
+    access: 'owner',
+    summary: 'Cancel the setup of another point',
+    handler: ({ params }) =>
+      core.write(params.id, (tx) => cancelDraft(tx, params.pointId))
+  })
+}

@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto'
+import { AGENT_NAMESPACE } from '#protocol/link.js'
+import { createInbox } from './inbox.js'
+import { connected, newSocket } from './sockets.js'
+
+const hex = (bytes) => randomBytes(bytes).toString('hex')
+
+/** A point that says only what a test tells it to, beyond applying what it is sent. */
+export function scriptedAgent(server, { agentToken, state = null, ...hello }) {
+  const { events, record, next } = createInbox()
+
+  function hold({ revision, state: given }) {
+    if (agent.role === 'primary' && revision < agent.revision) return false
+    Object.assign(agent, { revision, state: given })
+    return true
+  }
+
+  const agent = {
+    events,
+    next,
+    state,
+    revision: state ? 1 : 0,
+    credential: hex(16),
+    serial: `HW-${hex(4)}`,
+    macs: [`02:${hex(5).match(/../g).join(':')}`],
+    health: {},
+    autoApply: true,
+    silent: false,
+    ...hello,
+
+    send: (event, message) =>
+      agent.socket.timeout(30_000).emitWithAck(event, message),
+
+    heartbeat: () =>
+      agent.send('heartbeat', {
+        revision: agent.revision,
+        health: agent.health
+      }),
+
+    /** Takes a `command` message, as the router does, and replies. */
+    apply(command) {
+      if (!hold(command)) return
+      agent.socket.emit('reply', { commandId: command.id, status: 'applied' })
+    },
+
+    /** Connects, to another node if one is given, and resolves to the hello's ack. */
+    async connect(node = server) {
+      const { credential, serial, macs, room, health } = agent
+      const socket = newSocket(node.url + AGENT_NAMESPACE, {
+        credential,
+        agentToken
+      })
+      agent.socket = socket
+      agent.silent = false
+      socket.onAny(record)
+      socket.on('command', (command) => agent.autoApply && agent.apply(command))
+      socket.on('sync', (sync) => agent.autoApply && hold(sync))
+      socket.on('reset', (ack) => agent.autoApply && ack({ ok: true }))
+      await connected(socket)
+      const answer = await agent.send('hello', {
+        ...{ serial, macs, room, health },
+        setupCode: 'ACDE2345FGHJ',
+        firmware: '1.0.0',
+        revision: agent.revision,
+        state: agent.state
+      })
+      if (answer.pointId)
+        Object.assign(agent, { pointId: answer.pointId, role: answer.role })
+      return answer
+    },
+
+    /** Keeps the socket open, and neither beats nor applies. */
+    silence: () => Object.assign(agent, { silent: true, autoApply: false }),
+    disconnect: () => agent.socket?.close()
+  }
+  server.agents.push(agent)
+  server.onClose(agent.disconnect)
+  return agent
+}

@@ -1,0 +1,19 @@
+import { io } from 'socket.io-client'
+
+export const newSocket = (url, auth) =>
+  io(url, {
+    auth,
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false
+  })
+
+/** Rejects with the handshake's error, whose `data` is `{error, message}`. */
+export const connected = (socket) =>
+  new Promise((resolve, reject) => {
+    socket.once('connect', resolve)
+    socket.once('connect_error', (error) => {
+      socket.close()
+      reject(error)
+    })
+  })
