@@ -194,6 +194,9 @@ export async function startKeeper({
     /** `{revision, state, peers}`, as the system holds them. */
     held: () => held,
 
+    /** Resolves once all that is queued now has ended. */
+    idle: () => queue(() => {}),
+
     /** Resolves to the reply, or to null for an older revision. */
     command(message) {
       clock.hear(message.now)

@@ -66,6 +66,8 @@ export async function startMember({ point, home, frame, events, ...parts }) {
   }
 
   async function greet() {
+    // A command from the last connection may still be on its way to the kernel.
+    await keeper.idle()
     const { revision, state } = keeper.held()
     const sentAt = performance.now()
     const answer = await link.request('hello', {
