@@ -21,6 +21,8 @@ export const CHECK_PAGE = { usual: 20, most: 500 }
 export const MEDIAN_PERIOD = 30 * DAY
 export const MEDIAN_LEAST_CHECKS = 3
 
+const STATUSES = ['running', 'done', 'failed']
+
 const maybe = z.nullable
 const orNull = (schema) => z._default(maybe(schema), null)
 const upTo = (most) => z.number().check(z.gte(0), z.lte(most))
@@ -81,6 +83,24 @@ export const CHECK_MESSAGES = {
   })
 }
 
+const LIMIT = `A page holds 1 to ${CHECK_PAGE.most} checks.`
+
+/** The query of `GET /networks/:id/checks`. `before` is the id of a check. */
+export const checksQuery = z.object({
+  before: z.optional(fields.id),
+  status: z.optional(z.enum(STATUSES)),
+  limit: z._default(
+    z.coerce
+      .number(LIMIT)
+      .check(
+        z.multipleOf(1, LIMIT),
+        z.gte(1, LIMIT),
+        z.lte(CHECK_PAGE.most, LIMIT)
+      ),
+    CHECK_PAGE.usual
+  )
+})
+
 /** The body of `PUT /networks/:id/test-server`. */
 export const testServerRequest = z.object({ url: maybe(webUrl) })
 
@@ -91,7 +111,7 @@ export const checkRow = z.object({
   /** Null for a nightly check, and once that account is deleted. */
   startedBy: maybe(z.string()),
   nightly: z.boolean(),
-  status: z.enum(['running', 'done', 'failed']),
+  status: z.enum(STATUSES),
   startedAt: z.iso.datetime(),
   finishedAt: maybe(z.iso.datetime()),
   /** The host name of the far end. */
@@ -190,6 +210,45 @@ export const meshResultsOf = (points, links) =>
         signal: believable(link.signal)
       }
     })
+
+/** A check's `medianDownMbps` and `medianUpMbps`, from the good checks before it. */
+export function mediansOf(earlier) {
+  const middle = (field) =>
+    earlier.length < MEDIAN_LEAST_CHECKS
+      ? null
+      : Number(median(earlier.map((check) => check[field])).toFixed(2))
+  return { medianDownMbps: middle('downMbps'), medianUpMbps: middle('upMbps') }
+}
+
+/** The fields that a check has until it ends. */
+export const UNFINISHED = {
+  status: 'running',
+  finishedAt: null,
+  server: null,
+  ...Object.fromEntries(FIGURES.map((name) => [name, null])),
+  grade: null,
+  ...mediansOf([]),
+  meshResults: [],
+  error: null,
+  message: null
+}
+
+/** The fields that a `checkResult` message gives to its check. */
+export function judgeCheck({ server, outcome, mesh }, { points, earlier }) {
+  const shared = {
+    server,
+    ...outcome,
+    meshResults: meshResultsOf(points, mesh)
+  }
+  return 'error' in outcome
+    ? { ...shared, status: 'failed' }
+    : {
+        ...shared,
+        status: 'done',
+        grade: gradeOf(outcome),
+        ...mediansOf(earlier)
+      }
+}
 
 /** How many of the newest good checks say what the line can carry. */
 export const LINE_CHECKS = 5

@@ -22,21 +22,21 @@ function bytesBetween(before, after, direction) {
   return bytes * PAYLOAD_SHARE
 }
 
-/** A Tally of the household's `down` or `up` traffic, until `signal` aborts. */
-export function followHousehold(system, direction, signal, fail) {
-  const tally = new Tally()
+/** Tallies of the `household` and the `wan` port one way, until `signal` aborts. */
+export function followCounters(system, direction, signal, fail) {
+  const household = new Tally()
+  const wan = new Tally()
   async function follow() {
-    let before = await system.counters()
-    tally.add(0)
-    for (;;) {
-      await pause(SAMPLE_MS, signal)
+    for (let before; ; await pause(SAMPLE_MS, signal)) {
       const after = await system.counters()
-      tally.add(bytesBetween(before, after, direction))
+      before ??= after
+      household.add(bytesBetween(before, after, direction))
+      wan.add(Math.max(0, after.wan[direction] - before.wan[direction]))
       before = after
     }
   }
   follow().catch(fail)
-  return tally
+  return { household, wan }
 }
 
 /** Whether a check would disturb nobody right now. */

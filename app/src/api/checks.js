@@ -1,0 +1,28 @@
+import { CHECK_PAGE } from '#protocol/checks.js'
+import { SECOND } from '#protocol/limits.js'
+import { client, path } from './client'
+
+export const list = (networkId, { before, limit, status } = {}) =>
+  client.get(path`/networks/${networkId}/checks`, { before, limit, status })
+
+export const get = (networkId, checkId) =>
+  client.get(path`/networks/${networkId}/checks/${checkId}`)
+
+/** The whole history, newest first. */
+export async function listAll(networkId) {
+  const checks = []
+  for (let page; !page || page.length === CHECK_PAGE.most; checks.push(...page))
+    page = await list(networkId, {
+      before: checks.at(-1)?.id,
+      limit: CHECK_PAGE.most
+    })
+  return checks
+}
+
+/** The router tries the server first, so this takes longer than other calls. */
+export const setTestServer = (networkId, url) =>
+  client.put(
+    path`/networks/${networkId}/test-server`,
+    { url },
+    { timeout: 30 * SECOND }
+  )

@@ -1,0 +1,93 @@
+import { useState } from 'react'
+import { CHECK_PAGE } from '#protocol/checks.js'
+import * as api from 'api'
+import { defineResource, upsertRow } from './resources'
+import { useLiveEvent, useResource } from './useResource'
+
+const TREND_CHECKS = 30
+
+// Progress comes several times a second, so it stays out of the store and cache.
+function noteCheck(rows, row) {
+  const known = rows.some(({ id }) => id === row.id)
+  if (!known || row.status !== 'running')
+    upsertRow(rows, { ...row, progress: null })
+}
+
+/** The newest page of the history, with the check that is running. */
+export const recentChecksResource = defineResource({
+  name: 'recentChecks',
+  fetch: ({ networkId }) => api.checks.list(networkId),
+  cached: true,
+  complete: true,
+  events: { 'check:update': noteCheck }
+})
+
+export const goodChecksResource = defineResource({
+  name: 'goodChecks',
+  fetch: ({ networkId }) =>
+    api.checks.list(networkId, { status: 'done', limit: TREND_CHECKS }),
+  cached: true,
+  complete: true,
+  events: {
+    'check:update'(rows, row) {
+      if (row.status === 'done') noteCheck(rows, row)
+      rows.splice(TREND_CHECKS)
+    }
+  }
+})
+
+export const checkResource = defineResource({
+  name: 'check',
+  fetch: ({ networkId, checkId }) => api.checks.get(networkId, checkId),
+  events: {
+    'check:update': (check, row) =>
+      row.id === check.id && row.status !== 'running' ? row : check
+  }
+})
+
+/** The newest check that gave a speed, or null. */
+export const useLastGoodCheck = (networkId) =>
+  useResource(goodChecksResource, { networkId }).data?.[0] ?? null
+
+/** How far a running check has come, or null before its first word. */
+export function useCheckProgress(checkId) {
+  const [latest, setLatest] = useState(null)
+  useLiveEvent('check:update', (row) => {
+    if (row.id === checkId && row.progress) setLatest(row)
+  })
+  return latest && latest.id === checkId ? latest.progress : null
+}
+
+const NO_OLDER = { rows: [], ended: false, loading: false, error: null }
+
+/**
+ * The history as `useResource` gives it, and `more`: `{load, loading, error}`,
+ * or null once the oldest check is in `data`.
+ */
+export function useCheckHistory(networkId) {
+  const recent = useResource(recentChecksResource, { networkId })
+  const [older, setOlder] = useState(NO_OLDER)
+
+  const newest = recent.data ?? []
+  const ids = new Set(newest.map(({ id }) => id))
+  const rows = [...newest, ...older.rows.filter(({ id }) => !ids.has(id))]
+
+  async function load() {
+    setOlder({ ...older, loading: true, error: null })
+    try {
+      const page = await api.checks.list(networkId, { before: rows.at(-1).id })
+      // All that shows is kept, as new checks push rows off the newest page.
+      const ended = page.length < CHECK_PAGE.usual
+      setOlder({ ...NO_OLDER, rows: [...rows, ...page], ended })
+    } catch (error) {
+      setOlder({ ...older, loading: false, error })
+    }
+  }
+
+  const ended = older.ended || rows.length < CHECK_PAGE.usual
+  return {
+    ...recent,
+    data: recent.data && rows,
+    more: ended ? null : { load, loading: older.loading, error: older.error }
+  }
+}
