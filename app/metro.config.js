@@ -1,0 +1,8 @@
+const path = require('node:path')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: ['../node_modules', '../protocol'].map((folder) =>
+    path.join(__dirname, folder)
+  )
+})

@@ -1,0 +1,7 @@
+export * as account from './account'
+export * as checks from './checks'
+export * as commands from './commands'
+export * as devices from './devices'
+export * as networks from './networks'
+export * as points from './points'
+export * as setup from './setup'

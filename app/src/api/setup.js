@@ -1,0 +1,51 @@
+// The two sides of a setup: the server's draft, and the point's own endpoint.
+import { SECOND } from '#protocol/limits.js'
+import { readUrl } from '#protocol/addresses.js'
+import { client } from './client'
+import * as networks from './networks'
+import * as points from './points'
+
+/** A draft is a hidden network or, with a `pointId`, a hidden point of one. */
+export const drafts = {
+  async create(networkId) {
+    if (networkId) {
+      const { id, ...grant } = await points.create(networkId)
+      return { ...grant, networkId, pointId: id }
+    }
+    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions()
+    const { id, agentToken } = await networks.create({ timeZone })
+    return { agentToken, networkId: id, pointId: null }
+  },
+
+  async remove({ networkId, pointId }) {
+    try {
+      await (pointId
+        ? points.cancel(networkId, pointId)
+        : networks.remove(networkId))
+    } catch (error) {
+      // It has expired, or an earlier try whose answer was lost removed it.
+      if (error.status !== 404) throw error
+    }
+  },
+
+  async isOnline({ networkId, pointId }) {
+    const network = await networks.get(networkId)
+    return pointId
+      ? network.points.some(({ id, online }) => id === pointId && online)
+      : network.status === 'online'
+  }
+}
+
+/** The account's token is never sent to a point. `serverUrl` tells it where to report. */
+export function pointAt(setupUrl, serverUrl) {
+  const { origin, url } = readUrl(setupUrl)
+  const path = url.slice(origin.length)
+  const options = (signal) => ({ server: origin, timeout: 5 * SECOND, signal })
+  return {
+    probe: async (signal) =>
+      (await client.get(path, {}, options(signal))).ok === true,
+    configure: async (request, signal) =>
+      (await client.post(path, { ...request, serverUrl }, options(signal)))
+        .ok === true
+  }
+}

@@ -1,0 +1,82 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { Formik, setIn, useFormikContext } from 'formik'
+import { useTranslation } from 'react-i18next'
+import { Banner, Button, VStack, confirm } from 'components/ui'
+
+/** Each field's first complaint, in the shape that formik wants. */
+function complaints(schema, values) {
+  const issues = schema.safeParse(values).error?.issues ?? []
+  return issues.reduceRight(
+    (errors, { path, message }) =>
+      setIn(errors, path.join('.') || 'form', message),
+    {}
+  )
+}
+
+function LeaveGuard() {
+  const { t } = useTranslation()
+  const { dirty, isSubmitting } = useFormikContext()
+  const navigation = useNavigation()
+  usePreventRemove(dirty && !isSubmitting, async ({ data: { action } }) => {
+    // With the network gone, there is nothing left to save it to.
+    const leave = action.forced
+      ? true
+      : await confirm({
+          title: t('common.discard.title'),
+          message: t('common.discard.message'),
+          confirmLabel: t('common.discard.confirm'),
+          cancelLabel: t('common.discard.cancel'),
+          destructive: true
+        })
+    if (leave) navigation.dispatch(action)
+  })
+  return null
+}
+
+/**
+ * A formik form that is checked by a zod schema. `onSubmit(values, formik)`
+ * gets the cleaned values. What it throws is shown above the SubmitButton, or
+ * beside a field if the error has `field`, and what was typed stays. With
+ * `guard`, leaving the screen with unsaved text asks first.
+ */
+export default function Form({ schema, onSubmit, guard, children, ...props }) {
+  async function submit(values, formik) {
+    formik.setStatus(undefined)
+    try {
+      await onSubmit(schema.parse(values), formik)
+    } catch (error) {
+      if (error.field) formik.setFieldError(error.field, error.message)
+      else formik.setStatus(error.message)
+    }
+  }
+  return (
+    <Formik
+      validate={(values) => complaints(schema, values)}
+      onSubmit={submit}
+      {...props}
+    >
+      {(formik) => (
+        <VStack space="lg">
+          {guard && <LeaveGuard />}
+          {typeof children === 'function' ? children(formik) : children}
+        </VStack>
+      )}
+    </Formik>
+  )
+}
+
+export function SubmitButton({ busy, ...props }) {
+  const { status, errors, submitCount, isSubmitting, submitForm } =
+    useFormikContext()
+  const message = status ?? (submitCount > 0 ? errors.form : undefined)
+  return (
+    <>
+      {message ? <Banner tone="danger" message={message} /> : null}
+      <Button
+        busy={busy || isSubmitting}
+        onPress={() => submitForm()}
+        {...props}
+      />
+    </>
+  )
+}

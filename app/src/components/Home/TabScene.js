@@ -1,0 +1,4 @@
+// The native pager already keeps screen readers to the tab that is shown.
+export default function TabScene({ children }) {
+  return children
+}

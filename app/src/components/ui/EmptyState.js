@@ -1,0 +1,27 @@
+import { VStack } from '@gluestack-ui/themed'
+import IconCircle from './IconCircle'
+import Text from './Text'
+
+/** A muted icon, one line and, as children, what to do next. */
+export default function EmptyState({ icon, tone, title, message, children }) {
+  return (
+    <VStack space="lg" alignItems="center" px="$4" py="$10">
+      <IconCircle icon={icon} tone={tone} size={64} />
+      <VStack space="xs" maxWidth={340}>
+        <Text variant="heading" center>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="small" tone="muted" center>
+            {message}
+          </Text>
+        ) : null}
+      </VStack>
+      {children ? (
+        <VStack space="sm" w="$full" maxWidth={320}>
+          {children}
+        </VStack>
+      ) : null}
+    </VStack>
+  )
+}

@@ -1,0 +1,33 @@
+import { Pressable } from 'react-native'
+import { TARGET, makeStyles } from 'theme'
+
+const useStyles = makeStyles((colors) => ({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { backgroundColor: colors.pressed },
+  dimmed: { opacity: 0.75 },
+  disabled: { opacity: 0.45 }
+}))
+
+/** Anything that can be tapped: thumb-sized, and shown as pressed. */
+export default function Touchable({
+  role = 'button',
+  filled,
+  disabled,
+  style,
+  ...props
+}) {
+  const styles = useStyles()
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed, hovered }) => [
+        styles.target,
+        style,
+        (pressed || hovered) && (filled ? styles.dimmed : styles.pressed),
+        disabled && styles.disabled
+      ]}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,92 @@
+// Banners, questions and the action sheet, which any code can raise and which
+// outlive the screen that raised them. `layouts/OverlayHost` draws them.
+import { t } from 'i18next'
+import { useSyncExternalStore } from 'react'
+import { SECOND } from '#protocol/limits.js'
+
+const BRIEF = 6 * SECOND
+
+let shown = { banners: [], questions: [], sheet: null }
+let count = 0
+const listeners = new Set()
+
+function change(changes) {
+  shown = { ...shown, ...changes }
+  listeners.forEach((listener) => listener())
+}
+
+function subscribe(listener) {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+export const useOverlays = () => useSyncExternalStore(subscribe, () => shown)
+
+export function hideBanner(id) {
+  const banner = shown.banners.find((each) => each.id === id)
+  if (!banner) return
+  clearTimeout(banner.timer)
+  change({ banners: shown.banners.filter((each) => each !== banner) })
+}
+
+/**
+ * Shows a Banner's props at the foot of every screen, until it is dismissed or
+ * its action is taken. A `brief` one leaves by itself, and one with the `id` of
+ * another takes its place.
+ */
+export function showBanner({ id = ++count, brief, ...banner }) {
+  hideBanner(id)
+  const timer = brief ? setTimeout(() => hideBanner(id), BRIEF) : undefined
+  change({ banners: [...shown.banners, { ...banner, id, timer }] })
+}
+
+/** Shows why a call failed, with Retry if `retry` is given. */
+export const showError = (error, retry) =>
+  showBanner({
+    id: error.message,
+    tone: 'danger',
+    message: error.message,
+    action: retry && { label: t('common.retry'), onPress: retry }
+  })
+
+/**
+ * Asks `{title, message, confirmLabel, cancelLabel, destructive}`, and resolves
+ * true or false. With `cancelLabel: null` it only informs.
+ */
+export const confirm = (props) =>
+  new Promise((resolve) => {
+    const question = {
+      ...props,
+      answer(yes) {
+        change({
+          questions: shown.questions.filter((each) => each !== question)
+        })
+        resolve(yes)
+      }
+    }
+    change({ questions: [...shown.questions, question] })
+  })
+
+/**
+ * Opens the action sheet with `{title, message, options}`, each option being
+ * `{value, label, hint?, icon?}`. Resolves the chosen value, or undefined.
+ */
+export const choose = (props) =>
+  new Promise((resolve) => {
+    shown.sheet?.answer()
+    const sheet = {
+      ...props,
+      id: ++count,
+      answer(value) {
+        if (shown.sheet === sheet) change({ sheet: null })
+        resolve(value)
+      }
+    }
+    change({ sheet })
+  })
+
+export function clearOverlays() {
+  shown.banners.forEach(({ id }) => hideBanner(id))
+  shown.questions.forEach(({ answer }) => answer(false))
+  shown.sheet?.answer()
+}

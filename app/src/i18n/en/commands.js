@@ -1,0 +1,27 @@
+export default {
+  failed: "Couldn't {{action}}",
+  for: 'for {{duration}}',
+  aDevice: 'a forgotten device',
+  aGroup: 'a group',
+  aPoint: 'a point',
+  kinds: {
+    pause: 'pause {{name}}',
+    resume: 'resume {{name}}',
+    prioritize: 'prioritize {{name}}',
+    unprioritize: 'stop priority for {{name}}',
+    setWifi: 'change the Wi-Fi settings',
+    setGuest: 'turn on guest Wi-Fi {{name}}',
+    setGuest_off: 'turn off guest Wi-Fi',
+    setTimeZone: 'set the time zone to {{name}}',
+    runCheck: 'run a network check',
+    removePoint: 'remove {{name}}',
+    setGroup: 'save the group {{name}}',
+    removeGroup: 'remove {{name}}',
+    setHoldNew: 'hold new devices',
+    setHoldNew_off: 'stop holding new devices'
+  },
+  unconfirmed: {
+    phone_offline: 'You are offline, so the change could not be confirmed.',
+    unreachable: "Can't reach the server, so the change could not be confirmed."
+  }
+}

@@ -1,0 +1,32 @@
+export default {
+  appName: 'Home Wi-Fi',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  ok: 'OK',
+  retry: 'Retry',
+  save: 'Save',
+  show: 'Show',
+  hide: 'Hide',
+  online: 'Online',
+  offline: 'Offline',
+  download: 'Download',
+  upload: 'Upload',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+  roles: { owner: 'Owner', manager: 'Manager' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing'
+  }
+}

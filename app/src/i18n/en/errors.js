@@ -1,0 +1,17 @@
+export default {
+  title: "Couldn't load this",
+  unreachable: "Can't reach the server. Check your connection.",
+  phone_offline: 'You are offline, so nothing was sent.',
+  unexpected: 'The server gave an unexpected answer ({{status}}).',
+  crashed: 'This screen ran into a problem',
+  outage: {
+    phone_offline: 'You are offline',
+    unreachable: "Can't reach the server",
+    network_offline: 'Router offline',
+    no_internet: 'No internet',
+    retry: 'Retry',
+    savedData: 'Showing saved data. Changes are off for now.',
+    lastSeen: 'Last seen: {{time}}. Showing the last known data.',
+    checkLine: 'The router is on, but its line is down. Check the modem.'
+  }
+}

@@ -1,0 +1,17 @@
+export default {
+  tabs: {
+    devices: 'Devices',
+    guest: 'Guest',
+    check: 'Check',
+    settings: 'Settings'
+  },
+  activity: 'Activity',
+  share: 'Share password',
+  internet: 'Internet',
+  connected: 'Connected',
+  devices_one: 'device',
+  devices_other: 'devices',
+  speed: 'Last check',
+  noCheck: 'None yet',
+  opensUsage: 'Opens usage'
+}

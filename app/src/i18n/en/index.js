@@ -1,0 +1,6 @@
+export { default as commands } from './commands'
+export { default as common } from './common'
+export { default as errors } from './errors'
+export { default as home } from './home'
+export { default as networks } from './networks'
+export { default as signIn } from './signIn'

@@ -1,0 +1,22 @@
+export default {
+  title: 'Your networks',
+  account: 'Account',
+  empty: 'No networks yet',
+  emptyHint:
+    'Set up your router, or join a network that someone shares with you.',
+  setUp: 'Set up a network',
+  acceptInvite: 'Accept an invite',
+  haveOne: 'Already have a network?',
+  points_one: '{{count}} point',
+  points_other: '{{count}} points',
+  simulated: {
+    title: 'Simulated practice home',
+    message:
+      'This machine cannot run the real router, so the devices and their traffic are made up.'
+  },
+  gone: {
+    owner: '{{name}} was deleted.',
+    manager: 'You no longer have access to {{name}}.',
+    unknown: 'That network does not exist, or you have no access to it.'
+  }
+}

@@ -1,0 +1,41 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import GlobeX from 'lucide-react-native/icons/globe-x'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useDispatch } from 'react-redux'
+import { Banner } from 'components/ui'
+import { formatDateTime } from 'format/time'
+import { useNetwork } from 'store/networks'
+import { reconnect } from 'store/sync'
+import { GUTTER } from 'theme'
+import { useColumn } from './column'
+
+/** Says which link is down, the nearest first: phone, server, router, provider. */
+export default function OutageBanner({ wide }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'errors.outage' })
+  const dispatch = useDispatch()
+  const column = useColumn(wide)
+  const { network, outage } = useNetwork()
+  const cause = outage ?? (network?.internet === false && 'no_internet')
+  if (!cause) return null
+  const retry = { label: t('retry'), onPress: () => dispatch(reconnect()) }
+  const props = {
+    phone_offline: () => ({ icon: WifiOff, message: t('savedData') }),
+    unreachable: () => ({
+      icon: CloudOff,
+      message: t('savedData'),
+      action: retry
+    }),
+    network_offline: () => ({
+      icon: WifiOff,
+      message: t('lastSeen', { time: formatDateTime(network.lastSeenAt) })
+    }),
+    no_internet: () => ({ icon: GlobeX, message: t('checkLine') })
+  }[cause]()
+  return (
+    <View style={[column, { paddingHorizontal: GUTTER, paddingVertical: 8 }]}>
+      <Banner tone="warning" title={t(cause)} {...props} />
+    </View>
+  )
+}

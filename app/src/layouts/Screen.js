@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { makeStyles } from 'theme'
+import OutageBanner from './OutageBanner'
+import Page from './Page'
+import TopBar from './TopBar'
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 }
+}))
+
+/**
+ * The frame of every screen: top bar, offline banner, insets and room for the
+ * keyboard. Its children go in a scrolling Page, unless `scroll` is false.
+ *
+ * @param actions IconButtons for the top bar
+ * @param onBack replaces what the back arrow does; null hides the arrow
+ * @param outage false hides the offline banner, where being offline is expected
+ * @param wide lets the content take two columns' width
+ */
+export default function Screen({
+  scroll = true,
+  outage = true,
+  wide,
+  children,
+  ...bar
+}) {
+  const styles = useStyles()
+  const { left, right } = useSafeAreaInsets()
+  const navigation = useNavigation()
+  const { title } = bar
+  useEffect(() => navigation.setOptions({ title }), [navigation, title])
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <TopBar wide={wide} {...bar} />
+      <View role="main" style={styles.body}>
+        {outage && <OutageBanner wide={wide} />}
+        {scroll ? <Page wide={wide}>{children}</Page> : children}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}

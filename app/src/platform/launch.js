@@ -1,0 +1,16 @@
+import { Linking } from 'react-native'
+
+/** The phone app can use any server. */
+export const fixedServer = null
+
+/** A query parameter of the address that opened the app. Browsers only. */
+export const launchParam = () => null
+
+/** Calls back with the link that opened the app, and with each later one. */
+export function onLink(listener) {
+  Linking.getInitialURL().then((url) => url && listener(url), console.warn)
+  const subscription = Linking.addEventListener('url', ({ url }) =>
+    listener(url)
+  )
+  return () => subscription.remove()
+}

@@ -1,0 +1,42 @@
+import lazyView from 'components/ui/lazyView'
+import NetworkHome from 'views/NetworkHome'
+import NetworkList from 'views/NetworkList'
+import SignIn from 'views/SignIn'
+
+const NETWORK = 'networks/:networkId'
+
+/**
+ * Every screen. `path` is its address under /app/, `parent` is where Back leads
+ * after a reload, and `access` is `signedOut`, `any` or, by default, `signedIn`.
+ * A screen with a `networkId` is in that network's room. Params show in the
+ * browser's address, so none may be a secret.
+ */
+export const ROUTES = {
+  SignIn: { path: 'sign-in', access: 'signedOut', view: SignIn },
+  NetworkList: { path: '', view: NetworkList },
+  AccountKey: {
+    path: 'key',
+    access: 'any',
+    view: lazyView(() => import('views/AccountKey'))
+  },
+  ServerAddress: {
+    path: 'server',
+    access: 'signedOut',
+    view: lazyView(() => import('views/ServerAddress'))
+  },
+
+  NetworkHome: { path: NETWORK, view: NetworkHome },
+
+  Setup: { path: 'setup', view: lazyView(() => import('views/Setup')) },
+  SharePassword: {
+    path: `${NETWORK}/share`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/SharePassword'))
+  },
+
+  AcceptInvite: {
+    path: 'invite',
+    view: lazyView(() => import('views/AcceptInvite'))
+  },
+  Account: { path: 'account', view: lazyView(() => import('views/Account')) }
+}

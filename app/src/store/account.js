@@ -1,0 +1,90 @@
+import * as api from 'api'
+import { configureClient } from 'api/client'
+import { readAccountKey, saveAccountKey } from 'platform/keychain'
+import { fixedServer } from 'platform/launch'
+import settings from '../../app.json'
+import { defineResource } from './resources'
+import { sessionChanged } from './session'
+import * as storage from './storage'
+
+export const meResource = defineResource({
+  name: 'me',
+  fetch: api.account.get,
+  cached: true
+})
+
+export const healthResource = defineResource({
+  name: 'health',
+  fetch: ({ server }) => api.account.health(server),
+  complete: true
+})
+
+const enter = (session) => (dispatch) => {
+  configureClient({ server: session.server, token: session.token ?? null })
+  dispatch(sessionChanged(session))
+}
+
+const resume = (server) => async (dispatch) => {
+  const session = server && (await storage.readSession(server))
+  const cache = session && (await storage.readCache(server, session.userId))
+  dispatch(enter({ server, ...session, cache }))
+}
+
+/** Picks up where the app was closed, with no call to the server. */
+export const restoreSession = () => async (dispatch) => {
+  const server =
+    fixedServer ?? (await storage.readServer()) ?? (settings.server || null)
+  if (__DEV__ && settings.fakeApi) {
+    const { installDemo } = await import('api/fake/demo')
+    await installDemo(server)
+  }
+  await dispatch(resume(server))
+}
+
+/** Moves to another server, and to the session that it has on this phone. */
+export const switchServer = (server) => async (dispatch) => {
+  await storage.saveServer(server)
+  await dispatch(resume(server))
+}
+
+/**
+ * Signs in with the key on this phone, or makes an account if there is none.
+ * A given `accountKey` replaces the stored one, and so does the new key that
+ * `accountKey: null` asks for: the caller has confirmed that.
+ */
+export const signIn =
+  ({ server: chosen, accountKey } = {}) =>
+  async (dispatch, getState) => {
+    const server = chosen ?? getState().session.server
+    const key =
+      accountKey === undefined ? await readAccountKey(server) : accountKey
+    const { token, user, ...answer } = await api.account.signIn(server, key)
+    await saveAccountKey(server, key ?? answer.accountKey)
+    const session = { token, userId: user.id }
+    await Promise.all([
+      storage.saveServer(server),
+      storage.saveSession(server, session)
+    ])
+    const same = getState().session.userId === user.id
+    const cache = same ? getState().resources : undefined
+    dispatch(enter({ server, ...session, cache }))
+  }
+
+/** Forgets the token and the cache. The account key stays. */
+export const endSession =
+  ({ expired = false } = {}) =>
+  async (dispatch, getState) => {
+    const { server } = getState().session
+    dispatch(enter({ server, expired }))
+    await Promise.all([
+      storage.saveSession(server, null),
+      storage.eraseCache(server)
+    ])
+  }
+
+export const signOut = () => async (dispatch) => {
+  // Signing out works offline too: the token then lives on, on the server alone.
+  const told = api.account.signOut().catch(console.warn)
+  await dispatch(endSession())
+  await told
+}

@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+const slice = createSlice({
+  name: 'connection',
+  initialState: {
+    phoneOnline: true,
+    reachable: true,
+    /** Rises whenever events may have been missed. Older data is fetched again. */
+    epoch: 0
+  },
+  reducers: {
+    connectionChanged: (state, { payload }) =>
+      void Object.assign(state, payload),
+    resynced: (state) => void state.epoch++
+  }
+})
+
+export default slice.reducer
+export const { connectionChanged, resynced } = slice.actions
+
+/** Why the server cannot be asked: `phone_offline`, `unreachable` or null. */
+export function selectOutage({ connection }) {
+  if (!connection.phoneOnline) return 'phone_offline'
+  return connection.reachable ? null : 'unreachable'
+}

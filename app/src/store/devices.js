@@ -1,0 +1,28 @@
+import { SECOND } from '#protocol/limits.js'
+import * as api from 'api'
+import { ownAddress } from 'platform/connectivity'
+import { defineResource, removeRow, upsertRow } from './resources'
+
+export const devicesResource = defineResource({
+  name: 'devices',
+  fetch: ({ networkId }) => api.devices.list(networkId),
+  cached: true,
+  complete: true,
+  events: { 'device:update': upsertRow, 'device:remove': removeRow },
+  reloadOn: ['devices:stale']
+})
+
+/** `{deviceId}` of the device that the app runs on. */
+export const selfResource = defineResource({
+  name: 'self',
+  fetch: async ({ networkId }) =>
+    api.devices.self(networkId, await ownAddress()),
+  cached: true
+})
+
+export const usageResource = defineResource({
+  name: 'usage',
+  fetch: ({ networkId, ...query }) => api.devices.usage(networkId, query),
+  cached: true,
+  every: 5 * SECOND
+})

@@ -1,0 +1,73 @@
+import { useRoute } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+import { SECOND } from '#protocol/limits.js'
+import * as api from 'api'
+import { noteServerTime } from './clock'
+import { selectOutage } from './connection'
+import { defineResource, removeRow } from './resources'
+import { useResource } from './useResource'
+
+export const networkListResource = defineResource({
+  name: 'networks',
+  fetch: api.networks.list,
+  cached: true,
+  // The list is in no room, so it hears of few changes.
+  every: 10 * SECOND,
+  events: {
+    'network:update'(rows, { id, name, status, internet, pointCount }) {
+      const row = rows.find((each) => each.id === id)
+      if (row) Object.assign(row, { name, status, internet, pointCount })
+    },
+    'network:offline'(rows, { networkId }) {
+      const row = rows.find(({ id }) => id === networkId)
+      if (row) row.status = 'offline'
+    },
+    'network:remove': (rows, { networkId }) =>
+      removeRow(rows, { id: networkId })
+  }
+})
+
+export const networkResource = defineResource({
+  name: 'network',
+  async fetch({ networkId }) {
+    const row = await api.networks.get(networkId)
+    noteServerTime(row.now)
+    return row
+  },
+  cached: true,
+  complete: true,
+  events: {
+    'network:update': (network, row) => ({ ...row, role: network.role }),
+    'point:update'({ points }, row) {
+      const index = points.findIndex(({ id }) => id === row.id)
+      points[index < 0 ? points.length : index] = row
+    },
+    'point:remove': (network, row) =>
+      void (network.points = removeRow(network.points, row))
+  }
+})
+
+export const useNetworkId = () => useRoute().params?.networkId
+
+/**
+ * The network that this screen is about, as `useResource` gives it, with:
+ * `networkId`; `network`, the row; `isOwner`; `outage`, which is
+ * `phone_offline`, `unreachable`, `network_offline` or null; and `canAct`,
+ * whether actions are enabled.
+ */
+export function useNetwork() {
+  const networkId = useNetworkId()
+  const query = useResource(networkResource, networkId ? { networkId } : null)
+  const network = query.data
+  const outage =
+    useSelector(selectOutage) ??
+    (network?.status === 'offline' ? 'network_offline' : null)
+  return {
+    ...query,
+    networkId,
+    network,
+    isOwner: network?.role === 'owner',
+    outage,
+    canAct: network !== undefined && outage === null
+  }
+}

@@ -1,0 +1,134 @@
+// What the server has told us. A resource is one kind of answer: how to fetch
+// it, which events change it, and whether it may be kept on the phone.
+import { createNextState, createSlice } from '@reduxjs/toolkit'
+import * as live from 'api/live'
+import { sessionChanged } from './session'
+
+const slice = createSlice({
+  name: 'resources',
+  initialState: {},
+  reducers: {
+    entryChanged(state, { payload: { key, ...changes } }) {
+      state[key] = { ...state[key], ...changes }
+    },
+    networkForgotten(state, { payload: networkId }) {
+      for (const [key, entry] of Object.entries(state))
+        if (entry.args.networkId === networkId) delete state[key]
+    }
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionChanged, (state, { payload }) => payload.cache ?? {})
+})
+
+export default slice.reducer
+export const { entryChanged, networkForgotten } = slice.actions
+
+const defined = new Map()
+
+/**
+ * @param name its name in the store and the cache
+ * @param fetch `(args) => answer`
+ * @param events `{event: (data, payload, args) => void}`, each changing `data`
+ *   in place or returning its replacement. With `args.networkId`, it hears only
+ *   that network's events.
+ * @param reloadOn events after which it is fetched again
+ * @param cached true to keep it for offline use. Never for a password, key or invite.
+ * @param complete true if its events tell every change, so one fetch per join is enough
+ * @param every milliseconds between fetches while a screen shows it
+ */
+export function defineResource(resource) {
+  const keyOf = (args = {}) =>
+    `${resource.name}${JSON.stringify(args, Object.keys(args).sort())}`
+  const full = {
+    events: {},
+    reloadOn: [],
+    ...resource,
+    keyOf,
+    select: (state, args) => state.resources[keyOf(args)]?.data
+  }
+  defined.set(resource.name, full)
+  return full
+}
+
+/** Event handlers for a list of rows. A new row goes first. */
+export function upsertRow(rows, row) {
+  const index = rows.findIndex(({ id }) => id === row.id)
+  if (index < 0) rows.unshift(row)
+  else rows[index] = row
+}
+export const removeRow = (rows, row) => rows.filter(({ id }) => id !== row.id)
+
+const concerns = ({ networkId }, payload) =>
+  !networkId || networkId === (payload?.networkId ?? payload?.id)
+
+function withEvent(resource, args, data, event, payload) {
+  const handle = resource.events[event]
+  if (!handle || !concerns(args, payload)) return data
+  return createNextState(data, (draft) => handle(draft, payload, args))
+}
+
+/** Applies an event to everything that it concerns. */
+export const applyEvent = (event, payload) => (dispatch, getState) => {
+  for (const [key, entry] of Object.entries(getState().resources)) {
+    const resource = defined.get(entry.name)
+    if (!resource || entry.data === undefined) continue
+    if (resource.reloadOn.includes(event) && concerns(entry.args, payload))
+      dispatch(loadResource(resource, entry.args))
+    const data = withEvent(resource, entry.args, entry.data, event, payload)
+    if (data !== entry.data) dispatch(entryChanged({ key, data }))
+  }
+}
+
+/** Changes what is held, as after a save: a value, or a function as in `events`. */
+export const updateResource =
+  (resource, args, change) => (dispatch, getState) => {
+    const key = resource.keyOf(args)
+    const data = getState().resources[key]?.data
+    if (data === undefined) return
+    const next =
+      typeof change === 'function' ? createNextState(data, change) : change
+    dispatch(entryChanged({ key, data: next }))
+  }
+
+let requests = 0
+
+/** Fetches a resource. It never rejects: a failure is kept as the entry's `error`. */
+export const loadResource =
+  (resource, args = {}) =>
+  async (dispatch, getState) => {
+    const { name, cached = false } = resource
+    const key = resource.keyOf(args)
+    const request = ++requests
+    const { epoch } = getState().connection
+    dispatch(
+      entryChanged({ key, name, args, cached, request, epoch, loading: true })
+    )
+
+    // An answer can be older than an event that overtook it.
+    const overtakers = []
+    const stop = live.onAny((...event) => overtakers.push(event))
+    let outcome
+    try {
+      const answer = await resource.fetch(args)
+      const data = overtakers.reduce(
+        (result, event) => withEvent(resource, args, result, ...event),
+        answer
+      )
+      outcome = { data, error: null, fetchedAt: Date.now() }
+    } catch ({ code, message, status }) {
+      outcome = { error: { code, message, status } }
+    }
+    stop()
+    if (getState().resources[key]?.request === request)
+      dispatch(entryChanged({ key, ...outcome, loading: false }))
+  }
+
+/** Fetches, unless that is under way or events have kept it current. */
+export const ensureResource = (resource, args) => (dispatch, getState) => {
+  const { resources, connection } = getState()
+  const entry = resources[resource.keyOf(args)]
+  const current =
+    entry?.epoch === connection.epoch &&
+    (entry.loading || (resource.complete && !entry.error))
+  if (!current) dispatch(loadResource(resource, args))
+}

@@ -1,0 +1,122 @@
+// Joins the store to the outside: the socket, the phone's network and its links.
+import { AppState } from 'react-native'
+import { SECOND } from '#protocol/limits.js'
+import { readLink } from '#protocol/links.js'
+import * as api from 'api'
+import { configureClient } from 'api/client'
+import * as live from 'api/live'
+import { clearOverlays } from 'components/ui/overlays'
+import { onConnectivity } from 'platform/connectivity'
+import { onLink } from 'platform/launch'
+import { forgetNetwork } from './access'
+import { endSession, restoreSession } from './account'
+import { keepCache } from './cache'
+import { abandonCommands } from './commands'
+import { connectionChanged, resynced } from './connection'
+import { ratesArrived, ratesLapsed } from './rates'
+import { applyEvent } from './resources'
+import { linkOpened } from './session'
+
+const RATES_LAPSE = 5 * SECOND
+
+/** Starts over with a new socket and fresh data. */
+export const reconnect = () => (dispatch, getState) => {
+  if (!getState().session.token) return
+  live.connect()
+  dispatch(resynced())
+}
+
+const setReachable = (reachable) => (dispatch, getState) => {
+  if (getState().connection.reachable !== reachable)
+    dispatch(connectionChanged({ reachable }))
+}
+
+function followEvents({ dispatch }) {
+  const lapses = new Map()
+  const forget = ({ networkId }) => dispatch(forgetNetwork(networkId))
+  const handlers = {
+    'live:synced': () => dispatch(resynced()),
+    // The answer tells a server that is down from one that has signed us out.
+    'live:down': () => api.account.get().catch(console.info),
+    'live:refused': forget,
+    'network:remove': forget,
+    'rates:update'(rates) {
+      const { networkId } = rates
+      dispatch(ratesArrived(rates))
+      clearTimeout(lapses.get(networkId))
+      lapses.set(
+        networkId,
+        setTimeout(() => dispatch(ratesLapsed(networkId)), RATES_LAPSE)
+      )
+    }
+  }
+  const stop = live.onAny((event, data) => {
+    if (event !== 'live:down') dispatch(setReachable(true))
+    if (handlers[event]) handlers[event](data)
+    else dispatch(applyEvent(event, data))
+  })
+  return () => {
+    stop()
+    lapses.forEach((timer) => clearTimeout(timer))
+  }
+}
+
+function followSession(store) {
+  let seen = store.getState().session
+  const leave = () => {
+    live.disconnect()
+    abandonCommands()
+  }
+  const unsubscribe = store.subscribe(() => {
+    const before = seen
+    seen = store.getState().session
+    if (seen.token === before.token) return
+    leave()
+    if (before.userId && seen.userId !== before.userId) clearOverlays()
+    if (seen.token) live.connect()
+  })
+  return () => {
+    unsubscribe()
+    leave()
+  }
+}
+
+function followPhone({ dispatch, getState }) {
+  const stop = onConnectivity((phoneOnline) => {
+    if (phoneOnline === getState().connection.phoneOnline) return
+    dispatch(connectionChanged({ phoneOnline }))
+    if (phoneOnline) dispatch(reconnect())
+  })
+  // A socket can die unnoticed while the app is in the background.
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') dispatch(reconnect())
+  })
+  return () => {
+    stop()
+    foreground.remove()
+  }
+}
+
+const followLinks = ({ dispatch }) =>
+  onLink((url) => {
+    const link = readLink(url)
+    if (link) dispatch(linkOpened(link))
+  })
+
+/** Restores the session and keeps the store current, until the result is called. */
+export function startSync(store) {
+  const { dispatch } = store
+  configureClient({
+    onReachable: (reachable) => dispatch(setReachable(reachable)),
+    onUnauthorized: () => dispatch(endSession({ expired: true }))
+  })
+  const stops = [
+    followEvents,
+    followSession,
+    followPhone,
+    followLinks,
+    keepCache
+  ].map((start) => start(store))
+  dispatch(restoreSession())
+  return () => stops.forEach((stop) => stop())
+}

@@ -1,0 +1,2 @@
+export const FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, sans-serif'

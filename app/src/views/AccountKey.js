@@ -1,0 +1,76 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import * as z from 'zod/mini'
+import { serverUrl } from '#protocol/addresses.js'
+import { groupCode } from '#protocol/codes.js'
+import { accountKey } from '#protocol/fields.js'
+import { readLink } from '#protocol/links.js'
+import { Field, Form, SubmitButton } from 'components/Form'
+import { Text } from 'components/ui'
+import Screen from 'layouts/Screen'
+import { navigate } from 'navigation/ref'
+import useOpenedLink from 'navigation/useOpenedLink'
+import { fixedServer } from 'platform/launch'
+import { selectServer } from 'store/session'
+import { signInWithKey } from 'store/signInFlow'
+
+const schema = z.object({ accountKey, server: serverUrl })
+
+export default function AccountKey() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const current = useSelector(selectServer)
+  const opened = useOpenedLink('key')
+  const [read, setRead] = useState(null)
+  const link = read ?? opened
+
+  /** Fills in both fields from a scanned or pasted link. Nothing is sent yet. */
+  function takeLink(text) {
+    const found = readLink(text)
+    if (found?.kind === 'key') setRead(found)
+    return found?.kind === 'key'
+  }
+
+  async function submit({ server, accountKey }) {
+    if (await dispatch(signInWithKey(fixedServer ?? server, accountKey)))
+      navigate('NetworkList')
+  }
+
+  return (
+    <Screen title={t('signIn.key.title')} outage={false}>
+      <Text tone="muted">{t('signIn.key.intro')}</Text>
+      <Form
+        schema={schema}
+        enableReinitialize
+        initialValues={{
+          accountKey: link ? groupCode(link.value) : '',
+          server: link?.server ?? current ?? ''
+        }}
+        onSubmit={submit}
+      >
+        {({ setFieldValue }) => (
+          <>
+            <Field
+              name="accountKey"
+              label={t('signIn.key.label')}
+              autoCapitalize="characters"
+              autoComplete="off"
+              onChangeText={(text) =>
+                takeLink(text) || setFieldValue('accountKey', text)
+              }
+            />
+            {!fixedServer && (
+              <Field
+                name="server"
+                label={t('signIn.server.label')}
+                inputMode="url"
+              />
+            )}
+            <SubmitButton label={t('signIn.button')} />
+          </>
+        )}
+      </Form>
+    </Screen>
+  )
+}

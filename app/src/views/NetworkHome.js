@@ -1,0 +1,88 @@
+import History from 'lucide-react-native/icons/history'
+import Share2 from 'lucide-react-native/icons/share-2'
+import { useTranslation } from 'react-i18next'
+import { Platform, useWindowDimensions } from 'react-native'
+import { TabView } from 'react-native-tab-view'
+import HomeTabBar from 'components/Home/HomeTabBar'
+import TabScene from 'components/Home/TabScene'
+import { IconButton, Loaded } from 'components/ui'
+import lazyView from 'components/ui/lazyView'
+import Page from 'layouts/Page'
+import Screen from 'layouts/Screen'
+import { useNetwork } from 'store/networks'
+import DevicesTab from './DevicesTab'
+
+export const TABS = {
+  devices: DevicesTab,
+  guest: lazyView(() => import('./GuestTab')),
+  check: lazyView(() => import('./CheckTab')),
+  settings: lazyView(() => import('./SettingsTab'))
+}
+const routes = Object.keys(TABS).map((key) => ({ key }))
+
+export default function NetworkHome({ navigation, route }) {
+  const { t } = useTranslation()
+  const { width } = useWindowDimensions()
+  const query = useNetwork()
+  const { network, networkId } = query
+  const index = Math.max(
+    0,
+    routes.findIndex(({ key }) => key === route.params.tab)
+  )
+  const open = (name) => () => navigation.navigate(name, { networkId })
+
+  function renderScene({ route: { key } }) {
+    const Tab = TABS[key]
+    return (
+      <TabScene shown={key === routes[index].key} label={t(`home.tabs.${key}`)}>
+        {network ? (
+          <Tab networkId={networkId} />
+        ) : (
+          <Page>
+            <Loaded query={query} />
+          </Page>
+        )}
+      </TabScene>
+    )
+  }
+
+  return (
+    <Screen
+      title={network?.name ?? t('common.appName')}
+      scroll={false}
+      outage={false}
+      wide
+      joined
+      actions={
+        <>
+          <IconButton
+            icon={Share2}
+            size={20}
+            label={t('home.share')}
+            onPress={open('SharePassword')}
+          />
+          <IconButton
+            icon={History}
+            size={20}
+            label={t('home.activity')}
+            onPress={open('Activity')}
+          />
+        </>
+      }
+    >
+      <TabView
+        lazy
+        swipeEnabled={Platform.OS !== 'web'}
+        initialLayout={{ width }}
+        navigationState={{ index, routes }}
+        onIndexChange={(next) =>
+          navigation.setParams({
+            tab: next === 0 ? undefined : routes[next].key
+          })
+        }
+        renderTabBar={(props) => <HomeTabBar {...props} />}
+        renderScene={renderScene}
+      />
+    </Screen>
+  )
+}

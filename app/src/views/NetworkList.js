@@ -1,0 +1,91 @@
+import CircleUser from 'lucide-react-native/icons/circle-user'
+import Plus from 'lucide-react-native/icons/plus'
+import Router from 'lucide-react-native/icons/router'
+import { useTranslation } from 'react-i18next'
+import NetworkItem from 'components/Networks/NetworkItem'
+import PracticeNotice from 'components/Networks/PracticeNotice'
+import PendingInvites from 'components/People/PendingInvites'
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  Loaded,
+  Skeleton,
+  VStack
+} from 'components/ui'
+import Screen from 'layouts/Screen'
+import { networkListResource, useNetwork } from 'store/networks'
+import { useResource } from 'store/useResource'
+
+export default function NetworkList({ navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'networks' })
+  const query = useResource(networkListResource)
+  const disabled = useNetwork().outage !== null
+  const open = (name, params) => () => navigation.navigate(name, params)
+
+  const ways = (variant) => (
+    <>
+      <Button
+        variant={variant}
+        icon={Plus}
+        label={t('setUp')}
+        disabled={disabled}
+        onPress={open('Setup')}
+      />
+      <Button
+        variant="outline"
+        label={t('acceptInvite')}
+        disabled={disabled}
+        onPress={open('AcceptInvite')}
+      />
+    </>
+  )
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <IconButton
+          icon={CircleUser}
+          label={t('account')}
+          onPress={open('Account')}
+        />
+      }
+    >
+      <PracticeNotice />
+      <PendingInvites />
+      <Loaded query={query} skeleton={<Skeleton rows={2} />}>
+        {(networks) =>
+          networks.length === 0 ? (
+            <EmptyState
+              icon={Router}
+              title={t('empty')}
+              message={t('emptyHint')}
+            >
+              {ways('primary')}
+              <Button
+                variant="link"
+                label={t('haveOne')}
+                onPress={open('AccountKey')}
+              />
+            </EmptyState>
+          ) : (
+            <>
+              <Card list>
+                {networks.map((network) => (
+                  <NetworkItem
+                    key={network.id}
+                    network={network}
+                    onPress={open('NetworkHome', { networkId: network.id })}
+                  />
+                ))}
+              </Card>
+              <VStack space="sm">{ways('outline')}</VStack>
+            </>
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}
