@@ -1,10 +1,21 @@
 import { execFile } from 'node:child_process'
+import { existsSync } from 'node:fs'
+import { join } from 'node:path'
 
 /** An unprivileged user's PATH often lacks the folders that hold network tools. */
 export const TOOL_ENV = {
   ...process.env,
   PATH: `${process.env.PATH}:/usr/sbin:/sbin`,
   LC_ALL: 'C'
+}
+
+/** A program's full path. */
+export function findTool(name) {
+  const path = TOOL_ENV.PATH.split(':')
+    .map((folder) => join(folder, name))
+    .find(existsSync)
+  if (!path) throw new Error(`${name} is not installed.`)
+  return path
 }
 
 function describeFailure(command, error, stderr) {

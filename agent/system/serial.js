@@ -7,3 +7,38 @@ export function createQueue() {
     return result
   }
 }
+
+/**
+ * Returns a function that asks for `task` to run after `delay`. Requests made
+ * meanwhile share that run, and one made during it leads to one more.
+ */
+export function coalesce(delay, onError, task) {
+  let timer = null
+  let running = false
+  let again = false
+  let cancelled = false
+
+  async function runTask() {
+    timer = null
+    running = true
+    again = false
+    try {
+      await task()
+    } catch (error) {
+      onError(error)
+    }
+    running = false
+    if (again) request()
+  }
+
+  function request() {
+    if (running) again = true
+    else if (!cancelled) timer ??= setTimeout(runTask, delay)
+  }
+
+  request.cancel = () => {
+    cancelled = true
+    clearTimeout(timer)
+  }
+  return request
+}

@@ -1,0 +1,81 @@
+// A mesh point's own address, which it asks the primary for.
+import { watch } from 'node:fs'
+import { rm, writeFile } from 'node:fs/promises'
+import { isIPv4 } from 'node:net'
+import { join } from 'node:path'
+import { createDaemon } from '../daemon.js'
+import { installScript, readIfPresent } from '../files.js'
+import { LAN } from '../names.js'
+import { shellQuote } from './leases.js'
+
+export const CLIENT_DAEMON = 'udhcpc'
+
+const LEASE_NAME = 'own-lease'
+const RESOLVER_FILE = '/etc/resolv.conf'
+
+// A lease that runs out is kept: with the primary away, no other is to be had.
+const hookFor = (leaseFile) => `#!/bin/sh
+case "$1" in
+  bound | renew) echo "$ip $mask \${router%% *}" > ${shellQuote(leaseFile)} ;;
+esac
+`
+
+/** `{cidr, router}`, or null for text that is no whole lease. */
+export function parseOwnLease(text) {
+  const [, address, bits, router] = /^(\S+) (\d+) (\S+)\n$/.exec(text) ?? []
+  const valid = isIPv4(address) && isIPv4(router) && bits >= 8 && bits <= 30
+  return valid ? { cidr: `${address}/${Number(bits)}`, router } : null
+}
+
+export function openDhcpClient({ config, log, onChange }) {
+  const { runDir, dataDir } = config
+  const daemon = createDaemon({ name: CLIENT_DAEMON, runDir, log })
+  const leaseFile = join(runDir, LEASE_NAME)
+  const hook = join(dataDir, 'own-lease-hook.sh')
+  let watcher = null
+  let wanted
+  let lease = null
+
+  async function start() {
+    await installScript(hook, hookFor(leaseFile))
+    watcher ??= watch(
+      runDir,
+      (event, name) => name === LEASE_NAME && onChange()
+    )
+    await daemon.ensure({
+      command: 'busybox',
+      args: ['udhcpc', '-f', '-i', LAN, '-s', hook, '-T', '1', '-A', '1']
+    })
+  }
+
+  function release() {
+    watcher?.close()
+    watcher = null
+    daemon.release()
+  }
+
+  return {
+    release,
+
+    async readLease() {
+      lease = parseOwnLease((await readIfPresent(leaseFile)) ?? '') ?? lease
+      return lease
+    },
+
+    async set({ role, gateway }) {
+      if (wanted !== (role === 'mesh')) {
+        if (role === 'mesh') await start()
+        else {
+          release()
+          await daemon.stop()
+          await rm(leaseFile, { force: true })
+          lease = null
+        }
+        wanted = role === 'mesh'
+      }
+      const resolver = `nameserver ${gateway}\n`
+      if (gateway && (await readIfPresent(RESOLVER_FILE)) !== resolver)
+        await writeFile(RESOLVER_FILE, resolver)
+    }
+  }
+}

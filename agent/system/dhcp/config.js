@@ -1,0 +1,101 @@
+// dnsmasq's two configurations. Nothing that a device or a person typed goes in.
+import { SETUP_ADDRESS } from '#protocol/setup.js'
+import { LOCAL_SERVER_NAME } from '../../local-server.js'
+import {
+  CLOSED_DNS_PORT,
+  GUEST,
+  GUEST_MTU,
+  LAN,
+  POINT_MAC_PREFIX,
+  SETUP
+} from '../names.js'
+import { layOut } from '../subnets.js'
+
+const [ROUTER_NAME, ...DOMAIN_LABELS] = LOCAL_SERVER_NAME.split('.')
+const DOMAIN = DOMAIN_LABELS.join('.')
+
+const LEASE_TIMES = { [LAN]: '12h', [GUEST]: '2h', [SETUP]: '10m' }
+export const MOST_LEASES = 2500
+
+const common = (bridges, asRoot) => [
+  'keep-in-foreground',
+  'log-facility=-',
+  'pid-file=',
+  'no-resolv',
+  'no-hosts',
+  'bind-dynamic',
+  'except-interface=lo',
+  ...bridges.map((bridge) => `interface=${bridge}`),
+  `local=/${DOMAIN}/`,
+  // A user namespace has no other user to become.
+  ...(asRoot ? ['user=root', 'group='] : [])
+]
+
+function ranges(bridge, addresses) {
+  const { first, last, mask } = layOut(addresses[0])
+  const range = `dhcp-range=set:${bridge},${first},${last},${mask},${LEASE_TIMES[bridge]}`
+  if (addresses.length === 1) return [range]
+  const mtu = bridge === GUEST ? `mtu:${GUEST_MTU},` : ''
+  return [
+    range,
+    `dhcp-range=::,constructor:${bridge},ra-only,64,2h`,
+    `ra-param=${bridge},${mtu}200`
+  ]
+}
+
+/** DHCP, router advertisements and DNS for the bridges that a layout serves. */
+export function openConfig(layout, { dnsServers, leaseFile, hook, asRoot }) {
+  const { served, bridges } = layout
+  const ownAddresses = [
+    served.includes(LAN) && layout.address,
+    served.includes(SETUP) && SETUP_ADDRESS
+  ].filter(Boolean)
+  return [
+    ...common(served, asRoot),
+    ...dnsServers.map((address) => `server=${address}`),
+    'cache-size=2000',
+    'dns-forward-max=1000',
+    'bogus-priv',
+    'domain-needed',
+    `domain=${DOMAIN}`,
+    'localise-queries',
+    ...ownAddresses.map((one) => `host-record=${LOCAL_SERVER_NAME},${one}`),
+    ...served.flatMap((bridge) => ranges(bridge, bridges[bridge].addresses)),
+    'dhcp-authoritative',
+    // Waiting to see whether an address is free would add 3 s to every join.
+    'no-ping',
+    'quiet-dhcp',
+    'quiet-ra',
+    `dhcp-lease-max=${MOST_LEASES}`,
+    `dhcp-leasefile=${leaseFile}`,
+    `dhcp-script=${hook}`,
+    `dhcp-option=tag:${GUEST},option:mtu,${GUEST_MTU}`,
+    // A short lease brings a mesh point along soon when the subnet changes.
+    `dhcp-host=${POINT_MAC_PREFIX}:*:*:*,2m`,
+    // No device may take the router's name or a proxy's, and no guest any name.
+    `dhcp-name-match=set:reserved,${ROUTER_NAME}`,
+    'dhcp-name-match=set:reserved,wpad',
+    'dhcp-ignore-names=tag:reserved',
+    `dhcp-ignore-names=tag:${GUEST}`,
+    `dhcp-ignore-names=tag:${SETUP}`,
+    ''
+  ].join('\n')
+}
+
+/**
+ * The resolver of paused and held devices. It knows the router's name and the
+ * server's, and has nobody to ask, so no query carries data out of the home.
+ */
+export function closedConfig(layout, { server, asRoot }) {
+  const named = server.name && server.name !== LOCAL_SERVER_NAME
+  return [
+    ...common([LAN, GUEST], asRoot),
+    `port=${CLOSED_DNS_PORT}`,
+    `host-record=${LOCAL_SERVER_NAME},${layout.address}`,
+    ...(named ? [`local=/${server.name}/`] : []),
+    ...(named ? server.addresses : []).map(
+      (address) => `host-record=${server.name},${address}`
+    ),
+    ''
+  ].join('\n')
+}

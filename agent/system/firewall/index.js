@@ -1,0 +1,172 @@
+// Keeps the kernel's firewall equal to the policy, whoever else edits it.
+import { randomUUID } from 'node:crypto'
+import { writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { readIfPresent } from '../files.js'
+import { follow } from '../follow.js'
+import { createQueue } from '../serial.js'
+import { digestOf, parseCounts, readRuleset } from './listing.js'
+import { controlSets, placeSets, refill } from './policy.js'
+import { MOST_COUNTED, TABLE, rulesFor } from './rules.js'
+import { SESSION_NAME, openSession } from './session.js'
+
+const UPLOADS = `inet ${TABLE} uploads`
+const DOWNLOADS = `netdev ${TABLE} downloads`
+
+/** Downloads are counted with their Ethernet header, and uploads without. */
+export const ETHERNET_BYTES = 14
+
+/** Lets another program finish a run of edits, and bounds a tug of war with it. */
+const REPAIR_DELAY_MS = 100
+
+/** @param onDisturbed hears that `repair()` is due */
+export async function openFirewall({ config, log, onDisturbed }) {
+  const session = await openSession(config)
+  const rules = rulesFor(config.wan)
+  const inTurn = createQueue()
+
+  // A restarted agent finds here that the tables are still the ones it built,
+  // and leaves them and their counters in place.
+  const recordFile = join(config.runDir, 'firewall')
+  const record = (await readIfPresent(recordFile)) ?? ''
+  let [builtFrom, builtShape, epoch = randomUUID()] = record.split(' ')
+
+  let policy = null
+  let place = { key: null, sets: null }
+  /** What each set was last filled with. */
+  let filled = {}
+  let trusted = false
+  let loaded = false
+  let offload = null
+  let repairTimer = null
+
+  function disturb() {
+    trusted = false
+    repairTimer ??= setTimeout(() => {
+      repairTimer = null
+      onDisturbed()
+    }, REPAIR_DELAY_MS)
+  }
+
+  const monitor = follow('nft', ['monitor'], {
+    log,
+    onRestart: disturb,
+    onLine(line) {
+      if (line.startsWith('#') && !line.endsWith(`(${SESSION_NAME})`)) disturb()
+    }
+  })
+
+  async function fill(before = '') {
+    const key = JSON.stringify(policy.place)
+    if (key !== place.key) place = { key, sets: placeSets(policy.place) }
+    const changed = Object.entries({
+      ...place.sets,
+      ...controlSets(policy.controls, performance.now())
+    })
+      .map(([name, elements]) => [name, refill(name, elements)])
+      .filter(([name, script]) => script !== filled[name])
+    if (changed.length === 0) return
+    await session.commit(before + changed.map(([, script]) => script).join(''))
+    Object.assign(filled, Object.fromEntries(changed))
+    loaded = true
+  }
+
+  async function rebuild() {
+    await fill(rules)
+    epoch = randomUUID()
+    builtFrom = digestOf(rules)
+    builtShape = (await readRuleset()).shape
+    await writeFile(recordFile, `${builtFrom} ${builtShape} ${epoch}`)
+    // The shape just read may hold another program's edit, made meanwhile.
+    if (!trusted) builtShape = null
+  }
+
+  async function verify() {
+    trusted = true
+    filled = {}
+    try {
+      const found = await readRuleset()
+      offload = found.offload
+      if (found.shape === builtShape && builtFrom === digestOf(rules))
+        return await fill()
+      log.info('loading the firewall')
+      await rebuild()
+    } catch (error) {
+      trusted = false
+      throw error
+    }
+  }
+
+  async function enforce() {
+    if (!trusted) return verify()
+    try {
+      await fill()
+    } catch (err) {
+      log.warn({ err }, 'the firewall is not as it was left')
+      await verify()
+    }
+  }
+
+  /** A flood of made-up MACs would fill the sets, and leave new devices uncounted. */
+  async function prune(set, counts, isWanted) {
+    if (counts.length < MOST_COUNTED / 2) return
+    const idle = counts.map(([mac]) => mac).filter((mac) => !isWanted(mac))
+    if (idle.length === 0) return
+    await session.commit(`delete element ${set} { ${idle.join(', ')} }\n`)
+  }
+
+  async function readCounts(isWanted) {
+    const devices = new Map()
+    for (const [set, direction, overhead] of [
+      [DOWNLOADS, 'down', ETHERNET_BYTES],
+      [UPLOADS, 'up', 0]
+    ]) {
+      const counts = parseCounts(await session.ask(`list set ${set}`), overhead)
+      for (const [mac, bytes] of counts) {
+        if (!devices.has(mac)) devices.set(mac, { down: 0, up: 0 })
+        devices.get(mac)[direction] = bytes
+      }
+      await prune(set, counts, isWanted)
+    }
+    return { epoch, devices }
+  }
+
+  return {
+    /** Makes `{controls, place}` hold. policy.js describes both. */
+    set(next) {
+      policy = next
+      return inTurn(enforce)
+    },
+
+    /** Has the next `set` or `repair` look at what the kernel really holds. */
+    distrust() {
+      trusted = false
+    },
+
+    /** Puts back what has been edited. */
+    repair: () => inTurn(() => (policy && !trusted ? verify() : null)),
+
+    isLoaded: () => loaded,
+
+    /** The table that has flow offload on, as last seen, or null. */
+    offload: () => offload,
+
+    /** @param isWanted says whose counts must stay when the sets run full */
+    counters: (isWanted) =>
+      inTurn(() =>
+        loaded ? readCounts(isWanted) : { epoch, devices: new Map() }
+      ),
+
+    /** How many packets have come from the internet in answer to the home. */
+    async heard() {
+      const text = await session.ask(`list counter inet ${TABLE} heard`)
+      return Number(/packets (\d+)/.exec(text)[1])
+    },
+
+    close() {
+      monitor.stop()
+      clearTimeout(repairTimer)
+      return inTurn(session.close)
+    }
+  }
+}

@@ -1,0 +1,35 @@
+// Reads what nft prints.
+import { createHash } from 'node:crypto'
+import { run } from '../run.js'
+import { TABLE } from './rules.js'
+
+const COUNT =
+  /((?:[0-9a-f]{2}:){5}[0-9a-f]{2}) [^,}]*?packets (\d+) bytes (\d+)/g
+
+/** `[mac, bytes]` for each element of a counted set, less `overhead` bytes a packet. */
+export const parseCounts = (text, overhead = 0) =>
+  [...text.matchAll(COUNT)].map(([, mac, packets, bytes]) => [
+    mac,
+    Number(bytes) - overhead * Number(packets)
+  ])
+
+export const digestOf = (text) =>
+  createHash('sha256').update(text).digest('hex')
+
+/** From a listing with no elements or counts: a digest of our tables, and any flowtable. */
+export function parseRuleset(text) {
+  const tables = text.split(/^(?=table )/m)
+  const headOf = (table) => table.split(' ', 3).slice(1)
+  const offloading = tables.find((table) => /^\s*flowtable /m.test(table))
+  const ours = tables.filter((table) => headOf(table)[1] === TABLE)
+  return {
+    shape: digestOf(ours.sort().join('')),
+    offload: offloading ? headOf(offloading).join(' ') : null
+  }
+}
+
+export const readRuleset = async () =>
+  parseRuleset(await run('nft', ['--terse', '--stateless', 'list', 'ruleset']))
+
+/** The table that holds a flowtable, such as `inet filter`, or null. */
+export const findFlowOffload = async () => (await readRuleset()).offload

@@ -1,0 +1,205 @@
+// The rules, which never change while the router runs. Policy is only ever the
+// contents of their sets: see policy.js.
+import { SETUP_ADDRESS } from '#protocol/setup.js'
+import {
+  CHOSEN_CLASS,
+  CLOSED_DNS_PORT,
+  FUNNEL,
+  GUEST,
+  LAN,
+  OTHERS_CLASS,
+  ROSTER_PORT,
+  SETUP,
+  TUNNEL_PORT
+} from '../names.js'
+
+export const TABLE = 'homewifi'
+export const FAMILIES = ['inet', 'netdev', 'bridge']
+
+const MACS = 'type ether_addr;'
+const TIMED_MACS = `${MACS} flags timeout;`
+
+/** Each policy set: its declaration, and the tables that need a copy of it. */
+export const SETS = {
+  paused: [TIMED_MACS, 'inet', 'netdev', 'bridge'],
+  chosen: [TIMED_MACS, 'inet', 'netdev'],
+  shaping: ['type nf_proto; flags timeout;', 'inet'],
+  holding: ['type ifname;', 'inet', 'netdev'],
+  admitted: [MACS, 'inet', 'netdev'],
+  points: [MACS, 'inet'],
+  nearby4: ['type ipv4_addr; flags interval;', 'inet'],
+  nearby6: ['type ipv6_addr; flags interval;', 'inet'],
+  server4: ['type ipv4_addr . inet_service;', 'inet'],
+  server6: ['type ipv6_addr . inet_service;', 'inet'],
+  local_server: ['type inet_service;', 'inet']
+}
+
+export const MOST_COUNTED = 4096
+const COUNTED = `${MACS} flags dynamic,timeout; timeout 1d; size ${MOST_COUNTED}; counter;`
+
+// Only the bridge knows the MAC that a download goes to, so `inbound` leaves
+// it notes in the packet's mark. Each is erased by the chain that reads it last,
+// or the guest tunnel's outer packet would inherit it.
+const UNCOUNTED = 0x10000
+const PAUSABLE = 0x20000
+const marked = (bit) => `meta mark & ${bit} != 0`
+const mark = (bit) => `meta mark set meta mark | ${bit}`
+const unmark = (bit) => `meta mark set meta mark & ${~bit >>> 0}`
+
+const HOME = `{ "${LAN}", "${GUEST}" }`
+const BRIDGES = `{ "${LAN}", "${GUEST}", "${SETUP}" }`
+const IS_PAUSED = 'ether saddr @paused'
+const IS_HELD = 'iifname @holding ether saddr != @admitted'
+const DNS = 'meta l4proto { tcp, udp } th dport'
+
+const setsOf = (family) =>
+  Object.entries(SETS)
+    .filter(([, [, ...families]]) => families.includes(family))
+    .map(([name, [declaration]]) => `set ${name} { ${declaration} }`)
+    .join('\n  ')
+
+const routing = (wan) => `
+  set uploads { ${COUNTED} }
+  counter heard { }
+
+  chain refuse {
+    meta l4proto tcp reject with tcp reset
+    reject with icmpx admin-prohibited
+  }
+
+  chain listen {
+    type filter hook prerouting priority filter; policy accept;
+    iifname "${wan}" ct state established ip saddr != @nearby4 counter name heard
+    iifname "${wan}" ct state established ip6 saddr != @nearby6 counter name heard
+  }
+
+  chain closed_dns {
+    type nat hook prerouting priority dstnat; policy accept;
+    ${DNS} 53 iifname ${HOME} ${IS_PAUSED} redirect to :${CLOSED_DNS_PORT}
+    ${DNS} 53 ${IS_HELD} redirect to :${CLOSED_DNS_PORT}
+  }
+
+  chain input {
+    type filter hook input priority filter; policy drop;
+    iif "lo" accept
+    icmpv6 type { nd-router-solicit, nd-router-advert, nd-neighbor-solicit, nd-neighbor-advert, mld-listener-query, mld-listener-report, mld2-listener-report } accept
+    ct direction reply accept
+    iifname ${BRIDGES} goto from_inside
+    ct state established,related accept
+    iifname "${wan}" meta nfproto ipv4 udp sport 67 udp dport 68 accept
+    iifname "${wan}" ip6 daddr fe80::/10 udp sport 547 udp dport 546 accept
+  }
+
+  chain from_inside {
+    meta nfproto ipv4 udp dport { 67, 68 } accept
+    iifname "${SETUP}" goto from_member
+    ip daddr ${SETUP_ADDRESS} goto refuse
+    ${DNS} ${CLOSED_DNS_PORT} ct status dnat accept
+    ${IS_PAUSED} goto from_cut_off
+    ${IS_HELD} goto from_cut_off
+    iifname "${LAN}" goto from_member
+    ${DNS} 53 accept
+    goto refuse
+  }
+
+  chain from_member {
+    udp dport { ${TUNNEL_PORT}, ${ROSTER_PORT} } ether saddr != @points drop
+    accept
+  }
+
+  chain from_cut_off {
+    iifname "${LAN}" tcp dport @local_server accept
+    goto refuse
+  }
+
+  chain forward {
+    type filter hook forward priority filter; policy drop;
+    tcp flags & (syn | rst) == syn tcp option maxseg size set rt mtu
+    iifname "${wan}" oifname ${HOME} goto inbound
+    iifname ${HOME} oifname "${wan}" goto outbound
+    iifname "${LAN}" oifname "${LAN}" accept
+    iifname ${BRIDGES} goto refuse
+  }
+
+  chain outbound {
+    ${IS_PAUSED} jump only_nearby_server
+    ${IS_HELD} jump only_server
+    iifname "${GUEST}" ip daddr @nearby4 goto refuse
+    iifname "${GUEST}" ip6 daddr @nearby6 goto refuse
+    ct state invalid drop
+    fib saddr . iif oif missing drop
+    update @uploads { ether saddr }
+    meta nfproto @shaping meta priority set ${OTHERS_CLASS}
+    ether saddr @chosen meta priority set ${CHOSEN_CLASS}
+    accept
+  }
+
+  chain only_nearby_server {
+    ip daddr @nearby4 goto only_server
+    ip6 daddr @nearby6 goto only_server
+    goto refuse
+  }
+
+  chain only_server {
+    ip daddr . tcp dport @server4 return
+    ip6 daddr . tcp dport @server6 return
+    goto refuse
+  }
+
+  chain inbound {
+    ct state established,related goto download
+    ct status dnat goto download
+  }
+
+  chain download {
+    ${mark(UNCOUNTED)}
+    meta nfproto @shaping meta priority set ${OTHERS_CLASS}
+    ip saddr . tcp sport @server4 ct direction reply accept
+    ip6 saddr . tcp sport @server6 ct direction reply accept
+    ${mark(PAUSABLE)} accept
+  }
+
+  chain translate {
+    type nat hook postrouting priority srcnat; policy accept;
+    meta nfproto ipv4 iifname ${HOME} oifname "${wan}" masquerade
+  }`
+
+const leaving = `
+  set downloads { ${COUNTED} }
+
+  chain leave {
+    type filter hook egress devices = { ${LAN}, ${GUEST} } priority filter; policy accept;
+    ${marked(UNCOUNTED)} goto download
+  }
+
+  chain download {
+    ${unmark(UNCOUNTED)}
+    ${marked(PAUSABLE)} ether daddr @paused drop
+    ${marked(PAUSABLE)} oifname @holding ether daddr != @admitted drop
+    update @downloads { ether daddr }
+    meta priority != ${OTHERS_CLASS} accept
+    ether daddr @chosen meta priority set ${CHOSEN_CLASS}
+    fwd to "${FUNNEL}"
+  }`
+
+// Packets that were waiting in the shaper's queue when a pause began end here.
+const bridging = `
+  chain leave {
+    type filter hook output priority filter; policy accept;
+    ${marked(PAUSABLE)} ${unmark(PAUSABLE)} ether daddr @paused drop
+  }`
+
+/** Deleting a table that is not there fails, so each is declared first. */
+export const REMOVAL = FAMILIES.map(
+  (family) => `table ${family} ${TABLE}\ndelete table ${family} ${TABLE}\n`
+).join('')
+
+/** Replaces the three tables. nft makes one file one transaction, so no packet finds a gap. */
+export function rulesFor(wan) {
+  const bodies = { inet: routing(wan), netdev: leaving, bridge: bridging }
+  const tables = FAMILIES.map(
+    (family) =>
+      `table ${family} ${TABLE} {\n  ${setsOf(family)}${bodies[family]}\n}\n`
+  )
+  return REMOVAL + tables.join('')
+}

@@ -1,0 +1,79 @@
+// One nft process that stays open. Starting nft for each command would cost
+// more than everything else on the way of a pause.
+import { writeFileSync } from 'node:fs'
+import { rm, symlink } from 'node:fs/promises'
+import { join } from 'node:path'
+import { spawnTied } from '../follow.js'
+import { findTool } from '../run.js'
+import { createQueue } from '../serial.js'
+
+/** The kernel names the process behind each change, which tells ours from others'. */
+export const SESSION_NAME = 'homewifi-nft'
+
+const TIMEOUT_MS = 15_000
+
+// nft prints nothing when a command succeeds, so one that always prints follows it.
+const END_COMMAND = 'describe ether_addr'
+const END_LINE = /datatype ether_addr .*\n$/
+
+export async function openSession({ runDir }) {
+  const program = join(runDir, SESSION_NAME)
+  const scriptFile = join(runDir, 'transaction.nft')
+  await rm(program, { force: true })
+  await symlink(findTool('nft'), program)
+  const inTurn = createQueue()
+  let child = null
+  let waiting = null
+
+  function start() {
+    // The shell puts errors into the same stream as output, and so in order.
+    // With no home, nft keeps no history file.
+    const script = 'HOME=/nonexistent exec "$0" --interactive 2>&1'
+    const own = spawnTied('sh', ['-c', script, program])
+    const lose = (cause) => {
+      if (child !== own) return
+      child = null
+      waiting?.reject(new Error('nft stopped unexpectedly.', { cause }))
+    }
+    own.on('error', lose).on('close', lose).stdin.on('error', lose)
+    own.stdout.setEncoding('latin1').on('data', (text) => waiting?.hear(text))
+    return own
+  }
+
+  async function exchange(line) {
+    child ??= start()
+    const timer = setTimeout(() => child?.kill('SIGKILL'), TIMEOUT_MS)
+    try {
+      const output = await new Promise((resolve, reject) => {
+        let text = ''
+        const hear = (more) => {
+          text += more
+          if (END_LINE.test(text.slice(-200))) resolve(text)
+        }
+        waiting = { hear, reject }
+        child.stdin.write(`${line}\n${END_COMMAND}\n`)
+      })
+      const complaint = /\bError: (.*)/.exec(output)
+      if (complaint) throw new Error(`nft failed: ${complaint[1]}`)
+      return output
+    } finally {
+      clearTimeout(timer)
+      waiting = null
+    }
+  }
+
+  return {
+    /** Runs a one-line command, and gives what it printed. */
+    ask: (line) => inTurn(() => exchange(line)),
+
+    /** Runs a script as one transaction, and resolves once the kernel holds it. */
+    commit: (script) =>
+      inTurn(() => {
+        // nft reads its input a byte at a time, but a file at once.
+        writeFileSync(scriptFile, script, { mode: 0o600 })
+        return exchange(`include "${scriptFile}"`)
+      }),
+
+    close: () => inTurn(() => child?.stdin.end())
+  }
+}

@@ -1,0 +1,333 @@
+// The Linux system: the interface of docs/agent-link.md, on a real kernel.
+// docs/router.md says what it builds there.
+import { EventEmitter } from 'node:events'
+import { mkdir, readFile } from 'node:fs/promises'
+import { Refusal } from '#protocol/errors.js'
+import { SECOND, TIMES } from '#protocol/limits.js'
+import { openClock } from './clock.js'
+import { ETHERNET_BYTES, openFirewall } from './firewall/index.js'
+import { follow } from './follow.js'
+import { createInternetCheck, isConnected, parseTraffic } from './internet.js'
+import { ownMac } from './links.js'
+import { openMemory } from './memory.js'
+import { GUEST, LAN, TUNNEL } from './names.js'
+import { isCutOff, restricts, withDeadlines } from './plans.js'
+import { startPresence } from './presence/index.js'
+import { PRESENCE_TIMES } from './presence/tracker.js'
+import { problemsOf } from './problems.js'
+import { createRadios } from './radio/index.js'
+import { openRouter, runAll } from './router.js'
+import { coalesce, createQueue } from './serial.js'
+import { createServerPlace } from './server-place.js'
+import { createUplink } from './uplink/index.js'
+
+export const SYSTEM_TIMES = {
+  ...PRESENCE_TIMES,
+  /** The uplink is judged, and what failed is tried again. */
+  health: 4 * SECOND,
+  /** Everything is compared with the plan, in case a change went unheard. */
+  audit: 30 * SECOND,
+  checkpoint: TIMES.checkpoint
+}
+
+const GATHER_MS = 20
+
+const asRefusal = (error) =>
+  error instanceof Refusal
+    ? error
+    : new Refusal(
+        'apply_failed',
+        `The router could not apply the change: ${error.message}`.slice(0, 300),
+        { cause: error }
+      )
+
+class LinuxSystem extends EventEmitter {
+  #config
+  #log
+  #times
+  #radios
+  #uplink
+  #memory
+  #clock
+  #firewall
+  #server
+  #router
+  #presence
+  #checkInternet
+  #stoppers = []
+
+  /** The plan that holds, or is being made to. */
+  #plan = null
+  #failure = null
+  #internet = false
+  // A radio can take seconds to start, and the wired side must not wait for it.
+  #applyInTurn = createQueue()
+  #convergeInTurn = createQueue()
+
+  constructor({ config, log, times }) {
+    super()
+    this.#config = config
+    this.#log = log
+    this.#times = { ...SYSTEM_TIMES, ...times }
+    this.#radios = createRadios({ config, log })
+    this.#uplink = createUplink({ config, log })
+  }
+
+  async start() {
+    const [config, log, times] = [this.#config, this.#log, this.#times]
+    await mkdir(config.runDir, { recursive: true })
+    const memory = (this.#memory = await openMemory({ ...config, log }))
+    const rearrange = this.#task('arrange the network', () => this.#rearrange())
+    const parts = { config, log, times, memory, onChange: rearrange }
+
+    this.#clock = await openClock()
+    this.#server = createServerPlace(parts)
+    this.#firewall = await openFirewall({
+      ...parts,
+      onDisturbed: this.#task('repair the firewall', () => this.#repair())
+    })
+    this.#checkInternet = createInternetCheck(this.#firewall)
+    await Promise.all([this.#radios.start(), this.#uplink.start()])
+    this.#router = await openRouter({
+      ...parts,
+      firewall: this.#firewall,
+      uplink: this.#uplink,
+      server: this.#server
+    })
+    this.#presence = await startPresence({
+      ...parts,
+      onChange: () => this.#devicesChanged()
+    })
+    await this.#clock.refresh()
+    this.#watch(rearrange)
+    return { macs: this.#ownMacs() }
+  }
+
+  apply(wanted) {
+    const plan = withDeadlines(wanted, performance.now())
+    return this.#applyInTurn(async () => {
+      const before = this.#plan
+      const tentative = before !== null && !plan.confirmed
+      try {
+        if (tentative) await this.#refuseIfOffloaded(before, plan)
+        await this.#hold(plan)
+      } catch (error) {
+        if (tentative && this.#plan !== before) await this.#restore(before)
+        throw asRefusal(error)
+      }
+    })
+  }
+
+  observe() {
+    const layout = this.#router.layout()
+    const radios = this.#radios.observe()
+    const wired = { kind: 'wired', signal: null, state: null }
+    const own = problemsOf({
+      config: this.#config,
+      router: this.#router,
+      firewall: this.#firewall,
+      failure: this.#failure
+    })
+    return {
+      ...this.#presence.observe(),
+      health: {
+        internet: layout?.role === 'primary' ? this.#internet : null,
+        address: layout?.address ?? null,
+        backhaul: layout?.role === 'mesh' ? (radios.backhaul ?? wired) : null,
+        problems: [
+          ...own,
+          ...radios.problems,
+          ...this.#uplink.observe().problems
+        ]
+      }
+    }
+  }
+
+  async counters() {
+    const { wan } = this.#config
+    const [counted, table] = await Promise.all([
+      this.#firewall.counters(this.#presence.matters),
+      readFile('/proc/net/dev', 'utf8')
+    ])
+    const overhead = this.#router.links().get(wan)?.mac ? ETHERNET_BYTES : 0
+    return { ...counted, wan: parseTraffic(table, wan, overhead) }
+  }
+
+  clock() {
+    return this.#clock.read()
+  }
+
+  async stop() {
+    for (const stop of this.#stoppers.splice(0)) stop()
+    await this.#applyInTurn(() =>
+      this.#convergeInTurn(() => (this.#plan = null))
+    )
+    this.#presence.stop()
+    this.#router.release()
+    await runAll([
+      () => this.#radios.stop(),
+      () => this.#uplink.stop(),
+      () => this.#firewall.close(),
+      () => this.#router.dhcpServer.checkpoint()
+    ]).catch((err) =>
+      this.#log.error({ err }, 'the system did not stop cleanly')
+    )
+  }
+
+  /** Returns a function that asks for background work, which ends with the system. */
+  #task(what, work) {
+    const onError = (err) => this.#log.error({ err }, `cannot ${what}`)
+    const request = coalesce(GATHER_MS, onError, work)
+    this.#stoppers.push(request.cancel)
+    return request
+  }
+
+  #every(period, request) {
+    const timer = setInterval(request, period)
+    this.#stoppers.push(() => clearInterval(timer))
+  }
+
+  #watch(rearrange) {
+    const times = this.#times
+    const monitor = follow('ip', ['-oneline', 'monitor', 'link', 'address'], {
+      log: this.#log,
+      onLine: rearrange,
+      onRestart: rearrange
+    })
+    this.#stoppers.push(monitor.stop)
+    this.#uplink.on('change', rearrange)
+    const takeStations = () =>
+      this.#presence.setStations(this.#radios.observe().stations)
+    this.#radios.on('change', takeStations)
+    takeStations()
+
+    this.#every(
+      times.health,
+      this.#task('check the uplink', async () => {
+        if (this.#failure) rearrange()
+        if (this.#server.isUnresolved()) this.#server.refresh()
+        await this.#judgeUplink()
+      })
+    )
+    this.#every(
+      times.audit,
+      this.#task('audit the network', async () => {
+        this.#firewall.distrust()
+        rearrange()
+        await Promise.all([this.#clock.refresh(), this.#server.refresh()])
+      })
+    )
+    this.#every(
+      times.checkpoint,
+      this.#task('save the leases', () => this.#router.dhcpServer.checkpoint())
+    )
+  }
+
+  #ownMacs() {
+    const { seed } = this.#memory.recall()
+    const macs = [
+      ...[LAN, GUEST, TUNNEL].map((name) => ownMac(seed, name)),
+      ...[LAN, this.#config.wan].map(
+        (name) => this.#router.links().get(name)?.mac
+      ),
+      ...this.#radios.observe().macs
+    ]
+    return [...new Set(macs.filter(Boolean))]
+  }
+
+  /** An offloaded flow skips the firewall, so the app would show what is not so. */
+  async #refuseIfOffloaded(before, plan) {
+    await this.#firewall.repair()
+    if (this.#firewall.offload() && restricts(before, plan))
+      throw new Refusal('flow_offload')
+  }
+
+  /** Holds as much of a plan as it can, and then throws what went wrong first. */
+  async #hold(plan) {
+    this.#plan = plan
+    this.#server.follow(plan.serverUrl)
+    await runAll([
+      () => this.#converge(),
+      // Neither the uplink nor a radio may open before there is a firewall.
+      () => this.#firewall.isLoaded() && this.#uplink.apply(plan),
+      () => this.#firewall.isLoaded() && this.#radios.apply(plan)
+    ])
+  }
+
+  async #restore(plan) {
+    await this.#hold({ ...plan, confirmed: true }).catch((err) =>
+      this.#log.error({ err }, 'cannot restore the earlier plan')
+    )
+  }
+
+  #converge() {
+    return this.#convergeInTurn(async () => {
+      const plan = this.#plan
+      if (!plan) return
+      const first = this.#router.layout()?.role !== plan.role
+      await this.#router.converge(plan)
+      this.#failure = null
+      this.#presence.setContext({
+        points: [...this.#ownMacs(), ...plan.peers.flatMap(({ macs }) => macs)],
+        controlled: [...plan.paused, plan.priority ?? []]
+          .flat()
+          .map(({ mac }) => mac),
+        serverHost: this.#server.hostMac(),
+        layout: this.#router.layout()
+      })
+      if (first) this.#internet = await this.#isConnected()
+    })
+  }
+
+  async #inBackground(work) {
+    try {
+      await work()
+    } catch (error) {
+      if (!this.#failure)
+        this.#log.error({ err: error }, 'the plan does not hold')
+      this.#failure = asRefusal(error)
+    }
+    this.emit('change')
+  }
+
+  #rearrange() {
+    this.#router.invalidate()
+    return this.#inBackground(async () => {
+      await this.#converge()
+      if (!(await this.#isConnected())) this.#internet = false
+    })
+  }
+
+  #repair() {
+    return this.#inBackground(() => this.#firewall.repair())
+  }
+
+  #isConnected() {
+    return isConnected(this.#router.links().get(this.#config.wan))
+  }
+
+  async #judgeUplink() {
+    if (this.#router.layout()?.role !== 'primary') return
+    const internet = await this.#checkInternet({
+      connected: await this.#isConnected(),
+      dnsServers: this.#router.surroundings().dnsServers
+    })
+    if (internet === this.#internet) return
+    this.#internet = internet
+    this.emit('change')
+  }
+
+  #devicesChanged() {
+    const plan = this.#plan
+    if (plan?.role === 'primary') {
+      this.#server.recognize({
+        macAt: this.#presence.macAt,
+        isCutOff: (mac) => isCutOff(plan, mac)
+      })
+    }
+    this.emit('change')
+  }
+}
+
+/** `times` shortens the periods of SYSTEM_TIMES, for tests. */
+export const createSystem = (options) => new LinuxSystem(options)

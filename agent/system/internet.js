@@ -1,0 +1,67 @@
+// Whether the uplink works, judged without probing anybody else's host.
+import { randomBytes } from 'node:crypto'
+import { Resolver } from 'node:dns/promises'
+import { readIfPresent } from './files.js'
+
+const SILENT = ['ETIMEOUT', 'ESERVFAIL', 'ECONNREFUSED']
+
+/** How many checks in a row may hear nothing before the provider's resolver is asked. */
+const ASK_EVERY = 6
+
+export const hasDefaultRoute = (ipv4Table, ipv6Table) =>
+  /^\S+\t0{8}\t(\S+\t){5}0{8}\t/m.test(ipv4Table) ||
+  /^0{32} 00 .* (?!lo$)\S+$/m.test(ipv6Table)
+
+/** A name that no cache holds makes the resolver go out to the internet. */
+async function resolverAnswers(servers) {
+  if (servers.length === 0) return true
+  const resolver = new Resolver({ timeout: 2000, tries: 1 })
+  resolver.setServers(servers)
+  try {
+    await resolver.resolve4(`${randomBytes(6).toString('hex')}.arpa`)
+    return true
+  } catch (error) {
+    return !SILENT.includes(error.code)
+  }
+}
+
+/** @param heard resolves to a count that grows while answers arrive from the internet */
+export function createInternetCheck({ heard, ask = resolverAnswers }) {
+  let count = null
+  let quiet = 0
+  let failures = 0
+
+  /** Call it every few seconds. It resolves to whether the internet is there. */
+  return async function check({ connected, dnsServers }) {
+    const before = count
+    count = await heard()
+    if (!connected || count !== before) {
+      quiet = failures = 0
+      return connected
+    }
+    quiet += 1
+    if (failures > 0 || quiet % ASK_EVERY === 3)
+      failures = (await ask(dnsServers)) ? 0 : failures + 1
+    return failures < 2
+  }
+}
+
+export async function isConnected(wanLink) {
+  if (!wanLink?.carrier) return false
+  const [ipv4, ipv6] = await Promise.all(
+    ['route', 'ipv6_route'].map((name) => readIfPresent(`/proc/net/${name}`))
+  )
+  return hasDefaultRoute(ipv4 ?? '', ipv6 ?? '')
+}
+
+/** An interface's byte counts from /proc/net/dev, less `overhead` bytes a packet. */
+export function parseTraffic(table, name, overhead) {
+  const row = table
+    .split('\n')
+    .find((line) => line.trimStart().startsWith(`${name}:`))
+  if (!row) return { down: 0, up: 0 }
+  const figures = row.split(':')[1].trim().split(/\s+/).map(Number)
+  const bytesAt = (index) =>
+    Math.max(0, figures[index] - overhead * figures[index + 1])
+  return { down: bytesAt(0), up: bytesAt(8) }
+}

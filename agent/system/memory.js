@@ -1,0 +1,37 @@
+// The few facts about this machine's network that must outlast a reboot.
+import { randomBytes } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import { openStore, readOrNull } from '../store.js'
+
+const NAME = 'network'
+
+const orNull = (schema) => z._default(z.nullable(schema), null)
+const facts = z.object({
+  /** What the bridges' MACs are made from. */
+  seed: z.string(),
+  subnets: orNull(z.object({ lan: z.cidrv4(), guest: z.cidrv4() })),
+  serverHost: orNull(z.object({ url: z.string(), mac: fields.mac }))
+})
+
+export async function openMemory({ dataDir, log }) {
+  const store = await openStore(dataDir)
+  let known = await readOrNull(store, NAME, facts, log)
+
+  const memory = {
+    recall: () => known,
+
+    /** A full disk must not stop the router, so a failure is only logged. */
+    async keep(changes) {
+      const next = facts.parse({ ...known, ...changes })
+      if (isDeepStrictEqual(next, known)) return
+      known = next
+      await store
+        .write(NAME, next)
+        .catch((err) => log.error({ err }, 'cannot save the network settings'))
+    }
+  }
+  if (!known) await memory.keep({ seed: randomBytes(16).toString('hex') })
+  return memory
+}

@@ -1,0 +1,29 @@
+// The interfaces, ports and addresses that the router's parts agree on.
+export const LAN = 'br-lan'
+export const GUEST = 'br-guest'
+export const SETUP = 'br-setup'
+export const BRIDGES = [LAN, GUEST, SETUP]
+
+/** Carries the guest network between points, inside the home's own. */
+export const TUNNEL = 'vx-guest'
+export const TUNNEL_PORT = 4789
+/** Ethernet's 1,500 bytes, less the tunnel's headers. */
+export const GUEST_MTU = 1450
+
+/** Both bridges' downloads meet on this device, to be shaped as one. */
+export const FUNNEL = 'ifb-home'
+
+/** Where mesh points tell the primary who is on them. */
+export const ROSTER_PORT = 8479
+
+/** The resolver of paused and held devices, which forwards nothing. */
+export const CLOSED_DNS_PORT = 8453
+
+/** How the MACs of a point's bridges begin. It is a locally administered range. */
+export const POINT_MAC_PREFIX = '02:48:57'
+
+/** The shaper's classes, which the firewall writes into a packet's priority. */
+export const CHOSEN_CLASS = '1:10'
+export const OTHERS_CLASS = '1:20'
+
+export const isWirelessBackhaul = (name) => /^mesh\d/.test(name)

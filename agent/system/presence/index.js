@@ -1,0 +1,212 @@
+// Feeds the tracker from the kernel, and asks after devices that have gone quiet.
+import { watchNotes } from '../dhcp/leases.js'
+import { notesFolder } from '../dhcp/server.js'
+import { follow } from '../follow.js'
+import { runBatch } from '../links.js'
+import { GUEST, LAN } from '../names.js'
+import { run } from '../run.js'
+import { coalesce } from '../serial.js'
+import { parseEntry } from './parse.js'
+import { encodeRoster, openRosterSocket } from './roster.js'
+import { createTracker } from './tracker.js'
+
+/** Changes within this time make one, such as a join and the lease that follows it. */
+const GATHER_MS = 40
+const RESYNC_MS = 500
+
+const isOurs = (entry) => entry?.bridge === LAN || entry?.bridge === GUEST
+
+const listEntries = async (command, args) =>
+  (await run(command, args)).split('\n').map(parseEntry).filter(isOurs)
+
+export async function startPresence({ config, log, times, onChange }) {
+  const tracker = createTracker({ times, now: () => performance.now() })
+  const logged = (what) => (err) => log.warn({ err }, `cannot ${what}`)
+  let snapshot = { devices: [], clients: [] }
+  let contextKey = null
+  /** The primary's address, on a mesh point. */
+  let gateway = null
+  let toldRoster = null
+  /** MACs that the monitor has spoken of since a listing began, which it overrules. */
+  let fresher = null
+  const toForget = new Set()
+  const toProbe = new Map()
+
+  function tellPrimary({ repeat = false } = {}) {
+    if (!gateway) return
+    const text = encodeRoster(tracker.roster())
+    if (repeat || text !== toldRoster) rosters.send(text, gateway)
+    toldRoster = text
+  }
+
+  const publish = coalesce(GATHER_MS, logged('list the devices'), () => {
+    tracker.expireRosters()
+    snapshot = { devices: tracker.devices(), clients: tracker.clients() }
+    tellPrimary()
+    if (tracker.isSettling()) settle()
+    onChange()
+  })
+  const settle = coalesce(times.grace / 4, logged('list the devices'), publish)
+
+  function probeCommands(mac, bridge) {
+    const { ipv4, ipv6 = [] } = tracker.book.lookUp(mac) ?? {}
+    return [ipv4, ipv6.at(-1)]
+      .filter(Boolean)
+      .map((to) => `neigh replace ${to} lladdr ${mac} dev ${bridge} nud probe`)
+  }
+
+  // A port or an entry can vanish first, and then there is nothing left to do.
+  const act = coalesce(
+    0,
+    (error) => log.debug(error.message),
+    async () => {
+      const forget = [...toForget]
+        .map((mac) => [mac, tracker.learned().get(mac)?.port])
+        .filter(([, port]) => port)
+        .map(([mac, port]) => `fdb delete ${mac} dev ${port} master`)
+      const probes = [...toProbe].flatMap((pair) => probeCommands(...pair))
+      toForget.clear()
+      toProbe.clear()
+      await Promise.all([runBatch('bridge', forget), runBatch('ip', probes)])
+    }
+  )
+
+  /** Any answer, even from a sleeping phone's network chip, renews the bridge's entry. */
+  function probe({ mac, bridge }) {
+    if (gateway) return
+    toProbe.set(mac, bridge)
+    act()
+  }
+
+  /** Makes the bridge forget devices that seem to have left. That has them probed. */
+  function doubt(macs) {
+    for (const mac of macs) toForget.add(mac)
+    if (macs.length > 0) act()
+  }
+
+  function take(entry) {
+    const { kind, mac, gone, address } = entry
+    if (kind === 'address') {
+      const tracked = tracker.learned().has(mac) || !tracker.isFull()
+      if (tracked && tracker.book.addAddress(mac, address)) publish()
+    } else if (!gone) {
+      if (tracker.learn(entry)) publish()
+    } else if (tracker.unlearn(entry)) {
+      probe(entry)
+      publish()
+    }
+  }
+
+  /** Catches up with what the monitor missed, and probes the silent. */
+  async function sweep() {
+    fresher = new Set()
+    try {
+      const ports = await listEntries('bridge', [
+        '-s',
+        'fdb',
+        'show',
+        'dynamic'
+      ])
+      const listed = new Set(ports.map(({ mac }) => mac))
+      for (const [mac, { bridge }] of tracker.learned())
+        if (!listed.has(mac) && !fresher.has(mac))
+          take({ mac, bridge, gone: true })
+      // A device that changed networks is in both bridges until the old entry ages.
+      const latest = new Map(
+        ports
+          .sort((a, b) => b.silentSeconds - a.silentSeconds)
+          .map((entry) => [entry.mac, entry])
+      )
+      for (const entry of latest.values()) {
+        if (fresher.has(entry.mac)) continue
+        take(entry)
+        const silent = entry.silentSeconds * 1000 >= times.probeAfter
+        if (silent && tracker.learned().has(entry.mac)) probe(entry)
+      }
+    } finally {
+      fresher = null
+    }
+    publish()
+  }
+  const resync = coalesce(RESYNC_MS, logged("read the bridges' tables"), sweep)
+
+  async function readAddresses() {
+    for (const entry of await listEntries('ip', ['neigh', 'show'])) take(entry)
+  }
+
+  const rosters = await openRosterSocket({
+    log,
+    onRoster(address, roster) {
+      doubt(tracker.setRoster(address, roster))
+      publish()
+    }
+  })
+  function onLine(line) {
+    const entry = parseEntry(line)
+    if (!isOurs(entry)) return
+    if (entry.kind === 'port') fresher?.add(entry.mac)
+    take(entry)
+  }
+  const monitors = [
+    follow('bridge', ['monitor', 'fdb'], { log, onLine, onRestart: resync }),
+    follow('ip', ['monitor', 'neigh'], {
+      log,
+      onLine,
+      onRestart: () => readAddresses().catch(logged('read the neighbours'))
+    })
+  ]
+  const notes = await watchNotes(notesFolder(config), {
+    log,
+    onLease(mac, lease) {
+      if (!lease) return doubt([mac])
+      tracker.book.addLease(mac, lease)
+      // In a flood, this device's first frames were passed over.
+      if (!tracker.learned().has(mac)) resync()
+      publish()
+    }
+  })
+  await sweep()
+  await readAddresses()
+  // The first report after a restart must not call everybody offline.
+  snapshot = { devices: tracker.devices(), clients: tracker.clients() }
+  const timers = [
+    setInterval(resync, times.sweep),
+    setInterval(() => tellPrimary({ repeat: true }), times.roster)
+  ]
+
+  return {
+    observe: () => snapshot,
+    macAt: tracker.book.macAt,
+    matters: tracker.matters,
+
+    setContext({ points, controlled, serverHost, layout }) {
+      const mesh = layout.role === 'mesh'
+      tracker.setContext({
+        points: new Set(points),
+        controlled: new Set(controlled),
+        serverHost,
+        backhaulPort: mesh ? config.wan : null
+      })
+      const key = JSON.stringify([points, serverHost, mesh, layout.gateway])
+      if (key === contextKey) return
+      contextKey = key
+      gateway = layout.gateway
+      toldRoster = null
+      snapshot = { devices: tracker.devices(), clients: tracker.clients() }
+      publish()
+    },
+
+    setStations(stations) {
+      doubt(tracker.setStations(stations))
+      publish()
+    },
+
+    stop() {
+      timers.forEach(clearInterval)
+      for (const task of [publish, settle, act, resync]) task.cancel()
+      for (const monitor of monitors) monitor.stop()
+      notes.close()
+      rosters.close()
+    }
+  }
+}

@@ -1,0 +1,210 @@
+// Decides who is online from what the bridges, radios and mesh points report.
+// It holds no timer and runs no program: time comes in as `now`.
+import { LIMITS, SECOND } from '#protocol/limits.js'
+import {
+  GUEST,
+  LAN,
+  POINT_MAC_PREFIX,
+  TUNNEL,
+  isWirelessBackhaul
+} from '../names.js'
+import { createAddressBook } from './book.js'
+
+export const PRESENCE_TIMES = {
+  /** A bridge forgets a device that has sent nothing for this long. */
+  silence: 120 * SECOND,
+  /** From this much silence on, a device is asked whether it is there. */
+  probeAfter: 40 * SECOND,
+  sweep: 15 * SECOND,
+  /** A device that has left one port has this long to show up on another. */
+  grace: SECOND,
+  /** How often a mesh point repeats its roster. Three missed ones void it. */
+  roster: 5 * SECOND,
+  /** A MAC that looks like a point's is listed if no setup has claimed it by then. */
+  claim: 150 * SECOND
+}
+
+/** Past this many MACs, one that has shown nothing but frames is not tracked. */
+export const MOST_TRACKED = LIMITS.devices
+
+export function createTracker({ times = PRESENCE_TIMES, now }) {
+  const book = createAddressBook(4 * LIMITS.devices)
+  /** MAC to `{port, bridge, since}`, as the bridges have learned them. */
+  const learned = new Map()
+  /** MAC to `{bridge, until}`, for devices whose leaving is not yet certain. */
+  const leaving = new Map()
+  /** A mesh point's address to its `{wireless, wired, at}`. */
+  const rosters = new Map()
+  let stations = new Map()
+  let context = { points: new Set(), controlled: new Set(), backhaulPort: null }
+
+  const isAssociated = (mac) =>
+    stations.has(mac) ||
+    [...rosters.values()].some(({ wireless }) => wireless.has(mac))
+  const isOnMeshPoint = (mac) =>
+    [...rosters.values()].some(
+      ({ wireless, wired }) => wireless.has(mac) || wired.has(mac)
+    )
+  const matters = (mac) =>
+    context.controlled.has(mac) ||
+    context.points.has(mac) ||
+    book.hasLeased(mac) ||
+    isAssociated(mac)
+  const isPoint = (mac) =>
+    context.points.has(mac) ||
+    (mac.startsWith(POINT_MAC_PREFIX) &&
+      now() - (learned.get(mac)?.since ?? now()) < times.claim)
+
+  const isBackhaul = (port) =>
+    port === TUNNEL || port === context.backhaulPort || isWirelessBackhaul(port)
+  const portsToPoints = () =>
+    new Set(
+      [...learned].filter(([mac]) => isPoint(mac)).map(([, { port }]) => port)
+    )
+
+  const startLeaving = (mac, bridge) =>
+    leaving.set(mac, { bridge, until: now() + times.grace })
+
+  /** MAC to bridge, for everything that counts as online. */
+  function online() {
+    const all = new Map()
+    for (const [mac, { bridge, until }] of leaving) {
+      if (until > now()) all.set(mac, bridge)
+      else leaving.delete(mac)
+    }
+    const radios = [...rosters.values()].map(({ wireless }) => wireless)
+    for (const radio of [...radios, stations])
+      for (const [mac, { guest }] of radio) all.set(mac, guest ? GUEST : LAN)
+    for (const [mac, { bridge }] of learned) all.set(mac, bridge)
+    return all
+  }
+
+  function describe(mac, bridge) {
+    const { ipv4 = null, ipv6 = [], hints } = book.lookUp(mac) ?? {}
+    return {
+      mac,
+      online: true,
+      guest: bridge === GUEST,
+      serverHost: mac === context.serverHost,
+      hostname: null,
+      vendorClass: null,
+      dhcpOptions: null,
+      ...hints,
+      ipv4,
+      ipv6: [...ipv6]
+    }
+  }
+
+  /** The devices on this point's own cables. */
+  function wiredClients() {
+    const shared = portsToPoints()
+    // A switch can put devices and a point behind one port. Those that no mesh
+    // point has named after a moment are taken to be the primary's.
+    const isUnclaimed = (mac, since) =>
+      !context.backhaulPort &&
+      !isOnMeshPoint(mac) &&
+      now() - since >= times.grace
+    return [...learned]
+      .filter(([mac]) => !stations.has(mac) && !isPoint(mac))
+      .filter(([, { port }]) => !isBackhaul(port))
+      .filter(
+        ([mac, { port, since }]) => !shared.has(port) || isUnclaimed(mac, since)
+      )
+      .map(([mac]) => mac)
+  }
+
+  return {
+    book,
+    matters,
+    learned: () => learned,
+    isFull: () => learned.size >= MOST_TRACKED,
+
+    /** `{points, controlled, serverHost, backhaulPort}`. Only a mesh point has the last. */
+    setContext(next) {
+      context = next
+    },
+
+    /** Returns whether this is news. */
+    learn({ mac, port, bridge }) {
+      const known = learned.get(mac)
+      if (known?.port === port && known.bridge === bridge) return false
+      if (!known && learned.size >= MOST_TRACKED && !matters(mac)) return false
+      learned.set(mac, { port, bridge, since: now() })
+      leaving.delete(mac)
+      return true
+    },
+
+    /** A bridge has dropped a MAC. Returns whether that starts its leaving. */
+    unlearn({ mac, bridge }) {
+      if (learned.get(mac)?.bridge !== bridge) return false
+      if (!isPoint(mac)) startLeaving(mac, bridge)
+      return learned.delete(mac)
+    },
+
+    /** Takes the radios' stations, and returns the MACs that have left them for nowhere known. */
+    setStations(list) {
+      const before = [...stations.keys()]
+      stations = new Map(list.map((station) => [station.mac, station]))
+      return before.filter((mac) => !stations.has(mac) && !isOnMeshPoint(mac))
+    },
+
+    /** Takes a mesh point's roster, and returns the same. */
+    setRoster(address, { wireless, guests, wired }) {
+      const before = rosters.get(address)
+      rosters.set(address, {
+        wireless: new Map([
+          ...wireless.map((mac) => [mac, { guest: false }]),
+          ...guests.map((mac) => [mac, { guest: true }])
+        ]),
+        wired: new Set(wired),
+        at: now()
+      })
+      if (!before) return []
+      const shared = portsToPoints()
+      const seemsAway = (port) => port && (isBackhaul(port) || shared.has(port))
+      return [...before.wireless.keys(), ...before.wired]
+        .filter((mac) => !stations.has(mac) && !isOnMeshPoint(mac))
+        .filter((mac) => seemsAway(learned.get(mac)?.port))
+    },
+
+    /** Drops the rosters of mesh points that have fallen silent, or whose cable is out. */
+    expireRosters() {
+      for (const [address, { at }] of rosters) {
+        const cabled = learned.has(book.macAt(address))
+        if (!cabled || now() - at > 3 * times.roster) rosters.delete(address)
+      }
+    },
+
+    /** What a mesh point tells the primary. */
+    roster() {
+      const macsOf = (guest) =>
+        [...stations.values()]
+          .filter((station) => Boolean(station.guest) === guest)
+          .map(({ mac }) => mac)
+      return {
+        wireless: macsOf(false),
+        guests: macsOf(true),
+        wired: wiredClients()
+      }
+    },
+
+    /** Whether the passing of `grace` will change what is observed. */
+    isSettling: () =>
+      leaving.size > 0 ||
+      [...learned.values()].some(({ since }) => now() - since < times.grace),
+
+    devices: () =>
+      [...online()]
+        .filter(([mac]) => !isPoint(mac))
+        .map(([mac, bridge]) => describe(mac, bridge))
+        .sort(byMac),
+
+    clients: () =>
+      [
+        ...[...stations.values()].map(({ mac, signal }) => ({ mac, signal })),
+        ...wiredClients().map((mac) => ({ mac, signal: null }))
+      ].sort(byMac)
+  }
+}
+
+const byMac = (a, b) => (a.mac < b.mac ? -1 : 1)

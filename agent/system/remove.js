@@ -1,0 +1,33 @@
+// Undoes all that the system has made, for when the agent is uninstalled.
+import { createDaemon } from './daemon.js'
+import { CLIENT_DAEMON } from './dhcp/client.js'
+import { DNSMASQ_DAEMONS } from './dhcp/server.js'
+import { REMOVAL } from './firewall/rules.js'
+import { readLinks, runBatch } from './links.js'
+import { BRIDGES, FUNNEL, TUNNEL } from './names.js'
+import { run } from './run.js'
+import { createShaper } from './shaper.js'
+import { setForwarding, writeSettings } from './sysctl.js'
+
+export { findFlowOffload } from './firewall/listing.js'
+
+/** The agent must have stopped. Safe to repeat. */
+export async function removeRouter({ config, log }) {
+  const { runDir, wan } = config
+  for (const name of [...DNSMASQ_DAEMONS, CLIENT_DAEMON])
+    await createDaemon({ name, runDir, log }).stop()
+
+  const links = await readLinks()
+  const ours = [...BRIDGES, FUNNEL, TUNNEL].filter((name) => links.has(name))
+  // Without our devices, the agent never ran here and the settings are not ours.
+  if (ours.length > 0) {
+    await setForwarding(false, wan)
+    await writeSettings({ [`ipv6/conf/${wan}/disable_ipv6`]: 0 })
+    await createShaper(config).set(null, links)
+  }
+  await run('nft', ['--file', '-'], { input: REMOVAL })
+  await runBatch(
+    'ip',
+    ours.map((name) => `link delete dev ${name}`)
+  )
+}

@@ -1,0 +1,163 @@
+// Brings the wired side of a point to a plan, in an order that is safe at each
+// step: firewall, addresses, DHCP, ports, and forwarding last.
+import { openDhcpClient } from './dhcp/client.js'
+import { openDhcpServer } from './dhcp/server.js'
+import { layoutOf, settingsOf } from './layout.js'
+import {
+  addressCommands,
+  deviceCommands,
+  portCommands,
+  readLinks,
+  runBatch,
+  setTunnelEnds
+} from './links.js'
+import { BRIDGES } from './names.js'
+import { createShaper } from './shaper.js'
+import { chooseSubnets, networkOf } from './subnets.js'
+import { setForwarding, writeSettings } from './sysctl.js'
+
+const NO_CONTROLS = { paused: [], priority: null, admitted: null }
+
+/** Runs every step, even past one that fails, and then throws the first failure. */
+export async function runAll(steps) {
+  const failures = []
+  for (const step of steps) {
+    try {
+      await step()
+    } catch (error) {
+      failures.push(error)
+    }
+  }
+  if (failures.length > 0) throw failures[0]
+}
+
+export async function openRouter(parts) {
+  const { config, memory, firewall, uplink, server, times } = parts
+  const dhcpServer = await openDhcpServer(parts)
+  const dhcpClient = openDhcpClient(parts)
+  const shaper = createShaper(config)
+  let links = await readLinks()
+  let linksAreOld = true
+  let layout = null
+  let surroundings = null
+  /** What the network was last arranged for. Null means that it must be looked at. */
+  let arranged = null
+
+  async function makeDevices() {
+    links = await readLinks()
+    const { seed } = memory.recall()
+    const commands = deviceCommands(links, { seed, silenceMs: times.silence })
+    if (commands.length === 0) return false
+    await runBatch('ip', commands)
+    links = await readLinks()
+    return true
+  }
+
+  /** Works out the layout, and what lies around the home. */
+  async function survey(plan) {
+    const { ipv6Prefix, dnsServers, subnets } = uplink.observe()
+    const addressesOf = (name) => links.get(name)?.addresses ?? []
+    const upstream = [...subnets, ...addressesOf(config.wan).map(networkOf)]
+    if (plan.role === 'primary') {
+      const previous = memory.recall().subnets
+      await memory.keep({
+        subnets: chooseSubnets({ upstream, fixed: config.lanSubnet, previous })
+      })
+    }
+    layout = layoutOf(plan, {
+      subnets: memory.recall().subnets,
+      ipv6Prefix,
+      lease: plan.role === 'mesh' ? await dhcpClient.readLease() : null
+    })
+    const own = [
+      ...addressesOf(config.wan),
+      ...BRIDGES.flatMap((name) => layout.bridges[name].addresses)
+    ]
+    surroundings = {
+      dnsServers,
+      upstream,
+      nearby: ipv6Prefix ? [...upstream, ipv6Prefix] : upstream,
+      server: server.describe(own.map((cidr) => cidr.split('/')[0]))
+    }
+  }
+
+  function setPolicy(plan) {
+    const points = plan.peers.flatMap(({ macs }) => macs)
+    const { paused, priority, admitted } =
+      plan.role === 'primary' ? plan : NO_CONTROLS
+    const exempt = [...points, server.hostMac()].filter(Boolean)
+    return firewall.set({
+      controls: { paused, priority, admitted, exempt },
+      place: {
+        points,
+        nearby: surroundings.nearby,
+        server: surroundings.server
+      }
+    })
+  }
+
+  /** A port can be unplugged between the look and the command, so look again. */
+  async function plugPorts() {
+    try {
+      await runBatch('ip', portCommands(links, config, layout))
+    } catch (error) {
+      parts.log.debug(error.message)
+      links = await readLinks()
+      await runBatch('ip', portCommands(links, config, layout))
+    }
+  }
+
+  async function arrange() {
+    const routes = layout.role === 'primary'
+    if (!routes) await setForwarding(false, config.wan)
+    await writeSettings(settingsOf(layout, config.wan))
+    await runAll([
+      () => runBatch('ip', addressCommands(links, layout)),
+      () => dhcpServer.set(layout, surroundings),
+      plugPorts,
+      () => dhcpClient.set(layout),
+      () => setTunnelEnds(layout.tunnelEnds),
+      () => setForwarding(routes, config.wan)
+    ])
+  }
+
+  function shape({ role, priority }) {
+    const active = role === 'primary' && priority?.until > performance.now()
+    return shaper.set(active ? priority : null, links)
+  }
+
+  return {
+    links: () => links,
+    layout: () => layout,
+    surroundings: () => surroundings,
+    dhcpServer,
+
+    /** Says that something outside the plan has changed: a link, a lease, the uplink. */
+    invalidate() {
+      linksAreOld = true
+    },
+
+    /** Makes a plan hold. When only its controls are new, that is one nft transaction. */
+    async converge(plan) {
+      const { mode, role, guest, peers, serverUrl } = plan
+      const key = JSON.stringify([mode, role, guest?.enabled, peers, serverUrl])
+      if (!linksAreOld && key === arranged) {
+        await setPolicy(plan)
+        return shape(plan)
+      }
+      linksAreOld = false
+      arranged = null
+      // Rules name devices by index, so a new device needs them loaded again.
+      if (await makeDevices()) firewall.distrust()
+      await survey(plan)
+      await setPolicy(plan)
+      await runAll([arrange, () => shape(plan)])
+      arranged = key
+    },
+
+    release() {
+      dhcpServer.release()
+      dhcpClient.release()
+    }
+  }
+}

@@ -1,0 +1,80 @@
+// Where the home's server is, since no pause or hold may stand in its way.
+import { lookup } from 'node:dns/promises'
+import { isIP } from 'node:net'
+import ipaddr from 'ipaddr.js'
+import { LOCAL_SERVER_NAME } from '../local-server.js'
+
+const NOWHERE = { name: null, port: null, addresses: [] }
+
+const isLoopback = (address) => ipaddr.parse(address).range() === 'loopback'
+
+/** What the address alone says. A name has no addresses until it is looked up. */
+export function readServerUrl(url) {
+  if (!url) return NOWHERE
+  const { protocol, hostname, port } = new URL(url)
+  const host = hostname.replace(/^\[|\]$/g, '')
+  return {
+    name: isIP(host) ? null : host,
+    port: Number(port) || (protocol === 'https:' ? 443 : 80),
+    addresses: isIP(host) ? [host] : []
+  }
+}
+
+export function createServerPlace({ memory, log, onChange }) {
+  let url = null
+  let place = NOWHERE
+
+  async function refresh() {
+    const { name } = place
+    if (!name || name === LOCAL_SERVER_NAME) return
+    try {
+      const found = await lookup(name, { all: true })
+      const addresses = [...new Set(found.map((one) => one.address))].sort()
+      if (name !== place.name || `${addresses}` === `${place.addresses}`) return
+      place = { ...place, addresses }
+      onChange()
+    } catch (error) {
+      log.debug(`cannot look up ${name}: ${error.code}`)
+    }
+  }
+
+  function hostMac() {
+    const known = memory.recall().serverHost
+    return known?.url === url ? known.mac : null
+  }
+
+  return {
+    refresh,
+    hostMac,
+    isUnresolved: () => place.addresses.length === 0,
+
+    /** A pause must not wait for DNS, so a name is looked up on the side. */
+    follow(serverUrl) {
+      if (serverUrl === url) return
+      url = serverUrl
+      place = readServerUrl(url)
+      refresh()
+    },
+
+    describe: (ownAddresses) => ({
+      ...place,
+      onRouter:
+        place.name === LOCAL_SERVER_NAME ||
+        place.addresses.some(
+          (one) => isLoopback(one) || ownAddresses.includes(one)
+        )
+    }),
+
+    /**
+     * Notes the device that has the server's address. One that is cut off cannot
+     * take the title from another, or borrowing the address would end a pause.
+     */
+    async recognize({ macAt, isCutOff }) {
+      const mac = place.addresses.map(macAt).find(Boolean)
+      if (!mac || mac === hostMac() || (hostMac() && isCutOff(mac))) return
+      const saving = memory.keep({ serverHost: { url, mac } })
+      onChange()
+      await saving
+    }
+  }
+}

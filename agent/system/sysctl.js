@@ -1,0 +1,30 @@
+import { writeFile } from 'node:fs/promises'
+import { readIfPresent } from './files.js'
+
+const pathOf = (key) => `/proc/sys/net/${key}`
+
+export const readSetting = async (key) =>
+  (await readIfPresent(pathOf(key)))?.trim() ?? null
+
+/**
+ * Sets what differs. A key that this kernel or namespace lacks is passed over:
+ * some belong to optional modules, and some to the first namespace alone.
+ */
+export async function writeSettings(settings) {
+  for (const [key, value] of Object.entries(settings)) {
+    const now = await readSetting(key)
+    if (now !== null && now !== String(value))
+      await writeFile(pathOf(key), String(value))
+  }
+}
+
+export async function setForwarding(on, wan) {
+  // With 1, the uplink would lose its IPv6 default route once forwarding is on.
+  const acceptRa = `ipv6/conf/${wan}/accept_ra`
+  if (on && (await readSetting(acceptRa)) === '1')
+    await writeSettings({ [acceptRa]: 2 })
+  await writeSettings({
+    'ipv4/ip_forward': Number(on),
+    'ipv6/conf/all/forwarding': Number(on)
+  })
+}
