@@ -1,6 +1,7 @@
 // `homewifi serve`: the server alone.
 import { readFileSync } from 'node:fs'
 import { resolve } from 'node:path'
+import { createSecureContext } from 'node:tls'
 import { Option } from 'commander'
 import { stopSignal, wholeNumberBetween } from '../options.js'
 import { dataOption, databaseOption, secretKey } from '../server-options.js'
@@ -12,7 +13,16 @@ function readTls({ tlsCert, tlsKey }) {
   if (!tlsCert && !tlsKey) return undefined
   if (!tlsCert || !tlsKey)
     throw new Error('Give both --tls-cert and --tls-key, or neither.')
-  return { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
+  try {
+    const tls = { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
+    createSecureContext(tls)
+    return tls
+  } catch (error) {
+    throw new Error(
+      `Cannot use ${tlsCert} and ${tlsKey} as a PEM certificate and its key: ${error.message}`,
+      { cause: error }
+    )
+  }
 }
 
 async function serve(options) {
@@ -29,6 +39,7 @@ async function serve(options) {
     tls: readTls(options),
     trustProxy: options.trustProxy,
     metricsPort: options.metricsPort,
+    metricsHost: options.metricsHost,
     log
   })
   const { url, metricsUrl } = server
@@ -53,11 +64,8 @@ export default function register(program) {
       '--trust-proxy <addresses>',
       'believe X-Forwarded-For from these addresses or ranges, such as loopback'
     )
-    .option(
-      '--metrics-port <n>',
-      'serve Prometheus metrics on this port of loopback',
-      port
-    )
+    .option('--metrics-port <n>', 'serve Prometheus metrics on this port', port)
+    .option('--metrics-host <address>', 'and on this address', '127.0.0.1')
     .addOption(
       new Option('--log-level <level>', 'how much to log')
         .choices(LOG_LEVELS)

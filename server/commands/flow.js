@@ -28,7 +28,8 @@ async function tellPrimary(tx, command) {
   const { id, kind, payload, revision, state } = command
   const message = { id, kind, payload: publicPayload(payload), revision, state }
   await tx.tell('command:sending', { command, message })
-  tx.toAgents('command', { ...message, now: tx.core.now() }, PRIMARY)
+  message.now = tx.core.now()
+  tx.share('command', { networkId: tx.networkId, message })
 }
 
 /** Stores each command as it ended up, with one statement. */

@@ -15,6 +15,9 @@ import {
 export default function commands(core) {
   const { db, jobs, times } = core
 
+  const primaryLinks = (networkId) =>
+    core.links.here(networkId, { role: 'primary' })
+
   async function run(networkId, act) {
     await core.write(networkId, (tx) => runQueue(tx, {}, act))
   }
@@ -26,8 +29,17 @@ export default function commands(core) {
   )
 
   core.onShared('commands:waiting', (networkId) => {
-    const links = core.links.here(networkId, { role: 'primary' })
-    return links.some((link) => link.greeted) && run(networkId)
+    return primaryLinks(networkId).length > 0 && run(networkId)
+  })
+
+  // A link loses nothing, and a radio that fails should not be made to twice.
+  const lastSent = new WeakMap()
+  core.onShared('command', ({ networkId, message }) => {
+    for (const link of primaryLinks(networkId)) {
+      if (lastSent.get(link) === message.revision) continue
+      lastSent.set(link, message.revision)
+      link.send('command', message)
+    }
   })
 
   jobs.every('command deadlines', times.sweep, async () => {
@@ -50,10 +62,13 @@ export default function commands(core) {
     summary: 'Send a command to the router',
     body: commandRequest,
     response: rows.commandRow,
-    handler({ params, body, role, user }) {
-      if (!maySend(role, body.kind)) throw new Refusal('owner_only')
-      return core.write(params.id, (tx) => submitCommand(tx, body, user))
-    }
+    // The router saves what it applies, and the server adopts that if it must.
+    durable: false,
+    async preValidation({ role, body }) {
+      if (!maySend(role, body?.kind)) throw new Refusal('owner_only')
+    },
+    handler: ({ params, body, user }) =>
+      core.write(params.id, (tx) => submitCommand(tx, body, user))
   })
 
   core.route({

@@ -13,7 +13,7 @@ import { createWrites } from './writes.js'
 export async function createCore(options) {
   const log = (options.log || createLog('silent')).child({}, { serializers })
   const now = options.now ?? Date.now
-  const { db, close } = await openDatabase({ ...options, log })
+  const { db, flush, close } = await openDatabase({ ...options, log })
   let secrets, bus
   try {
     secrets = createSecrets(await loadKey(db, options))
@@ -29,6 +29,8 @@ export async function createCore(options) {
     log,
     now,
     db,
+    /** Resolves once all that is committed would outlive a power cut. */
+    flush,
     secrets,
     times: { ...SERVER_TIMES, ...options.times },
     limits: createLimits(options.limits),

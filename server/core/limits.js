@@ -12,10 +12,12 @@ export const RATES = {
   commands: { points: 600, duration: 60 },
   invites: { points: 60, duration: 60 },
   drafts: { points: 120, duration: 60 },
+  testServers: { points: 30, duration: 60 },
   phoneConnections: { points: 120, duration: 60 },
   phoneMessages: { points: 300, duration: 10 },
   // By point, and never by address: a provider's whole fleet can share one.
   agentConnections: { points: 30, duration: 60 },
+  farEnd: { points: 3000, duration: 10 },
   agentMessages: { points: 600, duration: 10 }
 }
 

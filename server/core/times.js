@@ -15,6 +15,9 @@ export const SERVER_TIMES = {
   reset: 3 * SECOND,
   /** How often a node repeats which homes its phones are watching. */
   watch: 10 * SECOND,
+  /** A check fails once its router has said nothing of it for this long. */
+  checkSilence: 20 * SECOND,
+  nightlySweep: 10 * SECOND,
   draftSweep: MINUTE,
   tidy: 6 * HOUR,
   commandsKept: 90 * DAY

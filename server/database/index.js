@@ -25,12 +25,12 @@ async function connect({ dataDir, database, log }) {
 export async function openDatabase(options) {
   let db
   try {
-    const { dialect, lockSchema, tune } = await connect(options)
+    const { dialect, lockSchema, tune, flush } = await connect(options)
     db = new Kysely({ dialect })
     const missing = await missingMigrations(db)
     tune()
     if (missing.length > 0) await migrate(db, lockSchema)
-    return { db, close: () => db.destroy() }
+    return { db, flush, close: () => db.destroy() }
   } catch (error) {
     await db?.destroy()
     const where = options.database ? '' : ` in ${options.dataDir}`

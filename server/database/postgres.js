@@ -36,6 +36,7 @@ export function connectPostgres(url, log) {
     dialect: new PostgresDialect({ pool }),
     lockSchema: (db) =>
       sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(db),
-    tune() {}
+    tune() {},
+    flush: async () => {}
   }
 }

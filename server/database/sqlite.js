@@ -1,4 +1,5 @@
 import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { open } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import Database from 'better-sqlite3'
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely'
@@ -49,6 +50,14 @@ export function connectSqlite(file) {
     tune() {
       sqlite.pragma('journal_mode = wal')
       sqlite.pragma('synchronous = normal')
+    },
+    /**
+     * A commit outlives the process at once, and a power cut after this. SQLite
+     * can wait for the disk itself, but would stall every home meanwhile.
+     */
+    async flush() {
+      const log = await open(`${file}-wal`)
+      await log.datasync().finally(() => log.close())
     }
   }
 }

@@ -2,7 +2,6 @@ import helmet from '@fastify/helmet'
 import Fastify, { LogController } from 'fastify'
 import { Refusal, parse } from '#protocol/errors.js'
 import { LIMITS, MINUTE, SECOND } from '#protocol/limits.js'
-import { SETUP_URL } from '#protocol/setup.js'
 import { serializers } from '../core/log.js'
 import { answerError } from './errors.js'
 
@@ -12,7 +11,7 @@ const securityHeaders = (tls) => ({
   contentSecurityPolicy: {
     directives: {
       'upgrade-insecure-requests': null,
-      'connect-src': ["'self'", new URL(SETUP_URL).origin, 'http:', 'ws:'],
+      'connect-src': ["'self'", 'http:', 'ws:', 'wss:'],
       'font-src': ["'self'", 'data:'],
       'img-src': ["'self'", 'data:', 'blob:'],
       'style-src': ["'self'", "'unsafe-inline'"]

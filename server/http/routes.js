@@ -42,7 +42,8 @@ export function installRoutes(core, app) {
   core.routes = []
   core.route = (route, scope = app) => {
     const { method, url, access, limit, summary, handler, ...rest } = route
-    const { params = idParams(url), query, body, response, ...options } = rest
+    const { durable = method !== 'GET' && access !== 'agent', ...shape } = rest
+    const { params = idParams(url), query, body, response, ...options } = shape
     core.routes.push({ method, url, access })
     scope.route({
       ...options,
@@ -63,6 +64,7 @@ export function installRoutes(core, app) {
       }),
       async handler(request, reply) {
         const answer = await handler(request, reply)
+        if (durable) await core.flush()
         if (reply.sent) return reply
         if (answer === undefined) return reply.code(204).send()
         if (response && core.options.checkAnswers)

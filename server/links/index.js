@@ -1,5 +1,5 @@
 // The agents' connections to this node, and the way to those on any node.
-import { randomUUID } from 'node:crypto'
+import proxyAddress from '@fastify/proxy-addr'
 import { Refusal, parse } from '#protocol/errors.js'
 import { AGENT_NAMESPACE, agentAuth } from '#protocol/link.js'
 import { hashSecret } from '../core/secrets.js'
@@ -15,6 +15,10 @@ export function createLinks(core, io, watchers) {
   const agents = io.of(AGENT_NAMESPACE)
   const byNetwork = new Map()
   const handlers = new Map()
+  const proxies = proxyAddress.compile(
+    core.options.trustProxy?.split(',').map((each) => each.trim()) ?? []
+  )
+  const addressOf = (request) => proxyAddress(request, proxies)
 
   /** This node's links to a home, all or those that match `{pointId}` or `{role}`. */
   const here = (networkId, { pointId, role } = {}) =>
@@ -56,9 +60,7 @@ export function createLinks(core, io, watchers) {
   )
 
   agents.on('connection', (socket) => {
-    const link = new Link(randomUUID(), socket)
-    // The handshake's request and its secrets are not needed again.
-    socket.handshake.auth = {}
+    const link = new Link(socket, addressOf(socket.request))
     if (link.networkId) {
       byNetwork.set(link.networkId, [...here(link.networkId), link])
       socket.on('disconnect', () => forget(link))

@@ -1,4 +1,7 @@
-/** One agent's connection. A removed point's has `tombstone` and no network. */
+/**
+ * One agent's connection, with `{networkId, pointId, role, address}`. A removed
+ * point's has a `tombstone` in place of the first three.
+ */
 export class Link {
   /** Whether the server has taken in its hello. */
   greeted = false
@@ -7,17 +10,8 @@ export class Link {
   #socket
   #held = []
 
-  constructor(id, socket) {
-    const { networkId, pointId, role, credentialHash, tombstone } = socket.data
-    Object.assign(this, {
-      id,
-      networkId,
-      pointId,
-      role,
-      credentialHash,
-      tombstone
-    })
-    this.address = socket.handshake.address
+  constructor(socket, address) {
+    Object.assign(this, socket.data, { id: socket.id, address })
     this.#socket = socket
   }
 

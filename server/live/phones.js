@@ -103,5 +103,5 @@ export function servePhones(core, io, watchers) {
     }
   })
 
-  return { emitHere }
+  return { emitHere, phoneCount: () => phones.sockets.size }
 }

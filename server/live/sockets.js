@@ -3,8 +3,12 @@ import { SECOND } from '#protocol/limits.js'
 import { MESSAGE_BYTES } from '#protocol/link.js'
 import { explain } from '../core/log.js'
 
+/** A connection that keeps on past this many refusals in a row is dropped. */
+const MOST_REFUSALS = 20
+const refusals = new WeakMap()
+
 /** The socket.io server that phones and agents share. */
-export function attachSockets(core, app) {
+export function attachSockets(app) {
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -25,6 +29,9 @@ export const handshake = (core, check) => (socket, next) =>
     () => next(),
     (error) => {
       const refusal = explain(error, core.log)
+      const refused = (refusals.get(socket.conn) ?? 0) + 1
+      refusals.set(socket.conn, refused)
+      if (refused > MOST_REFUSALS) socket.conn.close()
       next(Object.assign(new Error(refusal.code), { data: refusal.toJSON() }))
     }
   )
@@ -32,7 +39,7 @@ export const handshake = (core, check) => (socket, next) =>
 /**
  * Handles a socket's messages one at a time and in order. `handle` calls the
  * ack, and what it throws is acked as an error. `spend` counts each message
- * against a rate; a socket that keeps on past its refusals is dropped.
+ * against a rate.
  */
 export function handleMessages(core, socket, { spend, handle }) {
   let last = Promise.resolve()
@@ -53,7 +60,7 @@ export function handleMessages(core, socket, { spend, handle }) {
       refusedInARow = 0
     } catch (error) {
       refuse(error)
-      if (++refusedInARow === 20) socket.conn.close()
+      if (++refusedInARow > MOST_REFUSALS) socket.conn.close()
       return
     }
     last = last.then(async () => {

@@ -26,6 +26,7 @@ export function createHeartbeats(core) {
   /** Each link's last heartbeat or hello. */
   const said = new WeakMap()
   let gathered = new Set()
+  let failing = false
 
   const handleAlone = (link) =>
     core
@@ -95,11 +96,20 @@ export function createHeartbeats(core) {
       return { now: core.now() }
     },
 
+    /** Whether the database refused the last heartbeats. */
+    isFailing: () => failing,
+
     async storeGathered() {
       const links = [...gathered]
       gathered = new Set()
       for (let start = 0; start < links.length; start += BATCH) {
-        const unsettled = await store(links.slice(start, start + BATCH))
+        const unsettled = await store(links.slice(start, start + BATCH)).catch(
+          (error) => {
+            failing = true
+            throw error
+          }
+        )
+        failing = false
         await core.jobs.forEach(unsettled, handleAlone)
       }
     }

@@ -87,6 +87,8 @@ export async function answerHello(core, link, hello) {
     const answer = await core.write(link.networkId, (tx) =>
       greet(tx, link, hello)
     )
+    // The agent drops its token on this answer, so the claim must not be lost.
+    if (link.claiming) await core.flush()
     return {
       ...answer,
       now: core.now(),

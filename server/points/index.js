@@ -50,7 +50,7 @@ export default function points(core) {
     heartbeats.hear
   )
   core.jobs.every('heartbeats', core.times.presence, heartbeats.storeGathered)
-  watchForSilence(core)
+  watchForSilence(core, heartbeats)
 
   core.on('command:applied', async (tx, { command }) => {
     if (command.kind !== 'removePoint') return

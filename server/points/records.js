@@ -113,6 +113,6 @@ export async function identifyAgent(db, credentialHash, tokenHash) {
   const tombstone = await findTombstone(db, credentialHash)
   if (tombstone) return { tombstone }
   const draft = tokenHash && (await pointWhere(db, 'tokenHash', tokenHash))
-  if (draft) return identity(draft)
+  if (draft) return { ...identity(draft), claiming: true }
   throw new Refusal('unauthorized', 'This server does not know this point.')
 }

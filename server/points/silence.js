@@ -55,7 +55,7 @@ const outlivedMesh = ({ db, times, now }) =>
  * Marks silent points offline. Only silence that this node was there to hear
  * counts, so a restart or a database outage announces nothing.
  */
-export function watchForSilence(core) {
+export function watchForSilence(core, heartbeats) {
   let listeningSince = core.now()
   const listenAfresh = () => {
     listeningSince = core.now()
@@ -64,7 +64,7 @@ export function watchForSilence(core) {
 
   core.jobs.every('silent points', core.times.silenceSweep, async () => {
     const { offline, meshOffline } = core.times
-    if (!core.isInTouch()) listenAfresh()
+    if (!core.isInTouch() || heartbeats.isFailing()) listenAfresh()
     const listened = core.now() - listeningSince
     const silent = [
       listened > meshOffline ? await outlivedMesh(core) : [],
