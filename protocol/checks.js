@@ -17,6 +17,9 @@ export const MESH_PROBE_PORT = 8478
 /** The most that one upload request holds: under PHP's default limit. */
 export const UPLOAD_BYTES = 8_000_000
 
+/** The hours of the home's night in which a nightly check may start. */
+export const NIGHT = { from: 2, to: 5 }
+
 export const CHECK_PAGE = { usual: 20, most: 500 }
 export const MEDIAN_PERIOD = 30 * DAY
 export const MEDIAN_LEAST_CHECKS = 3
@@ -253,9 +256,8 @@ export function judgeCheck({ server, outcome, mesh }, { points, earlier }) {
 /** How many of the newest good checks say what the line can carry. */
 export const LINE_CHECKS = 5
 
-/** What priority shapes to: the typed speed, or the best of recent good checks. */
-export function lineSpeedOf(typed, goodChecks) {
-  if (typed) return typed
+/** What priority shapes to, unless the owner has typed a speed. */
+export function checkedSpeedOf(goodChecks) {
   const recent = goodChecks.slice(0, LINE_CHECKS)
   if (recent.length === 0) return null
   const best = (field) => Math.max(...recent.map((check) => check[field]))

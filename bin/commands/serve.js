@@ -38,6 +38,7 @@ async function serve(options) {
     secretKey: secretKey(),
     tls: readTls(options),
     trustProxy: options.trustProxy,
+    checksAtOnce: options.checksAtOnce,
     metricsPort: options.metricsPort,
     metricsHost: options.metricsHost,
     log
@@ -63,6 +64,12 @@ export default function register(program) {
     .option(
       '--trust-proxy <addresses>',
       'believe X-Forwarded-For from these addresses or ranges, such as loopback'
+    )
+    .option(
+      '--checks-at-once <n>',
+      'how many homes may measure their speed against this server at a time',
+      wholeNumberBetween(1, 1000),
+      1
     )
     .option('--metrics-port <n>', 'serve Prometheus metrics on this port', port)
     .option('--metrics-host <address>', 'and on this address', '127.0.0.1')

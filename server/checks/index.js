@@ -1,0 +1,50 @@
+import * as z from 'zod/mini'
+import * as forms from '#protocol/checks.js'
+import { networkDetailRow } from '#protocol/rows.js'
+import { serveFarEnd } from './far-end.js'
+import { followChecks } from './lifecycle.js'
+import { runNightlyChecks } from './nightly.js'
+import { checkRow, checkedSpeed, findCheck, listChecks } from './records.js'
+import { setTestServer } from './test-server.js'
+
+export default async function checks(core) {
+  const { db } = core
+
+  followChecks(core)
+  await serveFarEnd(core)
+  core.answer('checkedSpeed', checkedSpeed)
+  core.jobs.every('nightly checks', core.times.nightlySweep, () =>
+    runNightlyChecks(core)
+  )
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/checks',
+    access: 'member',
+    summary: 'A page of speed checks, newest first',
+    query: forms.checksQuery,
+    response: z.array(forms.checkRow),
+    handler: ({ params, query }) => listChecks(db, params.id, query)
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/checks/:checkId',
+    access: 'member',
+    summary: 'One speed check',
+    response: forms.checkRow,
+    handler: async ({ params }) =>
+      checkRow(await findCheck(db, params.id, params.checkId))
+  })
+
+  core.route({
+    method: 'PUT',
+    url: '/networks/:id/test-server',
+    access: 'owner',
+    limit: 'testServers',
+    summary: 'Have the router try a LibreSpeed server, and save it',
+    body: forms.testServerRequest,
+    response: networkDetailRow,
+    handler: ({ params, body }) => setTestServer(core, params.id, body.url)
+  })
+}

@@ -1,0 +1,131 @@
+// A check's life: it begins with its command, and ends with the router's result,
+// with that command's failure, or at a deadline.
+import { randomUUID } from 'node:crypto'
+import { CHECK_MESSAGES, judgeCheck } from '#protocol/checks.js'
+import { errorMessage } from '#protocol/errors.js'
+import { SECOND } from '#protocol/limits.js'
+import { pointsOf } from '../points/records.js'
+import {
+  checkRow,
+  findCheck,
+  findRun,
+  insertCheck,
+  speedsForMedian,
+  storeOutcome,
+  updateRun
+} from './records.js'
+
+// Progress comes several times a second, and is noted less often than that.
+const HEARD_STEP = 2 * SECOND
+
+async function begin(tx, command) {
+  const { networkId, network, now } = tx
+  const order = { checkId: randomUUID(), testServerUrl: network.testServerUrl }
+  Object.assign(command.payload, order)
+  const record = await insertCheck(tx, {
+    id: order.checkId,
+    startedBy: command.createdBy
+  })
+  await tx.db
+    .insertInto('checkRuns')
+    .values({ ...order, networkId, commandId: command.id, startedAt: now })
+    .execute()
+  tx.emit('check:update', checkRow(record))
+}
+
+/** Ends the home's running check if `isIt`. A late or repeated end does nothing. */
+async function end(tx, isIt, outcomeOf) {
+  const run = await findRun(tx.db, tx.networkId)
+  if (!run || !isIt(run)) return
+  await tx.db
+    .deleteFrom('checkRuns')
+    .where('networkId', '=', tx.networkId)
+    .execute()
+  const check = checkRow(await storeOutcome(tx, run.checkId, await outcomeOf()))
+  tx.emit('check:update', check)
+  await tx.tell('check:finished', { check })
+}
+
+const failure = (error, message = errorMessage(error)) => ({
+  status: 'failed',
+  error,
+  message
+})
+
+const takeResult = (tx, result) =>
+  end(
+    tx,
+    ({ checkId }) => checkId === result.checkId,
+    async () =>
+      judgeCheck(result, {
+        points: await pointsOf(tx.core, tx.db, tx.networkId),
+        earlier: await speedsForMedian(tx)
+      })
+  )
+
+async function takeProgress(core, networkId, { checkId, progress }) {
+  const run = await findRun(core.db, networkId)
+  if (run?.checkId !== checkId) return
+  if (core.now() - run.heardAt >= HEARD_STEP)
+    await updateRun(core.db, run, { heardAt: core.now() })
+  if (!core.isWatched(networkId)) return
+  const row = checkRow(await findCheck(core.db, networkId, checkId))
+  core.share('check:progress', { ...row, progress })
+}
+
+export function followChecks(core) {
+  const { db, jobs, links, times } = core
+  const upSince = core.now()
+
+  // Until its command is applied, a check has that command's deadline. Time in
+  // which this server was down is not the router's silence.
+  const isOverdue = ({ startedAt, heardAt }) =>
+    core.now() - startedAt > times.check ||
+    (heardAt !== null &&
+      core.now() - Math.max(heardAt, upSince) > times.checkSilence)
+
+  const onCommand = (hook, act) =>
+    core.on(
+      `command:${hook}`,
+      (tx, { command }) => command.kind === 'runCheck' && act(tx, command)
+    )
+
+  onCommand('accepting', begin)
+  onCommand('applied', ({ db: txDb, networkId, now }, { payload }) =>
+    updateRun(txDb, { networkId, ...payload }, { heardAt: now })
+  )
+  onCommand('failed', (tx, { id, error, message }) =>
+    end(
+      tx,
+      ({ commandId }) => commandId === id,
+      () => failure(error, message)
+    )
+  )
+
+  core.answer(
+    'runningCheckCommandId',
+    async (tx) => (await findRun(tx.db, tx.networkId))?.commandId
+  )
+
+  const fromPrimary = (name, handle) =>
+    links.on(name, { schema: CHECK_MESSAGES[name], role: 'primary' }, handle)
+
+  fromPrimary('checkProgress', ({ networkId }, message) =>
+    takeProgress(core, networkId, message)
+  )
+  fromPrimary('checkResult', ({ networkId }, result) =>
+    core.write(networkId, (tx) => takeResult(tx, result))
+  )
+  core.onShared('check:progress', (row) =>
+    core.emitHere(row.networkId, 'check:update', row)
+  )
+
+  jobs.every('check deadlines', times.sweep, async () => {
+    const runs = await db.selectFrom('checkRuns').selectAll().execute()
+    await jobs.forEach(runs.filter(isOverdue), ({ networkId }) =>
+      core.write(networkId, (tx) =>
+        end(tx, isOverdue, () => failure('check_timeout'))
+      )
+    )
+  })
+}

@@ -1,0 +1,111 @@
+import {
+  LINE_CHECKS,
+  MEDIAN_PERIOD,
+  UNFINISHED,
+  checkedSpeedOf
+} from '#protocol/checks.js'
+import { Refusal } from '#protocol/errors.js'
+import { iso } from '../core/times.js'
+
+export const checkRow = ({ details, ...record }) => ({
+  ...UNFINISHED,
+  ...JSON.parse(details),
+  ...record,
+  nightly: record.nightly === 1,
+  startedAt: iso(record.startedAt),
+  finishedAt: iso(record.finishedAt),
+  progress: null
+})
+
+const newestFirst = (db, networkId) =>
+  db
+    .selectFrom('checks')
+    .where('networkId', '=', networkId)
+    .orderBy('startedAt', 'desc')
+
+export const findCheck = (db, networkId, id) =>
+  db
+    .selectFrom('checks')
+    .selectAll()
+    .where('id', '=', id)
+    .where('networkId', '=', networkId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'))
+
+/** A page of rows, newest first. It costs the same however long the history is. */
+export async function listChecks(db, networkId, { before, status, limit }) {
+  const last = before && (await findCheck(db, networkId, before))
+  const records = await newestFirst(db, networkId)
+    .selectAll()
+    .$if(Boolean(last), (query) =>
+      query.where('startedAt', '<', last.startedAt)
+    )
+    .$if(Boolean(status), (query) => query.where('status', '=', status))
+    .limit(limit)
+    .execute()
+  return records.map(checkRow)
+}
+
+const goodSpeeds = (db, networkId) =>
+  newestFirst(db, networkId)
+    .select(['downMbps', 'upMbps'])
+    .where('status', '=', 'done')
+
+export const checkedSpeed = async (db, networkId) =>
+  checkedSpeedOf(await goodSpeeds(db, networkId).limit(LINE_CHECKS).execute())
+
+export const speedsForMedian = ({ db, networkId, now }) =>
+  goodSpeeds(db, networkId)
+    .where('startedAt', '>', now - MEDIAN_PERIOD)
+    .execute()
+
+export async function insertCheck({ db, networkId, now }, { id, startedBy }) {
+  // Start times order the history, so they rise even if the clock does not.
+  const last = await newestFirst(db, networkId)
+    .select('startedAt')
+    .limit(1)
+    .executeTakeFirst()
+  return db
+    .insertInto('checks')
+    .values({
+      id,
+      networkId,
+      startedBy,
+      nightly: Number(startedBy === null),
+      status: 'running',
+      startedAt: Math.max(now, (last?.startedAt ?? 0) + 1),
+      details: '{}'
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}
+
+export const storeOutcome = ({ db, now }, id, outcome) => {
+  const { status, downMbps = null, upMbps = null, ...details } = outcome
+  return db
+    .updateTable('checks')
+    .set({
+      status,
+      downMbps,
+      upMbps,
+      finishedAt: now,
+      details: JSON.stringify(details)
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow()
+}
+
+export const findRun = (db, networkId) =>
+  db
+    .selectFrom('checkRuns')
+    .selectAll()
+    .where('networkId', '=', networkId)
+    .executeTakeFirst()
+
+export const updateRun = (db, { networkId, checkId }, fields) =>
+  db
+    .updateTable('checkRuns')
+    .set(fields)
+    .where('networkId', '=', networkId)
+    .where('checkId', '=', checkId)
+    .execute()

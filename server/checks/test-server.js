@@ -1,0 +1,40 @@
+import { readUrl } from '#protocol/addresses.js'
+import { Refusal, isErrorCode } from '#protocol/errors.js'
+import { cleanText } from '#protocol/fields.js'
+import { SECOND } from '#protocol/limits.js'
+import { emitNetwork, networkDetailRow } from '../networks/rows.js'
+import { pointsOf, primaryOf } from '../points/records.js'
+
+const TRIAL = 15 * SECOND
+
+/** Has the router try a test server. This server itself never calls it. */
+async function requireWorking(core, networkId, url) {
+  if (readUrl(url).local) throw new Refusal('test_server_private')
+  if (!primaryOf(await pointsOf(core, core.db, networkId))?.online)
+    throw new Refusal('network_offline')
+  const to = { role: 'primary' }
+  const answer = await core.links.ask(
+    networkId,
+    to,
+    'tryTestServer',
+    { url },
+    TRIAL
+  )
+  if (answer?.ok === true) return
+  const { error, message } = answer ?? {}
+  const known = isErrorCode(error) && error.startsWith('test_server_')
+  throw new Refusal(
+    known ? error : 'test_server_unreachable',
+    typeof message === 'string' ? cleanText(message, 300) : undefined
+  )
+}
+
+/** Saves a test server that works, or with null goes back to our own. */
+export async function setTestServer(core, networkId, url) {
+  if (url !== null) await requireWorking(core, networkId, url)
+  return core.write(networkId, async (tx) => {
+    await tx.update({ testServerUrl: url })
+    await emitNetwork(tx)
+    return networkDetailRow(core, tx.db, tx.network, 'owner')
+  })
+}
