@@ -15,6 +15,10 @@ const NEEDS = {
     chromium: 'chromium',
     git: 'git',
     socat: 'socat',
+    depmod: 'kmod',
+    'mkfs.ext4': 'e2fsprogs',
+    'qemu-system-x86_64': 'qemu-system-x86',
+    '/usr/share/keyrings/debian-archive-keyring.gpg': 'debian-archive-keyring',
     iperf3: 'iperf3'
   }
 }

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 import { isDeepStrictEqual } from 'node:util'
-import { createQueue } from './serial.js'
+import { coalesce, createQueue } from './serial.js'
 
 /** A burst of events, as one station's joining makes, leads to one look. */
 const SETTLE = 50
@@ -13,7 +13,6 @@ const SETTLE = 50
 export class Lookout extends EventEmitter {
   inTurn = createQueue()
   #announced
-  #timer = null
   #stopped = false
 
   constructor({ config, log }) {
@@ -31,26 +30,20 @@ export class Lookout extends EventEmitter {
     this.emit('change')
   }
 
-  lookSoon = () => {
-    const look = () => {
-      this.#timer = null
-      return this.look()
-    }
-    this.#timer ??= setTimeout(() => this.later(look), SETTLE)
-  }
-
-  /** Queues a task that nobody waits on. */
+  /** Queues background work, whose failure is only logged. */
   later(task) {
-    this.inTurn(() => this.#stopped || task()).catch(this.warn)
+    return this.inTurn(() => this.#stopped || task()).catch(this.warn)
   }
 
   warn = (error) => {
     this.log.warn(error.message)
   }
 
+  lookSoon = coalesce(SETTLE, this.warn, () => this.later(() => this.look()))
+
   /** Resolves once nothing is left running. */
   async stop() {
     this.#stopped = true
-    await this.inTurn(() => clearTimeout(this.#timer))
+    await this.inTurn(this.lookSoon.cancel)
   }
 }

@@ -1,34 +1,51 @@
-import { mkdir, writeFile } from 'node:fs/promises'
+import { mkdir, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { Refusal } from '#protocol/errors.js'
 import { createDaemon } from '../daemon.js'
-import { trialConfig } from './hostapd-config.js'
+import { trialConfig } from './configs.js'
 
 /**
- * Has the real hostapd load a network with no radio, so that settings which it
- * rejects are refused before any device is disconnected for them.
+ * Takes the place of Transmitters on a point with no radio. The real hostapd
+ * still loads each new name and password, so that such a point accepts only
+ * what its mesh points can broadcast.
  */
-export async function tryNetwork(network, { runDir, log }) {
-  const file = join(runDir, `trial-${network.kind}.conf`)
-  const hostapd = createDaemon({ name: 'hostapd-trial', runDir, log })
-  try {
-    await mkdir(runDir, { recursive: true })
-    await writeFile(file, trialConfig(network), { mode: 0o600 })
-    await hostapd.ensure({
+export class Trial {
+  macs = []
+  limits = []
+  slots = []
+  #passed = new Map()
+  #runDir
+  #hostapd
+
+  constructor({ config: { runDir }, log }) {
+    this.#runDir = runDir
+    this.#hostapd = createDaemon({ name: 'hostapd', runDir, log })
+  }
+
+  async survey() {}
+
+  async run(wanted) {
+    const failures = []
+    for (const kind of ['main', 'guest'])
+      await this.#try(kind, wanted[kind]).catch((cause) =>
+        failures.push({ kind, cause })
+      )
+    return failures
+  }
+
+  async #try(kind, network) {
+    const file = join(this.#runDir, `hostapd-${kind}.conf`)
+    const text = network && trialConfig(network)
+    if (text === this.#passed.get(kind)) return
+    this.#passed.delete(kind)
+    if (!text) return rm(file, { force: true })
+    await mkdir(this.#runDir, { recursive: true })
+    await writeFile(file, text, { mode: 0o600 })
+    await this.#hostapd.ensure({
       command: 'hostapd',
       args: [file],
-      ready: async () => (await hostapd.output()).includes('AP-ENABLED')
+      ready: async () => (await this.#hostapd.output()).includes('AP-ENABLED')
     })
-  } catch (cause) {
-    throw radioRefusal(network, cause)
-  } finally {
-    await hostapd.stop()
+    await this.#hostapd.stop()
+    this.#passed.set(kind, text)
   }
 }
-
-export const radioRefusal = ({ kind }, cause) =>
-  new Refusal(
-    'radio_failed',
-    `The ${kind} network would not start. ${cause.message}`,
-    { cause }
-  )

@@ -1,35 +1,109 @@
-import { EventEmitter } from 'node:events'
-import ipaddr from 'ipaddr.js'
-import { runJson } from '../run.js'
+// The line to the provider: gets its addresses, and says what they are.
+import { watch } from 'node:fs'
+import { MINUTE } from '#protocol/limits.js'
+import { follow } from '../follow.js'
+import { Lookout } from '../lookout.js'
+import { run, runJson } from '../run.js'
+import { networkOf } from '../subnets.js'
+import { createDhcpcd } from './dhcpcd.js'
 
-const networkOf = ({ local, prefixlen }) =>
-  `${ipaddr.IPv4.networkAddressFromCIDR(`${local}/${prefixlen}`)}/${prefixlen}`
+const NO_LEASES = { ipv6Prefix: null, dnsServers: [] }
 
-class Uplink extends EventEmitter {
-  #config
+class Uplink extends Lookout {
+  #client
+  /** Whether the DHCP client is to run. Null before the first plan. */
+  #leasing = null
+  #leases = NO_LEASES
   #subnets = []
+  #failure = null
+  #monitor
+  #clientEvents
+  #timer
 
-  constructor({ config }) {
-    super()
-    this.#config = config
+  constructor({ config, log }) {
+    super({ config, log })
+    this.#client = createDhcpcd({ config, log })
   }
 
   async start() {
-    const links = await runJson('ip', ['-j', '-4', 'address'])
-    const wan = links.find(({ ifname }) => ifname === this.#config.wan)
-    this.#subnets = wan?.addr_info.map(networkOf) ?? []
+    const look = this.lookSoon
+    this.#monitor = follow('ip', ['-4', 'monitor', 'address'], {
+      onLine: look,
+      onRestart: look,
+      log: this.log
+    })
+    this.#client.daemon.on('change', look)
+    // A renewal that only changes the name servers makes no event.
+    if (this.config.uplink === 'dhcp') this.#timer = setInterval(look, MINUTE)
+    await this.inTurn(() => this.look())
   }
 
-  async apply() {
-    await this.start()
+  /** On a mesh point the uplink's port is the backhaul, and has no address. */
+  async apply({ role }) {
+    const leasing = role !== 'mesh'
+    if (this.config.uplink !== 'dhcp' || leasing === this.#leasing) return
+    await this.inTurn(async () => {
+      this.#leasing = leasing
+      await (leasing ? this.#startClient() : this.#endClient())
+      await this.look()
+    })
   }
 
   observe() {
-    const { ipv6Prefix = null, dnsServers = [] } = this.#config
-    return { ipv6Prefix, dnsServers, subnets: this.#subnets, problems: [] }
+    const { ipv6Prefix, dnsServers = [], wan } = this.config
+    const isDown = this.#leasing && !this.#client.daemon.running
+    const message = `${wan} cannot get an address. ${this.#failure ?? 'Its DHCP client keeps stopping.'}`
+    return {
+      ipv6Prefix: ipv6Prefix ?? this.#leases.ipv6Prefix,
+      dnsServers: dnsServers.length > 0 ? dnsServers : this.#leases.dnsServers,
+      subnets: this.#subnets,
+      problems: isDown ? [{ code: 'uplink_failed', message }] : []
+    }
   }
 
-  async stop() {}
+  async stop() {
+    this.#monitor?.stop()
+    this.#clientEvents?.close()
+    clearInterval(this.#timer)
+    await super.stop()
+    this.#client.daemon.release()
+  }
+
+  /** The home must work without its uplink, so a failure is only reported. */
+  async #startClient() {
+    try {
+      await this.#client.start()
+      this.#clientEvents = watch(this.#client.folder, this.lookSoon)
+      this.#failure = null
+    } catch (error) {
+      this.log.error(`uplink: ${error.message}`)
+      this.#failure = error.message
+    }
+  }
+
+  async #endClient() {
+    this.#clientEvents?.close()
+    this.#leases = NO_LEASES
+    await this.#client.daemon.stop()
+    await run('ip', ['address', 'flush', 'dev', this.config.wan]).catch(
+      this.warn
+    )
+  }
+
+  async read() {
+    const links = await runJson('ip', ['-j', '-4', 'address'])
+    const wan = links.find(({ ifname }) => ifname === this.config.wan)
+    this.#subnets = (wan?.addr_info ?? []).map(({ local, prefixlen }) =>
+      networkOf(`${local}/${prefixlen}`)
+    )
+    if (this.#leasing && this.#failure) await this.#startClient()
+    // While the client is starting it does not answer, and what it last said holds.
+    if (this.#leasing)
+      this.#leases = await this.#client.leases().catch((error) => {
+        this.log.debug(`uplink: ${error.message}`)
+        return this.#leases
+      })
+  }
 }
 
 export const createUplink = (options) => new Uplink(options)

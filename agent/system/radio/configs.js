@@ -1,12 +1,12 @@
-// hostapd's config for one network. A name is written in hex and a password
-// has no line break, so neither can add a setting of its own.
+// The config files of hostapd and wpa_supplicant. A name is written in hex and a
+// password has no line break, so neither can add a setting of its own.
 import { parse } from '#protocol/errors.js'
 import * as fields from '#protocol/fields.js'
 
 /** Seconds of silence after which hostapd probes a station, and then drops it. */
 const SILENCE = 120
 
-export const hex = (text) => Buffer.from(text).toString('hex')
+const hex = (text) => Buffer.from(text).toString('hex')
 
 const format = (settings) =>
   Object.entries(settings)
@@ -67,3 +67,18 @@ export const trialConfig = (network) =>
     ...security(network, true),
     logger_syslog: 0
   })
+
+/** The encrypted 802.11s link between points. */
+export const meshConfig = ({ ssid, password, channel }, { controlDir }) =>
+  format({ ctrl_interface: controlDir, mesh_max_inactivity: 30 }) +
+  `network={\n${format({
+    mode: 5,
+    ssid: hex(ssid),
+    key_mgmt: 'SAE',
+    sae_password: hex(password),
+    ieee80211w: 2,
+    frequency: channel.frequency,
+    scan_freq: channel.frequency,
+    disable_ht40: Number(!channel.center),
+    disable_vht: Number(!channel.center)
+  })}}\n`

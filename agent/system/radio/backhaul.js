@@ -1,0 +1,34 @@
+import { run, runJson } from '../run.js'
+import { joinBridge } from './slot.js'
+import { readMeshLink } from './stations.js'
+
+/**
+ * Bridges the mesh interface where that makes no loop, and resolves to a mesh
+ * point's link. A cable wins over the air. The two ports are isolated from each
+ * other, so that no frame circles in the moment after a cable is plugged in.
+ */
+export async function steerBackhaul({ name, bridge }, { role, peers }, wan) {
+  const links = await runJson('ip', ['-j', '-d', 'link'])
+  const [air, cable] = [name, wan].map((wanted) =>
+    links.find(({ ifname }) => ifname === wanted)
+  )
+  if (role !== 'mesh') {
+    if (air.master !== bridge) await joinBridge(name, bridge, false)
+    return null
+  }
+
+  const isolate = (link) =>
+    link.linkinfo?.info_slave_data?.isolated ||
+    joinBridge(link.ifname, bridge, true)
+  if (cable) await isolate(cable)
+  if (cable?.flags.includes('LOWER_UP')) {
+    if (air.master) await run('ip', ['link', 'set', 'dev', name, 'nomaster'])
+    return { kind: 'wired', signal: null, state: null }
+  }
+  await isolate(air)
+  const primary = peers.find((peer) => peer.role === 'primary')
+  return {
+    kind: 'wireless',
+    ...(await readMeshLink(name, primary?.macs ?? []))
+  }
+}
