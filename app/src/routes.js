@@ -27,6 +27,22 @@ export const ROUTES = {
 
   NetworkHome: { path: NETWORK, view: NetworkHome },
 
+  CheckHistory: {
+    path: `${NETWORK}/checks`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/CheckHistory'))
+  },
+  CheckDetail: {
+    path: `${NETWORK}/checks/:checkId`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/CheckDetail'))
+  },
+  TestServer: {
+    path: `${NETWORK}/test-server`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/TestServer'))
+  },
+
   Setup: { path: 'setup', view: lazyView(() => import('views/Setup')) },
   SharePassword: {
     path: `${NETWORK}/share`,

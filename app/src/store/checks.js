@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useSelector } from 'react-redux'
 import { CHECK_PAGE } from '#protocol/checks.js'
 import * as api from 'api'
 import { defineResource, upsertRow } from './resources'
@@ -6,11 +7,12 @@ import { useLiveEvent, useResource } from './useResource'
 
 const TREND_CHECKS = 30
 
+export const isOver = ({ status }) => status !== 'running'
+
 // Progress comes several times a second, so it stays out of the store and cache.
 function noteCheck(rows, row) {
   const known = rows.some(({ id }) => id === row.id)
-  if (!known || row.status !== 'running')
-    upsertRow(rows, { ...row, progress: null })
+  if (!known || isOver(row)) upsertRow(rows, { ...row, progress: null })
 }
 
 /** The newest page of the history, with the check that is running. */
@@ -36,14 +38,28 @@ export const goodChecksResource = defineResource({
   }
 })
 
-export const checkResource = defineResource({
+const checkResource = defineResource({
   name: 'check',
   fetch: ({ networkId, checkId }) => api.checks.get(networkId, checkId),
   events: {
     'check:update': (check, row) =>
-      row.id === check.id && row.status !== 'running' ? row : check
+      row.id === check.id && isOver(row) ? row : check
   }
 })
+
+/** One check, as `useResource` gives it. A recent one is also there offline. */
+export function useCheck(networkId, checkId) {
+  const recent = useSelector((state) =>
+    recentChecksResource
+      .select(state, { networkId })
+      ?.find((check) => check.id === checkId && isOver(check))
+  )
+  const query = useResource(
+    checkResource,
+    recent ? null : { networkId, checkId }
+  )
+  return recent ? { ...query, data: recent } : query
+}
 
 /** The newest check that gave a speed, or null. */
 export const useLastGoodCheck = (networkId) =>

@@ -1,3 +1,4 @@
+export { default as check } from './check'
 export { default as commands } from './commands'
 export { default as common } from './common'
 export { default as errors } from './errors'

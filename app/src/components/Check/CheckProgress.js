@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { CHECK_PHASES } from '#protocol/checks.js'
+import { Figure, HStack, Text, VStack } from 'components/ui'
+import { formatLatency } from 'format/checks'
+import { formatMbps } from 'format/units'
+import { useCheckProgress } from 'store/checks'
+import Gauge from './Gauge'
+import Meter from './Meter'
+
+const STEPS = {
+  latency: { field: 'latencyMs', format: formatLatency, unit: 'check.ms' },
+  download: { field: 'downMbps', format: formatMbps, unit: 'check.mbps' },
+  upload: { field: 'upMbps', format: formatMbps, unit: 'check.mbps' },
+  mesh: {}
+}
+
+function Step({ name, progress }) {
+  const { t } = useTranslation()
+  const { field, format, unit } = STEPS[name]
+  const ahead =
+    CHECK_PHASES.indexOf(progress.phase) - CHECK_PHASES.indexOf(name)
+  const share = ahead === 0 ? progress.fraction : Number(ahead > 0)
+  const value = progress[field] ?? null
+  const label = t(`check.phases.${name}`)
+  return (
+    <VStack flex={1} space="xs">
+      <Meter
+        share={share}
+        tone={name === 'upload' ? 'upload' : 'download'}
+        role="progressbar"
+        aria-label={label}
+        aria-valuenow={Math.round(share * 100)}
+      />
+      <Text variant="caption" tone={ahead === 0 ? 'text' : 'muted'}>
+        {label}
+      </Text>
+      {value === null ? (
+        <Text variant="strong" tone="muted" aria-hidden>
+          –
+        </Text>
+      ) : (
+        <Figure size="strong" value={format(value)} unit={t(unit)} />
+      )}
+    </VStack>
+  )
+}
+
+/** A running check. With no `checkId` yet, its command is still on the way. */
+export default function CheckProgress({ checkId, hasMesh }) {
+  const { t } = useTranslation()
+  const progress = useCheckProgress(checkId) ?? { phase: 'starting' }
+  const { phase, mbps } = progress
+  const steps = Object.keys(STEPS).filter((name) => hasMesh || name !== 'mesh')
+  return (
+    <VStack space="md">
+      <Text variant="strong" center role="status" aria-live="polite">
+        {t(`check.phases.${phase}`)}
+      </Text>
+      <Gauge mbps={mbps} tone={phase === 'download' ? 'download' : 'upload'} />
+      <HStack space="sm">
+        {steps.map((name) => (
+          <Step key={name} name={name} progress={progress} />
+        ))}
+      </HStack>
+    </VStack>
+  )
+}

@@ -1,0 +1,134 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { addedDelay } from '#protocol/checks.js'
+import {
+  Badge,
+  Banner,
+  Figure,
+  HStack,
+  Icon,
+  Text,
+  VStack
+} from 'components/ui'
+import {
+  compareSpeed,
+  describeSpeed,
+  formatLatency,
+  gradeTone
+} from 'format/checks'
+import { formatDateTime } from 'format/time'
+import { formatMbps } from 'format/units'
+import { makeStyles } from 'theme'
+
+const useStyles = makeStyles((colors) => ({
+  delays: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border
+  }
+}))
+
+function Speed({ direction, icon, mbps, median }) {
+  const { t } = useTranslation()
+  const usual = compareSpeed(mbps, median)
+  return (
+    <VStack flexGrow={1} flexBasis={0} minWidth={130}>
+      <HStack space="xs" alignItems="center">
+        <Icon as={icon} tone={direction} size={16} />
+        <Text variant="label" tone="muted">
+          {t(`common.${direction}`)}
+        </Text>
+      </HStack>
+      <Figure size="display" value={formatMbps(mbps)} unit={t('check.mbps')} />
+      {usual && (
+        <Text variant="caption" tone={usual.tone}>
+          {usual.text}
+        </Text>
+      )}
+    </VStack>
+  )
+}
+
+function Delay({ label, value, children }) {
+  const { t } = useTranslation()
+  return (
+    <VStack>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <HStack space="sm" alignItems="center">
+        <Figure value={value} unit={t('check.ms')} />
+        {children}
+      </HStack>
+    </VStack>
+  )
+}
+
+function Figures({ check }) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { grade } = check
+  return (
+    <>
+      <HStack space="md" flexWrap="wrap">
+        <Speed
+          direction="download"
+          icon={ArrowDown}
+          mbps={check.downMbps}
+          median={check.medianDownMbps}
+        />
+        <Speed
+          direction="upload"
+          icon={ArrowUp}
+          mbps={check.upMbps}
+          median={check.medianUpMbps}
+        />
+      </HStack>
+      <View style={styles.delays}>
+        <Delay
+          label={t('check.latency')}
+          value={formatLatency(check.latencyMs)}
+        />
+        <Delay
+          label={t('check.jitter')}
+          value={formatLatency(check.jitterMs)}
+        />
+        {grade && (
+          <Delay label={t('check.underLoad')} value={`+${addedDelay(check)}`}>
+            <Badge
+              label={t('check.grade', { grade })}
+              tone={gradeTone(grade)}
+            />
+          </Delay>
+        )}
+      </View>
+      <Text>{describeSpeed(check)}</Text>
+    </>
+  )
+}
+
+/** A finished check: when and against what, then its figures or why it has none. */
+export default function CheckResult({ check }) {
+  const { t } = useTranslation()
+  const { server, status, message } = check
+  const time = formatDateTime(check.startedAt)
+  return (
+    <VStack space="md" testID="check-result">
+      <Text variant="small" tone="muted">
+        {server ? t('check.via', { time, server }) : time}
+      </Text>
+      {status === 'done' ? (
+        <Figures check={check} />
+      ) : (
+        <Banner tone="danger" title={t('check.failed')} message={message} />
+      )}
+    </VStack>
+  )
+}

@@ -1,0 +1,43 @@
+import Router from 'lucide-react-native/icons/router'
+import { useTranslation } from 'react-i18next'
+import { Badge, Card, Row, Section, Text, VStack } from 'components/ui'
+import { describeLink, describeMesh } from 'format/checks'
+import Meter from './Meter'
+
+const WEAK = 50
+
+function Quality({ online, quality }) {
+  const { t } = useTranslation()
+  if (!online) return <Badge label={t('common.offline')} tone="danger" />
+  if (quality === null) return <Badge label={t('check.mesh.unknown')} />
+  const weak = quality < WEAK
+  return (
+    <VStack space="xs" minWidth={56}>
+      <Text variant="strong" tone={weak ? 'warning' : 'text'} center>
+        {t('check.mesh.percent', { quality })}
+      </Text>
+      <Meter share={quality / 100} tone={weak ? 'caution' : 'online'} />
+    </VStack>
+  )
+}
+
+/** Each mesh point's link at the time of a check. A lone router has none. */
+export default function MeshQualityList({ check }) {
+  const { t } = useTranslation()
+  if (check.meshResults.length === 0) return null
+  return (
+    <Section title={t('check.mesh.title')} note={describeMesh(check)}>
+      <Card list>
+        {check.meshResults.map((link) => (
+          <Row
+            key={link.pointId}
+            icon={Router}
+            title={link.room}
+            subtitle={describeLink(link)}
+            trailing={<Quality {...link} />}
+          />
+        ))}
+      </Card>
+    </Section>
+  )
+}

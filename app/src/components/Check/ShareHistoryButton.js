@@ -1,0 +1,43 @@
+import Share from 'lucide-react-native/icons/share'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { checksCsv } from '#protocol/check-csv.js'
+import * as api from 'api'
+import { Button, showError } from 'components/ui'
+import { at } from 'format/time'
+import { shareFile } from 'platform/share'
+import { serverNow } from 'store/clock'
+import { useNetwork } from 'store/networks'
+
+/** Shares the whole history as a spreadsheet. A browser downloads it. */
+export default function ShareHistoryButton() {
+  const { t } = useTranslation()
+  const { networkId, network } = useNetwork()
+  const [busy, setBusy] = useState(false)
+
+  async function share() {
+    setBusy(true)
+    try {
+      const checks = await api.checks.listAll(networkId)
+      await shareFile({
+        name: `speed-checks-${at(serverNow()).format('YYYY-MM-DD')}.csv`,
+        type: 'text/csv',
+        text: checksCsv(checks, network.timeZone)
+      })
+    } catch (error) {
+      showError(error, share)
+    }
+    setBusy(false)
+  }
+
+  return (
+    <Button
+      variant="link"
+      icon={Share}
+      label={t('check.history.share')}
+      busy={busy}
+      disabled={!network}
+      onPress={share}
+    />
+  )
+}

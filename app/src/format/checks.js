@@ -1,0 +1,72 @@
+// What a check's figures mean, in words.
+import { t } from 'i18next'
+import { addedDelay } from '#protocol/checks.js'
+import { formatMbps } from './units'
+
+const USES = [
+  [3, 'basics'],
+  [15, 'video'],
+  [60, 'family'],
+  [250, 'busy'],
+  [Infinity, 'anything']
+]
+
+const CAVEATS = {
+  upload: ({ upMbps }) => upMbps < 1.5,
+  load: (check) => addedDelay(check) >= 60,
+  latency: ({ latencyMs }) => latencyMs >= 100
+}
+
+/** What the line is good for, and its worst weakness. */
+export function describeSpeed(check) {
+  const [, use] = USES.find(([under]) => check.downMbps < under)
+  const caveat = Object.keys(CAVEATS).find((name) => CAVEATS[name](check))
+  return [t(`check.goodFor.${use}`), caveat && t(`check.caveats.${caveat}`)]
+    .filter(Boolean)
+    .join(' ')
+}
+
+const SAME_PERCENT = 10
+
+/** A speed beside its median, as `{text, tone}`, or null with no median yet. */
+export function compareSpeed(mbps, median) {
+  if (!median) return null
+  const percent = Math.round(Math.abs(mbps / median - 1) * 100)
+  const differs = mbps > median ? 'above' : 'below'
+  const kind = percent < SAME_PERCENT ? 'same' : differs
+  return {
+    text: t(`check.usual.${kind}`, { percent, median: formatMbps(median) }),
+    tone: { same: 'muted', above: 'success', below: 'warning' }[kind]
+  }
+}
+
+export const formatLatency = (ms) => (ms < 1 ? '<1' : String(Math.round(ms)))
+
+export const gradeTone = (grade) =>
+  ({ C: 'warning', D: 'danger', F: 'danger' })[grade] ?? 'success'
+
+export function describeLink({ online, mbps, loss, backhaul, signal }) {
+  if (!online) return t('check.mesh.offline')
+  const parts = [
+    backhaul && t(`check.mesh.${backhaul}`),
+    mbps !== null && t('check.inMbps', { value: Math.round(mbps) }),
+    signal !== null && t('check.mesh.signal', { signal }),
+    loss > 0 && t('check.mesh.loss', { percent: Math.round(loss * 100) })
+  ]
+  return parts.filter(Boolean).join(' · ') || t('check.mesh.unmeasured')
+}
+
+// A link that reaches full quality is measured only briefly, so its figure is a floor.
+const holdsBack = (downMbps) => (link) =>
+  link.mbps !== null && link.mbps < downMbps && link.quality < 100
+
+/** Whether the mesh or the provider sets the limit, or null where that is unknown. */
+export function describeMesh({ status, downMbps, meshResults }) {
+  if (status !== 'done') return null
+  const [slowest] = meshResults
+    .filter(holdsBack(downMbps))
+    .sort((a, b) => a.mbps - b.mbps)
+  if (slowest) return t('check.mesh.limits', { room: slowest.room })
+  const keepsUp = meshResults.every(({ mbps }) => mbps >= downMbps)
+  return keepsUp ? t('check.mesh.keepsUp') : null
+}

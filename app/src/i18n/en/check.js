@@ -1,0 +1,118 @@
+export default {
+  run: 'Run check',
+  running: 'Checking…',
+  mbps: 'Mbps',
+  ms: 'ms',
+  inMs: '{{value}} ms',
+  inMbps: '{{value}} Mbps',
+  intro: {
+    title: 'Is it your provider or your Wi-Fi?',
+    message:
+      'The router measures the line itself, then the link to each point. It takes about ten seconds.'
+  },
+  phases: {
+    starting: 'Starting',
+    waiting: 'Waiting for the test server',
+    latency: 'Latency',
+    download: 'Download',
+    upload: 'Upload',
+    mesh: 'Mesh'
+  },
+  via: '{{time}} · {{server}}',
+  latency: 'Latency',
+  jitter: 'Jitter',
+  underLoad: 'Under load',
+  grade: 'Grade {{grade}}',
+  usual: {
+    same: 'About your usual {{median}}',
+    above: '{{percent}}% over your usual {{median}}',
+    below: '{{percent}}% under your usual {{median}}',
+    note: '“Usual” is the median of the 30 days before.'
+  },
+  goodFor: {
+    basics: 'Enough for messages, e-mail and music, but not for video.',
+    video: 'Enough for browsing and one HD video at a time.',
+    family: 'Good for a few HD videos at once, or one in 4K.',
+    busy: 'Good for several 4K videos at once, with room to spare.',
+    anything: 'Plenty for a full house of 4K video and large downloads.'
+  },
+  caveats: {
+    upload: 'The upload is too slow for steady video calls.',
+    latency: 'The latency is too high for fast online games.',
+    load: 'Calls and games will lag while the line is busy. Prioritizing their device helps.'
+  },
+  failed: 'The check failed',
+  mesh: {
+    title: 'Mesh quality',
+    percent: '{{quality}}%',
+    unknown: 'Unknown',
+    offline: 'Check its power and its link',
+    unmeasured: 'The link could not be measured',
+    wired: 'Cable',
+    wireless: 'Wireless',
+    signal: '{{signal}} dBm',
+    loss: '{{percent}}% lost',
+    limits:
+      'The link to {{room}} is slower than your line, so devices there are held back by the mesh and not by your provider.',
+    keepsUp: 'Every point keeps up with your line.'
+  },
+  history: {
+    title: 'History',
+    screen: 'Check history',
+    all: 'All checks',
+    empty: 'No checks yet',
+    emptyHint: 'Run one from the Check tab.',
+    nightly: 'Nightly',
+    failed: 'Failed',
+    summary: '↓ {{down}}  ↑ {{up}} Mbps · {{latency}} ms',
+    spoken:
+      '{{time}}: download {{down}} Mbps, upload {{up}} Mbps, latency {{latency}} ms',
+    older: 'Show older checks',
+    share: 'Share as CSV',
+    trend: 'Last {{count}} checks, in Mbps',
+    trendSpoken:
+      'Download over the last {{count}} checks, from {{least}} to {{most}} Mbps'
+  },
+  detail: {
+    title: 'Check',
+    idle: 'Idle',
+    downloading: 'While downloading',
+    uploading: 'While uploading',
+    loadNote:
+      'The grade is for the delay that a full line adds: A+ under 5 ms, A under 30, B under 60, C under 200 and D under 400.',
+    about: 'About this check',
+    started: 'Started',
+    nightly: 'By the nightly check',
+    byHand: 'From the app',
+    data: 'Data used',
+    household: 'Your devices were using',
+    both: '↓ {{down}}  ↑ {{up}} Mbps',
+    householdNote: 'Their traffic is included in the speeds.'
+  },
+  options: 'Options',
+  nightly: {
+    title: 'Nightly check',
+    offer: 'Check every night?',
+    how: 'It runs between {{from}} and {{to}} while the line is quiet, and builds a record to show your provider.',
+    cost: 'Uses about {{bytes}} a month.',
+    costUnknown: 'Uses about 8 seconds of your full speed.',
+    accept: 'Turn on',
+    decline: 'No thanks'
+  },
+  server: {
+    title: 'Test server',
+    own: 'Your Home Wi-Fi server',
+    choose: 'Choose a test server',
+    askOwner: 'Ask the owner to choose a test server.',
+    intro:
+      'The router measures against a server on the internet. Any LibreSpeed server works, and a near one gives the truest figure.',
+    whereTitle: 'Where to find one',
+    where:
+      'Public ones are listed at librespeed.org, and many providers and universities run their own. The server learns only your home’s IP address and speed.',
+    browse: 'Open librespeed.org',
+    label: 'Server address',
+    hint: 'The router tries it before it is saved.',
+    save: 'Test and save',
+    reset: 'Use my Home Wi-Fi server'
+  }
+}
