@@ -22,18 +22,25 @@ async function startTime(pid) {
 const isAlive = async (record) =>
   record !== null && (await startTime(record.pid)) === record.since
 
+function signal(pid, name) {
+  try {
+    process.kill(pid, name)
+  } catch (error) {
+    if (error.code !== 'ESRCH') throw error
+  }
+}
+
 async function terminate(record) {
-  for (const signal of ['SIGTERM', 'SIGKILL']) {
-    if (!(await isAlive(record))) return
-    try {
-      process.kill(record.pid, signal)
-    } catch (error) {
-      if (error.code !== 'ESRCH') throw error
-    }
+  if (!record) return
+  for (const name of ['SIGTERM', 'SIGKILL']) {
+    if (await isAlive(record)) signal(record.pid, name)
     const deadline = performance.now() + STOP_MS
     while ((await isAlive(record)) && performance.now() < deadline)
       await sleep(10)
   }
+  // Helpers that it left would keep its ports. They share its process group,
+  // unless the id has since gone to another program.
+  if ((await startTime(record.pid)) === null) signal(-record.pid, 'SIGKILL')
 }
 
 /**
@@ -106,7 +113,7 @@ class Daemon extends EventEmitter {
   async #record() {
     const text = await readIfPresent(this.#path('process'))
     const [pid, since, digest] = text?.split(' ') ?? []
-    return digest ? { pid: Number(pid), since, digest } : null
+    return digest && pid > 1 ? { pid: Number(pid), since, digest } : null
   }
 
   async #end() {
