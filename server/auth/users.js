@@ -1,11 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto'
 import { ACCOUNT_KEY_LENGTH, makeCode } from '#protocol/codes.js'
 import { Refusal } from '#protocol/errors.js'
+import { DEFAULT_NOTIFY } from '#protocol/people.js'
 import { hashSecret } from '../core/secrets.js'
 import { iso } from '../core/times.js'
 import { revokeTokens } from './tokens.js'
-
-const NOTIFY_ALL = { networkOffline: true, deviceJoined: true, checkDone: true }
 
 export const newAccountKey = () => makeCode(ACCOUNT_KEY_LENGTH, randomInt)
 
@@ -15,7 +14,7 @@ export const userRow = (user) => ({
   email: user.email,
   pushToken: user.pushToken,
   createdAt: iso(user.createdAt),
-  notify: { ...NOTIFY_ALL, ...JSON.parse(user.notify) }
+  notify: { ...DEFAULT_NOTIFY, ...JSON.parse(user.notify) }
 })
 
 export const createUser = (tx, accountKey) =>
@@ -25,7 +24,7 @@ export const createUser = (tx, accountKey) =>
       id: randomUUID(),
       displayName: '',
       email: '',
-      notify: JSON.stringify(NOTIFY_ALL),
+      notify: JSON.stringify(DEFAULT_NOTIFY),
       keyHash: hashSecret(accountKey),
       createdAt: tx.now
     })

@@ -18,6 +18,17 @@ export const SERVER_TIMES = {
   /** A check fails once its router has said nothing of it for this long. */
   checkSilence: 20 * SECOND,
   nightlySweep: 10 * SECOND,
+  /** Devices that join this soon after a home's setup are not news. */
+  firstSetup: 5 * MINUTE,
+  /** How long a new device's notice waits for its host name. */
+  hostname: 5 * SECOND,
+  /** How long it waits while a point is being added, which it may turn out to be. */
+  pointHello: 30 * SECOND,
+  /** How often the phones of a flooded home are told to fetch its devices. */
+  staleDevices: 3 * SECOND,
+  ratesKept: 3 * TIMES.rates,
+  noticesKept: 7 * DAY,
+  invitesKept: 30 * DAY,
   draftSweep: MINUTE,
   tidy: 6 * HOUR,
   commandsKept: 90 * DAY

@@ -12,19 +12,12 @@ const COMMON_HOSTNAME =
  * waiting to be let in, then the one seen last. A name as common as `iPhone`
  * counts only against a controlled device, where a miss costs the most.
  *
- * @param known devices, as `{id, hostname, lastSeenAt, controlled, held}`
+ * @param namesakes the devices with that name, as `{lastSeenAt, controlled, held}`
  */
-export function findLookAlike(newcomer, known) {
-  const hostname = newcomer.hostname?.toLowerCase()
-  if (!hostname) return null
+export function findLookAlike(hostname, namesakes) {
   const common = COMMON_HOSTNAME.test(hostname)
-  const [best = null] = known
-    .filter(
-      (device) =>
-        device.id !== newcomer.id &&
-        device.hostname?.toLowerCase() === hostname &&
-        (device.controlled || !common)
-    )
+  const [best = null] = namesakes
+    .filter((device) => device.controlled || !common)
     .sort(
       (a, b) =>
         b.controlled - a.controlled ||

@@ -1,0 +1,110 @@
+// When a new device is announced, and as what.
+import { controlsAt, deviceControls } from '#protocol/controls.js'
+import { findByHostname, findDevices, saveDevices } from './records.js'
+import { findLookAlike } from './resemblance.js'
+import { cameWithSetup, identityOf } from './rows.js'
+
+/** Gives a function that says how a device stands with the home's controls. */
+function standingIn({ state, now }) {
+  const controls = controlsAt(state, now)
+  const grouped = new Set(state.groups.flatMap(({ macs }) => macs))
+  return (device) => {
+    const { paused, pauseReason } = deviceControls(controls, device)
+    const held = pauseReason === 'held'
+    return {
+      held,
+      paused: paused && !held,
+      controlled: (paused && !held) || grouped.has(device.mac)
+    }
+  }
+}
+
+const isAddingPoint = async ({ db, networkId }) =>
+  undefined !==
+  (await db
+    .selectFrom('points')
+    .select('id')
+    .where('networkId', '=', networkId)
+    .where('credentialHash', 'is', null)
+    .executeTakeFirst())
+
+/**
+ * Sets `resemblesId` and `announceAt` on records that are not yet stored: those
+ * that are new, and recent ones that have only now given a host name.
+ */
+export async function introduce(tx, changes) {
+  const { times } = tx.core
+  const strangers = changes.filter(
+    ({ before, device }) =>
+      !before ||
+      (!before.hostname &&
+        device.hostname &&
+        tx.now - device.firstSeenAt < times.newDevice)
+  )
+  if (strangers.length === 0) return
+
+  const standingOf = standingIn(tx)
+  const lookAlikes = new Map([[null, null]])
+  for (const { device } of strangers) {
+    if (lookAlikes.has(device.hostname)) continue
+    const namesakes = await findByHostname(tx.db, tx.networkId, device.hostname)
+    const known = namesakes.map((each) => ({ ...each, ...standingOf(each) }))
+    lookAlikes.set(device.hostname, findLookAlike(device.hostname, known))
+  }
+
+  // A point that is being added looks like any device until it says hello.
+  const addingPoint = await isAddingPoint(tx)
+  for (const { before, device } of strangers) {
+    const lookAlike = lookAlikes.get(device.hostname)
+    device.resemblesId = lookAlike?.id ?? null
+    if (lookAlike?.controlled) device.announceAt = tx.now
+    else if (before?.announceAt === null) continue
+    else if (addingPoint) device.announceAt = tx.now + times.pointHello
+    else device.announceAt = tx.now + (device.hostname ? 0 : times.hostname)
+  }
+}
+
+/** Tells of the records whose time has come, and marks them. The caller saves. */
+export async function announceDue(tx, devices) {
+  const due = devices.filter(
+    ({ announceAt }) => (announceAt ?? Infinity) <= tx.now
+  )
+  if (due.length === 0) return
+  const standingOf = standingIn(tx)
+  const ids = [...new Set(due.flatMap(({ resemblesId }) => resemblesId ?? []))]
+  const originals = await findDevices(tx.db, tx.networkId, { ids })
+  const describe = (device) =>
+    device && { ...device, ...identityOf(device), ...standingOf(device) }
+
+  const newcomers = []
+  for (const device of due) {
+    device.announceAt = null
+    const newcomer = describe(device)
+    const original = originals.find(({ id }) => id === device.resemblesId)
+    if (
+      original ||
+      newcomer.held ||
+      !cameWithSetup(tx.core, tx.network, device)
+    )
+      newcomers.push({ ...newcomer, lookAlike: describe(original) })
+  }
+  if (newcomers.length > 0) await tx.tell('devices:joined', { newcomers })
+}
+
+/** Announces the devices that have waited long enough for a host name. */
+export async function announceWaiting(core) {
+  const networks = await core.db
+    .selectFrom('devices')
+    .select('networkId')
+    .where('announceAt', '<=', core.now())
+    .execute()
+  const ids = new Set(networks.map(({ networkId }) => networkId))
+  await core.jobs.forEach(ids, (networkId) =>
+    core.write(networkId, async (tx) => {
+      const devices = await findDevices(tx.db, networkId)
+      const waiting = devices.filter(({ announceAt }) => announceAt !== null)
+      await announceDue(tx, waiting)
+      await saveDevices(tx, waiting)
+    })
+  )
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto'
+import { sql } from 'kysely'
+import { Refusal } from '#protocol/errors.js'
+import { BATCH_ROWS, inBatches } from '../database/batches.js'
+import { makerOf } from './makers.js'
+
+const devicesOf = (db, networkId) =>
+  db.selectFrom('devices').where('networkId', '=', networkId)
+
+/** A network's device records: all of them, or those with these `ids` or `macs`. */
+export async function findDevices(db, networkId, { ids, macs } = {}) {
+  const [column, wanted] = ids ? ['id', ids] : ['mac', macs]
+  const all = devicesOf(db, networkId).selectAll()
+  if (!wanted) return all.execute()
+  if (wanted.length === 0) return []
+  if (wanted.length <= BATCH_ROWS)
+    return all.where(column, 'in', wanted).execute()
+  const set = new Set(wanted)
+  return (await all.execute()).filter((device) => set.has(device[column]))
+}
+
+export async function findDevice(db, networkId, id) {
+  const [device] = await findDevices(db, networkId, { ids: [id] })
+  if (!device) throw new Refusal('device_not_found')
+  return device
+}
+
+export const findByHostname = (db, networkId, hostname) =>
+  devicesOf(db, networkId)
+    .selectAll()
+    .where(sql`lower(hostname)`, '=', sql`lower(${hostname})`)
+    .execute()
+
+export const findResembling = (db, networkId) =>
+  devicesOf(db, networkId)
+    .selectAll()
+    .where('resemblesId', 'is not', null)
+    .execute()
+
+export async function idsByMac(db, networkId) {
+  const devices = await devicesOf(db, networkId).select(['id', 'mac']).execute()
+  return new Map(devices.map(({ mac, id }) => [mac, id]))
+}
+
+/** How many devices a network has, or how many it has had with it since a time. */
+export async function countDevices(db, networkId, since = 0) {
+  const { count } = await devicesOf(db, networkId)
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where(({ eb, or }) =>
+      or([eb('online', '=', 1), eb('lastSeenAt', '>=', since)])
+    )
+    .executeTakeFirst()
+  return count
+}
+
+/** The absent devices that nobody has named, the longest absent first. */
+export const findUnnamedAbsent = (db, networkId, limit) =>
+  devicesOf(db, networkId)
+    .selectAll()
+    .where(({ and }) =>
+      and({ online: 0, protected: 0, name: null, type: null })
+    )
+    .orderBy('lastSeenAt')
+    .limit(limit)
+    .execute()
+
+export const newDevice = (networkId, mac, seenAt) => ({
+  id: randomUUID(),
+  networkId,
+  mac,
+  name: null,
+  type: null,
+  maker: makerOf(mac),
+  hostname: null,
+  vendorClass: null,
+  dhcpOptions: null,
+  ipv4: null,
+  ipv6: '[]',
+  online: 0,
+  stale: 0,
+  guest: 0,
+  protected: 0,
+  resemblesId: null,
+  announceAt: null,
+  firstSeenAt: seenAt,
+  lastSeenAt: seenAt
+})
+
+const FIXED = ['id', 'networkId', 'mac', 'firstSeenAt']
+
+/** Stores whole records, new or changed. The caller holds the network's lock. */
+export function saveDevices({ db }, devices) {
+  const changes = Object.keys(devices[0] ?? {})
+    .filter((column) => !FIXED.includes(column))
+    .map((column) => [column, sql.ref(`excluded.${column}`)])
+  return inBatches(devices, (batch) =>
+    db
+      .insertInto('devices')
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['networkId', 'mac'])
+          .doUpdateSet(Object.fromEntries(changes))
+      )
+  )
+}
+
+export const deleteDevices = ({ db }, ids) =>
+  inBatches(ids, (batch) => db.deleteFrom('devices').where('id', 'in', batch))
+
+/** Each point's claims, by its id. */
+export async function findClaims(db, pointIds) {
+  if (pointIds.length === 0) return new Map()
+  const found = await db
+    .selectFrom('claims')
+    .selectAll()
+    .where('pointId', 'in', pointIds)
+    .execute()
+  return new Map(found.map((row) => [row.pointId, JSON.parse(row.clients)]))
+}
+
+export function saveClaims({ db }, pointId, claims) {
+  const clients = JSON.stringify(claims)
+  return db
+    .insertInto('claims')
+    .values({ pointId, clients })
+    .onConflict((conflict) =>
+      conflict.column('pointId').doUpdateSet({ clients })
+    )
+    .execute()
+}

@@ -1,0 +1,78 @@
+// What the primary's `devices` report does to the stored devices.
+import { pointsOf } from '../points/records.js'
+import { usableHostname } from './naming.js'
+import { announceDue, introduce } from './newcomers.js'
+import { findDevices, newDevice, saveDevices } from './records.js'
+import { makeRoom } from './removal.js'
+
+/** A record after a report. A router forgets leases, so a blank erases no hint. */
+function heardOf(device, report, now) {
+  const online = Number(report.online)
+  const cameOrWent = online !== device.online && (online || !device.stale)
+  return {
+    ...device,
+    hostname: usableHostname(report.hostname) ?? device.hostname,
+    vendorClass: report.vendorClass ?? device.vendorClass,
+    dhcpOptions: report.dhcpOptions ?? device.dhcpOptions,
+    ...(report.online && {
+      guest: Number(report.guest),
+      protected: Number(report.serverHost),
+      ipv4: report.ipv4,
+      ipv6: JSON.stringify(report.ipv6)
+    }),
+    online,
+    stale: 0,
+    lastSeenAt: cameOrWent ? now : device.lastSeenAt
+  }
+}
+
+const differs = ({ before, device }) =>
+  Object.keys(before).some((column) => before[column] !== device[column])
+
+async function store(tx, feed, changes) {
+  const devices = changes.map(({ device }) => device)
+  await introduce(tx, changes)
+  // A phone gets a device's row before the notice about it.
+  await feed.changed(tx, devices)
+  await announceDue(tx, devices)
+  await saveDevices(tx, devices)
+}
+
+/** Takes in a report, and returns how many new devices found no room. */
+export async function takeReport(tx, feed, { full, devices }) {
+  const { core, db, networkId, now } = tx
+  const reports = new Map(devices.map((report) => [report.mac, report]))
+  for (const point of await pointsOf(core, db, networkId))
+    for (const mac of point.macs) reports.delete(mac)
+
+  const known = await findDevices(
+    db,
+    networkId,
+    full ? {} : { macs: [...reports.keys()] }
+  )
+  const changes = known.map((before) => ({
+    before,
+    device: heardOf(before, reports.get(before.mac) ?? { online: false }, now)
+  }))
+  await store(tx, feed, changes.filter(differs))
+
+  for (const { mac } of known) reports.delete(mac)
+  const arrivals = [...reports.values()].filter(({ online }) => online)
+  const room = await makeRoom(tx, feed, arrivals.length)
+  const admitted = arrivals.slice(0, room).map((report) => ({
+    device: heardOf(newDevice(networkId, report.mac, now), report, now)
+  }))
+  await store(tx, feed, admitted)
+  return arrivals.length - room
+}
+
+/** Notes when the router fell silent, which is when its devices were last seen. */
+export async function markStale({ core, db, networkId }) {
+  const [primary] = await pointsOf(core, db, networkId)
+  await db
+    .updateTable('devices')
+    .set({ stale: 1, lastSeenAt: primary.lastSeenAt })
+    .where('networkId', '=', networkId)
+    .where('online', '=', 1)
+    .execute()
+}

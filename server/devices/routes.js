@@ -1,0 +1,90 @@
+import ipaddr from 'ipaddr.js'
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import { deviceRow } from '#protocol/rows.js'
+import { findNetwork, stateOf } from '../networks/records.js'
+import { findDevice, findDevices, saveDevices } from './records.js'
+import { forgetDevice } from './removal.js'
+import { deviceRows, emitDevices } from './rows.js'
+
+const plainAddress = (text) =>
+  ipaddr.isValid(text) ? ipaddr.process(text.split('%')[0]).toString() : null
+
+/** The online device at the first of these addresses that one has. */
+function deviceAt(devices, addresses) {
+  const idByAddress = new Map(
+    devices
+      .filter(({ online }) => online)
+      .flatMap(({ id, ipv4, ipv6 }) =>
+        [ipv4 ?? [], JSON.parse(ipv6)]
+          .flat()
+          .map((each) => [plainAddress(each), id])
+      )
+  )
+  return addresses
+    .map((each) => idByAddress.get(plainAddress(each)))
+    .find(Boolean)
+}
+
+async function changeDevice(tx, id, changes) {
+  const device = { ...(await findDevice(tx.db, tx.networkId, id)), ...changes }
+  await saveDevices(tx, [device])
+  const [row] = await emitDevices(tx, [device])
+  return row
+}
+
+export function addRoutes(core, feed) {
+  const { db } = core
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/devices',
+    access: 'member',
+    summary: 'Every device that the network has seen',
+    response: z.array(deviceRow),
+    async handler({ params }) {
+      const network = await findNetwork(db, params.id)
+      const state = stateOf(core, network)
+      const devices = await findDevices(db, network.id)
+      devices.sort(
+        (a, b) => a.firstSeenAt - b.firstSeenAt || (a.mac < b.mac ? -1 : 1)
+      )
+      return deviceRows({ core, db, network, state, now: core.now() }, devices)
+    }
+  })
+
+  core.route({
+    method: 'PATCH',
+    url: '/networks/:id/devices/:deviceId',
+    access: 'member',
+    summary: "Set a device's name or type",
+    body: z.partial(z.object({ name: fields.name, type: fields.deviceType })),
+    response: deviceRow,
+    handler: ({ params, body }) =>
+      core.write(params.id, (tx) => changeDevice(tx, params.deviceId, body))
+  })
+
+  core.route({
+    method: 'DELETE',
+    url: '/networks/:id/devices/:deviceId',
+    access: 'member',
+    summary: 'Forget an absent device',
+    handler: ({ params }) =>
+      core.write(params.id, (tx) => forgetDevice(tx, feed, params.deviceId))
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/self',
+    access: 'member',
+    summary: "The caller's own device, by its address in the home",
+    query: z.object({
+      address: z.optional(z.string().check(z.trim(), z.maxLength(64)))
+    }),
+    response: z.object({ deviceId: z.nullable(z.string()) }),
+    async handler({ params, query, ip }) {
+      const devices = await findDevices(db, params.id)
+      return { deviceId: deviceAt(devices, [ip, query.address ?? '']) ?? null }
+    }
+  })
+}

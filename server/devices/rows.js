@@ -1,0 +1,83 @@
+import { controlsAt, deviceControls } from '#protocol/controls.js'
+import { controlledMacs } from '#protocol/state.js'
+import { iso } from '../core/times.js'
+import { pointsOf, primaryOf } from '../points/records.js'
+import { placeOf } from './claims.js'
+import { isPrivateAddress } from './makers.js'
+import { guessIdentity } from './naming.js'
+import { findClaims } from './records.js'
+
+/** A device's name and type. What a person chose wins over any guess. */
+export function identityOf(device) {
+  const guess = guessIdentity(device)
+  return { name: device.name ?? guess.name, type: device.type ?? guess.type }
+}
+
+/** The devices that are paused, prioritized or in a group at an instant. */
+export function macsInUse(state, now) {
+  const { pauses, priority } = controlsAt(state, now)
+  const { groups } = state
+  return controlledMacs({
+    pauses: Object.fromEntries(pauses),
+    priority,
+    groups
+  })
+}
+
+/** Whether a device came with the move to a new router, so that it is no news. */
+export const cameWithSetup = ({ times }, network, device) =>
+  device.firstSeenAt < network.setUpAt + times.firstSetup
+
+/** Device rows for a home's records. `home` is a write, or has the same fields. */
+export async function deviceRows(home, devices) {
+  if (devices.length === 0) return []
+  const { core, db, network, state, now } = home
+  const found = await pointsOf(core, db, network.id)
+  const claims = await findClaims(
+    db,
+    found.map(({ id }) => id)
+  )
+  const points = found.map((point) => ({
+    ...point,
+    claims: claims.get(point.id) ?? {}
+  }))
+  const heardAt = primaryOf(points)?.lastSeenAt ?? 0
+  const controls = controlsAt(state, now)
+  const rates = await core.ask('rates', network.id)
+
+  return devices.map((device) => {
+    const { id, networkId, mac, online, firstSeenAt, lastSeenAt } = device
+    const rate = online ? rates.get(id) : undefined
+    return {
+      id,
+      networkId,
+      mac,
+      ...identityOf(device),
+      online: Boolean(online),
+      ...(online ? placeOf(mac, points) : { pointId: null, signal: null }),
+      ...deviceControls(controls, device),
+      rxBps: rate?.rxBps ?? 0,
+      txBps: rate?.txBps ?? 0,
+      firstSeenAt: iso(firstSeenAt),
+      lastSeenAt: iso(online ? Math.max(lastSeenAt, heardAt) : lastSeenAt),
+      guest: Boolean(device.guest),
+      isNew:
+        now - firstSeenAt < core.times.newDevice &&
+        (device.resemblesId !== null || !cameWithSetup(core, network, device)),
+      protected: Boolean(device.protected),
+      privateAddress: isPrivateAddress(mac),
+      maker: device.maker,
+      hostname: device.hostname,
+      ipv4: device.ipv4,
+      ipv6: JSON.parse(device.ipv6),
+      resemblesId: device.resemblesId
+    }
+  })
+}
+
+/** Emits `device:update` for these records, and returns their rows. */
+export async function emitDevices(tx, devices) {
+  const rows = await deviceRows(tx, devices)
+  for (const row of rows) tx.emit('device:update', row)
+  return rows
+}

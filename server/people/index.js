@@ -1,0 +1,112 @@
+import * as z from 'zod/mini'
+import { Refusal } from '#protocol/errors.js'
+import { invitationRow, inviteRequest } from '#protocol/people.js'
+import { inviteRow, listedNetworkRow, managerRow } from '#protocol/rows.js'
+import { roleOf } from '../networks/records.js'
+import {
+  acceptInvite,
+  createInvite,
+  deleteOldInvites,
+  describeInvite,
+  findInvite,
+  pendingInvites,
+  revokeInvite
+} from './invites.js'
+import { confirmManager, managersOf, removeManager } from './managers.js'
+
+function addManagerRoutes(core) {
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/managers',
+    access: 'owner',
+    summary: "A network's managers",
+    response: z.array(managerRow),
+    handler: ({ params }) => managersOf(core.db, params.id)
+  })
+
+  core.route({
+    method: 'DELETE',
+    url: '/networks/:id/managers/:userId',
+    access: 'owner',
+    summary: "End a manager's access, sockets included",
+    handler: ({ params }) =>
+      core.write(params.id, (tx) => removeManager(tx, params.userId))
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/networks/:id/managers/:userId/confirm',
+    access: 'owner',
+    summary: 'Readmit a manager whom a restore suspended',
+    handler: ({ params }) =>
+      core.write(params.id, (tx) => confirmManager(tx, params.userId))
+  })
+}
+
+function addInviteRoutes(core) {
+  const { db } = core
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/invites',
+    access: 'owner',
+    summary: "A network's pending invites",
+    response: z.array(inviteRow),
+    handler: ({ params }) => pendingInvites(core, db, params.id)
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/networks/:id/invites',
+    access: 'owner',
+    limit: 'invites',
+    summary:
+      'Invite a manager. No mail is sent: the id is the secret to pass on',
+    body: inviteRequest,
+    response: inviteRow,
+    handler: ({ params, body }) =>
+      core.write(params.id, (tx) => createInvite(tx, body.email))
+  })
+
+  core.route({
+    method: 'GET',
+    url: '/invites/:id',
+    access: 'user',
+    limit: 'invites',
+    summary: 'An open invite, with its network and owner',
+    response: invitationRow,
+    handler: ({ params }) => describeInvite(core, params.id)
+  })
+
+  core.route({
+    method: 'POST',
+    url: '/invites/:id/accept',
+    access: 'user',
+    limit: 'invites',
+    summary: 'Accept an invite',
+    response: listedNetworkRow,
+    async handler({ params, user }) {
+      const { networkId } = await findInvite(db, params.id)
+      return core.write(networkId, (tx) => acceptInvite(tx, params.id, user))
+    }
+  })
+
+  core.route({
+    method: 'DELETE',
+    url: '/invites/:id',
+    access: 'user',
+    summary: "Revoke an invite. For its network's owner only",
+    async handler({ params, user }) {
+      const { networkId } = await findInvite(db, params.id)
+      if ((await roleOf(db, networkId, user.id)) !== 'owner')
+        throw new Refusal('owner_only')
+      await core.write(networkId, (tx) => revokeInvite(tx, params.id))
+    }
+  })
+}
+
+export default function people(core) {
+  addManagerRoutes(core)
+  addInviteRoutes(core)
+  core.jobs.once('old invites', core.times.tidy, () => deleteOldInvites(core))
+}

@@ -1,0 +1,86 @@
+import { Refusal } from '#protocol/errors.js'
+import { iso } from '../core/times.js'
+
+/** Tells the owner's phones to fetch the managers and invites again. */
+export function tellOwner(tx) {
+  const { networkId, network } = tx
+  tx.emitToUsers([network.ownerId], 'managers:update', { networkId })
+}
+
+export const findMembership = ({ db, networkId }, userId) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('networkId', '=', networkId)
+    .where('userId', '=', userId)
+    .executeTakeFirst()
+
+/** Manager rows, the suspended ones included. */
+export async function managersOf(db, networkId) {
+  const managers = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select([
+      'networkId',
+      'userId',
+      'role',
+      'displayName',
+      'email',
+      'addedAt',
+      'suspended'
+    ])
+    .where('networkId', '=', networkId)
+    .where('role', '=', 'manager')
+    .orderBy('addedAt')
+    .execute()
+  return managers.map((manager) => ({
+    ...manager,
+    addedAt: iso(manager.addedAt),
+    suspended: Boolean(manager.suspended)
+  }))
+}
+
+/** Makes a user a manager. One who has no address takes the invite's. */
+export async function addManager({ db, networkId, now }, userId, email) {
+  await db
+    .insertInto('memberships')
+    .values({ networkId, userId, role: 'manager', addedAt: now })
+    .onConflict((conflict) =>
+      conflict.columns(['networkId', 'userId']).doUpdateSet({ suspended: 0 })
+    )
+    .execute()
+  await db
+    .updateTable('users')
+    .set({ email })
+    .where('id', '=', userId)
+    .where('email', '=', '')
+    .execute()
+}
+
+async function changeManager(tx, userId, change) {
+  await change
+    .where('networkId', '=', tx.networkId)
+    .where('userId', '=', userId)
+    .where('role', '=', 'manager')
+    .returning('userId')
+    .executeTakeFirstOrThrow(
+      () =>
+        new Refusal(
+          'not_found',
+          'That person is not a manager of this network.'
+        )
+    )
+  tellOwner(tx)
+}
+
+export async function removeManager(tx, userId) {
+  await changeManager(tx, userId, tx.db.deleteFrom('memberships'))
+  tx.endAccess(userId)
+}
+
+export const confirmManager = (tx, userId) =>
+  changeManager(
+    tx,
+    userId,
+    tx.db.updateTable('memberships').set({ suspended: 0 })
+  )

@@ -1,0 +1,77 @@
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import { DAY } from '#protocol/limits.js'
+import { AGENT_MESSAGES } from '#protocol/link.js'
+import { usageRow } from '#protocol/rows.js'
+import { findDevice, idsByMac } from '../devices/records.js'
+import { findNetwork } from '../networks/records.js'
+import { RANGES, periodEdges, sumBytes, toSamples } from './periods.js'
+import {
+  deleteOldUsage,
+  saveTotals,
+  totalsByHour,
+  totalsByMac
+} from './records.js'
+
+const TOP_DEVICES = 5
+
+const both = ({ bytesDown, bytesUp }) => bytesDown + bytesUp
+
+async function topDevices(db, networkId, edges) {
+  const ids = await idsByMac(db, networkId)
+  return (await totalsByMac(db, networkId, edges))
+    .filter((total) => ids.has(total.mac) && both(total) > 0)
+    .sort((a, b) => both(b) - both(a))
+    .slice(0, TOP_DEVICES)
+    .map(({ mac, ...bytes }) => ({ deviceId: ids.get(mac), ...bytes }))
+}
+
+async function readUsage({ db, now }, networkId, { deviceId, range }) {
+  const { timeZone } = await findNetwork(db, networkId)
+  const device = deviceId ? await findDevice(db, networkId, deviceId) : null
+  const edges = periodEdges(range, now(), timeZone)
+  const hours = await totalsByHour(db, networkId, edges, device?.mac)
+  return {
+    samples: toSamples(hours, edges),
+    ...sumBytes(hours),
+    top: device ? [] : await topDevices(db, networkId, edges)
+  }
+}
+
+async function storeUsage(tx, rows) {
+  const oldest = tx.now - tx.core.times.usageKept
+  await saveTotals(
+    tx,
+    rows.filter(({ hour }) => oldest <= hour && hour < tx.now + DAY)
+  )
+  await tx.tell('usage:stored')
+}
+
+export default function usage(core) {
+  core.links.on(
+    'usage',
+    { schema: AGENT_MESSAGES.usage, role: 'primary' },
+    ({ networkId }, { rows }) =>
+      core.write(networkId, (tx) => storeUsage(tx, rows))
+  )
+  core.jobs.once('old usage', core.times.tidy, () => deleteOldUsage(core))
+
+  core.route({
+    method: 'GET',
+    url: '/networks/:id/usage',
+    access: 'member',
+    summary:
+      "A device's usage, or the whole network's, by the home's hours or days",
+    query: z.object({
+      deviceId: z.optional(
+        z.union([z.literal(''), fields.id], 'That is not an id.')
+      ),
+      range: z._default(
+        z.enum(RANGES, `A range is ${RANGES.join(' or ')}.`),
+        RANGES[0]
+      )
+    }),
+    response: usageRow,
+    handler: ({ params, query }) => readUsage(core, params.id, query)
+  })
+}

@@ -1,0 +1,76 @@
+import { sql } from 'kysely'
+import { inBatches } from '../database/batches.js'
+
+const KEY = ['networkId', 'hour', 'mac', 'epoch']
+
+// After a power cut an agent may resend a total that is lower than the last.
+function higher(column) {
+  const sent = sql.ref(`excluded.${column}`)
+  const kept = sql.ref(`usageHours.${column}`)
+  return sql`case when ${sent} > ${kept} then ${sent} else ${kept} end`
+}
+
+/** PostgreSQL refuses a statement that names one row twice. */
+function distinct(rows) {
+  const byKey = new Map()
+  for (const row of rows) {
+    const key = `${row.hour} ${row.mac} ${row.epoch}`
+    const twin = byKey.get(key) ?? row
+    byKey.set(key, {
+      ...row,
+      bytesDown: Math.max(row.bytesDown, twin.bytesDown),
+      bytesUp: Math.max(row.bytesUp, twin.bytesUp)
+    })
+  }
+  return [...byKey.values()]
+}
+
+/** Stores absolute totals, so a replay, in any order, changes nothing. */
+export const saveTotals = ({ db, networkId }, rows) =>
+  inBatches(distinct(rows), (batch) =>
+    db
+      .insertInto('usageHours')
+      .values(batch.map((row) => ({ ...row, networkId })))
+      .onConflict((conflict) =>
+        conflict.columns(KEY).doUpdateSet({
+          bytesDown: higher('bytesDown'),
+          bytesUp: higher('bytesUp')
+        })
+      )
+  )
+
+const totalsBy = (column, db, networkId, edges) =>
+  db
+    .selectFrom('usageHours')
+    .select(({ fn }) => [
+      column,
+      fn.sum('bytesDown').as('bytesDown'),
+      fn.sum('bytesUp').as('bytesUp')
+    ])
+    .where('networkId', '=', networkId)
+    .where('hour', '>=', edges[0])
+    .where('hour', '<', edges.at(-1))
+    .groupBy(column)
+
+/** `{hour, bytesDown, bytesUp}` between the edges, for one MAC or the whole home. */
+export const totalsByHour = (db, networkId, edges, mac) =>
+  totalsBy('hour', db, networkId, edges)
+    .$if(Boolean(mac), (query) => query.where('mac', '=', mac))
+    .execute()
+
+/** `{mac, bytesDown, bytesUp}` between the edges, forgotten devices included. */
+export const totalsByMac = (db, networkId, edges) =>
+  totalsBy('mac', db, networkId, edges).execute()
+
+/** Home by home, so that no statement holds the database for long. */
+export async function deleteOldUsage({ db, jobs, now, times }) {
+  const before = now() - times.usageKept
+  const networks = await db.selectFrom('networks').select('id').execute()
+  await jobs.forEach(networks, ({ id }) =>
+    db
+      .deleteFrom('usageHours')
+      .where('networkId', '=', id)
+      .where('hour', '<', before)
+      .execute()
+  )
+}
