@@ -1,0 +1,134 @@
+// Puts a backup in the embedded database's place. All is prepared and checked
+// in a folder of its own first, and what it replaces is moved aside.
+import { existsSync } from 'node:fs'
+import * as fs from 'node:fs/promises'
+import { join } from 'node:path'
+import Database from 'better-sqlite3'
+import { KEY_FILE, loadKey } from '../core/key.js'
+import { DATABASE_FILE, openDatabase } from '../database/index.js'
+import { distrust } from './distrust.js'
+import { checkIntegrity, flush, stampOf, using } from './files.js'
+
+const DATABASE_FILES = ['', '-wal', '-shm'].map((end) => DATABASE_FILE + end)
+
+/** Every open connection holds a shared lock, which an exclusive one must wait for. */
+function refuseIfInUse(dataDir) {
+  const file = join(dataDir, DATABASE_FILE)
+  if (!existsSync(file)) return
+  try {
+    using(new Database(file, { timeout: 0 }), (sqlite) => {
+      sqlite.pragma('locking_mode = exclusive')
+      sqlite.exec('begin exclusive; commit')
+    })
+  } catch (error) {
+    if (error.code?.startsWith('SQLITE_BUSY')) {
+      throw new Error(`A server is using ${dataDir}. Stop it, then restore.`)
+    }
+    // A damaged database is the usual reason to restore.
+    if (!/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) throw error
+  }
+}
+
+async function copyPrivately(from, to) {
+  await fs.copyFile(from, to)
+  await fs.chmod(to, 0o600)
+}
+
+async function stageDatabase(file, stage) {
+  if (existsSync(`${file}-wal`)) {
+    throw new Error(
+      `${file} is a live database, with changes in ${file}-wal. Make a backup of it with "homewifi backup".`
+    )
+  }
+  const copy = join(stage, DATABASE_FILE)
+  try {
+    await copyPrivately(file, copy)
+    using(new Database(copy), (sqlite) => {
+      checkIntegrity(sqlite)
+      sqlite.prepare('select name from migrations').get()
+    })
+  } catch (error) {
+    const why = error.code === 'ENOENT' ? 'it does not exist' : error.message
+    throw new Error(`${file} is not a usable Home Wi-Fi backup: ${why}.`)
+  }
+}
+
+async function stageKey(keyFile, stage) {
+  if (existsSync(keyFile)) return copyPrivately(keyFile, join(stage, KEY_FILE))
+  throw new Error(
+    `A backup holds no key, and ${keyFile} does not exist. Name your copy of ${KEY_FILE} with --key, or set HOMEWIFI_SECRET_KEY.`
+  )
+}
+
+/** Opens a database, checks its key and takes back all access. */
+export async function distrustDatabase(options) {
+  const { db, close } = await openDatabase(options)
+  try {
+    await loadKey(db, options)
+    return await distrust(db, Date.now())
+  } finally {
+    await close()
+  }
+}
+
+/** Root can restore for a server that runs as the folder's owner. */
+async function handOver(path, dataDir) {
+  if (process.getuid?.() !== 0) return
+  const { uid, gid } = await fs.stat(dataDir)
+  await fs.chown(path, uid, gid)
+}
+
+/** Resolves to the folder that holds what was there, or null if nothing was. */
+async function swapIn(stage, dataDir) {
+  const present = (name) => existsSync(join(dataDir, name))
+  const old = DATABASE_FILES.filter(present)
+  let aside = null
+  if (old.length > 0 || present(KEY_FILE)) {
+    aside = await fs.mkdtemp(join(dataDir, `replaced-${stampOf(Date.now())}-`))
+    if (present(KEY_FILE)) {
+      await copyPrivately(join(dataDir, KEY_FILE), join(aside, KEY_FILE))
+      await flush(join(aside, KEY_FILE))
+    }
+    for (const name of old)
+      await fs.rename(join(dataDir, name), join(aside, name))
+    await flush(aside)
+  }
+  for (const name of await fs.readdir(stage)) {
+    await handOver(join(stage, name), dataDir)
+    await flush(join(stage, name))
+    await fs.rename(join(stage, name), join(dataDir, name))
+  }
+  await flush(dataDir)
+  return aside
+}
+
+/**
+ * The key is the one in `keyFile`, or else `secretKey`, or else the folder's own.
+ * Resolves to what `distrust` counted, and `aside`.
+ */
+export async function restore({ file, dataDir, keyFile, secretKey }) {
+  refuseIfInUse(dataDir)
+  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 })
+  const stage = await fs.mkdtemp(join(dataDir, 'restoring-'))
+  try {
+    await stageDatabase(file, stage)
+    if (keyFile || !secretKey) {
+      keyFile ??= join(dataDir, KEY_FILE)
+      await stageKey(keyFile, stage)
+    }
+    const counts = await distrustDatabase({
+      dataDir: stage,
+      secretKey: keyFile ? undefined : secretKey
+    }).catch((error) => {
+      // The operator knows these files by the names that they gave.
+      const message = error.message
+        .replace(join(stage, KEY_FILE), () => keyFile)
+        .replace(stage, () => file)
+      throw new Error(message, { cause: error })
+    })
+    refuseIfInUse(dataDir)
+    return { ...counts, aside: await swapIn(stage, dataDir) }
+  } finally {
+    await fs.rm(stage, { recursive: true, force: true })
+  }
+}
