@@ -45,7 +45,7 @@ export function whyNoLab() {
     return `these packages are missing: ${missing.map((name) => LAB_PROGRAMS[name]).join(', ')}`
   }
   const trial =
-    'ip link add a type veth && ip link add b type bridge && nft add table inet t'
+    'ip link add type veth && ip link add type bridge && nft add table inet t'
   const { status, stderr } = spawnSync(
     'unshare',
     [...NEW_NAMESPACES, 'sh', '-c', trial],
