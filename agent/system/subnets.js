@@ -17,9 +17,6 @@ export function overlap(one, other) {
   return a.kind() === b.kind() && a.match(b, Math.min(aBits, bBits))
 }
 
-export const isWithin = (address, cidr) =>
-  overlap(`${address}/${address.includes(':') ? 128 : 32}`, cidr)
-
 /** `10.1.2.3/24` gives `10.1.2.0/24`. */
 export function networkOf(cidr) {
   const family = cidr.includes(':') ? ipaddr.IPv6 : ipaddr.IPv4

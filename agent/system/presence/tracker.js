@@ -29,7 +29,7 @@ export const MOST_TRACKED = LIMITS.devices
 
 export function createTracker({ times = PRESENCE_TIMES, now }) {
   const book = createAddressBook(4 * LIMITS.devices)
-  /** MAC to `{port, bridge, since}`, as the bridges have learned them. */
+  /** MAC to `{port, bridge, since, firstAt}`, as the bridges have learned them. */
   const learned = new Map()
   /** MAC to `{bridge, until}`, for devices whose leaving is not yet certain. */
   const leaving = new Map()
@@ -53,7 +53,7 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
   const isPoint = (mac) =>
     context.points.has(mac) ||
     (mac.startsWith(POINT_MAC_PREFIX) &&
-      now() - (learned.get(mac)?.since ?? now()) < times.claim)
+      now() - (learned.get(mac)?.firstAt ?? now()) < times.claim)
 
   const isBackhaul = (port) =>
     port === TUNNEL || port === context.backhaulPort || isWirelessBackhaul(port)
@@ -129,7 +129,8 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       const known = learned.get(mac)
       if (known?.port === port && known.bridge === bridge) return false
       if (!known && learned.size >= MOST_TRACKED && !matters(mac)) return false
-      learned.set(mac, { port, bridge, since: now() })
+      const firstAt = known?.firstAt ?? now()
+      learned.set(mac, { port, bridge, since: now(), firstAt })
       leaving.delete(mac)
       return true
     },

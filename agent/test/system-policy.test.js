@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { controlSets, placeSets } from '../system/firewall/policy.js'
+import { createInternetCheck } from '../system/internet.js'
+import { restricts, withDeadlines } from '../system/plans.js'
+import { createServerPlace } from '../system/server-place.js'
+import { chooseSubnets, ipv6Cidr, layOut, overlap } from '../system/subnets.js'
+
+const [A, B] = ['6a:00:00:00:00:01', '6a:00:00:00:00:02']
+const FREE = { paused: [], priority: null, admitted: null, exempt: [] }
+
+const setsAt = (plan, now) =>
+  controlSets(withDeadlines({ ...FREE, ...plan }, 0), now)
+
+test('holding a plan again gives its timers what is left, and never an endless zero', () => {
+  const plan = {
+    paused: [
+      { mac: A, seconds: 60 },
+      { mac: B, seconds: null }
+    ]
+  }
+  assert.deepEqual(setsAt(plan, 1500).paused, [`${A} timeout 58s500ms`, B])
+  assert.deepEqual(setsAt(plan, 59_999.5).paused, [`${A} timeout 0s20ms`, B])
+  assert.deepEqual(setsAt(plan, 60_000).paused, [B])
+})
+
+test("points and the server's host are neither paused nor held", () => {
+  const sets = setsAt(
+    { paused: [{ mac: A, seconds: null }], admitted: [B], exempt: [A] },
+    0
+  )
+  assert.deepEqual([sets.paused, sets.admitted], [[], [B, A]])
+})
+
+test('ranges that overlap, which nft would refuse, are merged', () => {
+  const { nearby4, nearby6 } = placeSets({
+    points: [],
+    nearby: ['192.168.1.2/24', '2001:db8:100::1/64', '2001:db8:100::/56'],
+    server: { addresses: [] }
+  })
+  assert.ok(!nearby4.includes('192.168.1.0/24'))
+  assert.deepEqual(nearby6, ['fc00::/7', 'fe80::/10', '2001:db8:100::/56'])
+})
+
+test('C2: flow offload stands in the way of a new restriction, but never of lifting one', () => {
+  for (const more of [
+    { paused: [{ mac: A }] },
+    { priority: { mac: A } },
+    { admitted: [] }
+  ]) {
+    const plan = { ...FREE, ...more }
+    assert.deepEqual(
+      [restricts(FREE, plan), restricts(plan, plan), restricts(plan, FREE)],
+      [true, false, false]
+    )
+  }
+})
+
+test("the home's subnets avoid the upstream one and each other, and then stay", () => {
+  const upstream = fc
+    .tuple(
+      fc.constantFrom('192.168', '172.22', '10.76'),
+      fc.integer({ min: 70, max: 90 }),
+      fc.integer({ min: 8, max: 30 })
+    )
+    .map(([start, third, bits]) => [`${start}.${third}.2/${bits}`])
+  fc.assert(
+    fc.property(upstream, upstream, (first, second) => {
+      const previous = chooseSubnets({ upstream: first })
+      const { lan, guest } = chooseSubnets({ upstream: second, previous })
+      assert.ok(
+        ![
+          [lan, guest],
+          [lan, ...second],
+          [guest, ...second]
+        ].some((pair) => overlap(...pair))
+      )
+      assert.deepEqual(chooseSubnets({ upstream: [], previous }), previous)
+    }),
+    { seed: 20, numRuns: 300 }
+  )
+})
+
+test('a subnet from the settings is used, and the guests move out of its way', () => {
+  assert.deepEqual(chooseSubnets({ upstream: [], fixed: '192.168.3.7/16' }), {
+    lan: '192.168.0.0/16',
+    guest: '172.22.80.0/22'
+  })
+  assert.deepEqual(layOut('192.168.50.0/24'), {
+    router: '192.168.50.1',
+    cidr: '192.168.50.1/24',
+    first: '192.168.50.100',
+    last: '192.168.50.254',
+    mask: '255.255.255.0'
+  })
+})
+
+test('guests get the second /64 of a prefix, if it has one', () => {
+  assert.equal(ipv6Cidr('2001:db8:100:ff00::/56', 1), '2001:db8:100:ff01::1/64')
+  assert.equal(ipv6Cidr('2001:db8:100::/64', 0), '2001:db8:100::1/64')
+  assert.equal(ipv6Cidr('2001:db8:100::/64', 1), null)
+})
+
+test("a paused device does not become the server's host by borrowing its address", async () => {
+  let facts = {}
+  const memory = { recall: () => facts, keep: (changes) => (facts = changes) }
+  const server = createServerPlace({ memory, onChange: () => {} })
+  const see = (mac, cutOff) =>
+    server.recognize({ macAt: () => mac, isCutOff: () => cutOff })
+  server.follow('http://192.168.76.20:8470')
+  await see(A, true)
+  assert.equal(
+    server.hostMac(),
+    A,
+    'the first host is taken even while new devices are held'
+  )
+  await see(B, true)
+  assert.equal(server.hostMac(), A)
+  await see(B, false)
+  assert.equal(server.hostMac(), B)
+  server.follow('https://203.0.113.5')
+  assert.equal(server.hostMac(), null)
+})
+
+test('the resolver is asked only in silence, and one lost answer is no outage', async () => {
+  const line = { count: 0, answers: [], asked: 0 }
+  const check = createInternetCheck({
+    heard: () => line.count,
+    ask: () => line.answers[line.asked++]
+  })
+  const judge = async (times, step = () => {}) => {
+    const verdicts = []
+    while (verdicts.length < times) {
+      step()
+      verdicts.push(await check({ connected: true }))
+    }
+    return verdicts
+  }
+  assert.ok((await judge(20, () => line.count++)).every(Boolean))
+  assert.equal(line.asked, 0)
+
+  line.answers = [false, true, false, false, true]
+  const verdicts = await judge(11)
+  assert.deepEqual(verdicts, [...Array(9).fill(true), false, true])
+  assert.equal(await check({ connected: false }), false)
+})

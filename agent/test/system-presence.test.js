@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { createAddressBook } from '../system/presence/book.js'
+import {
+  MOST_TRACKED,
+  PRESENCE_TIMES as TIMES,
+  createTracker
+} from '../system/presence/tracker.js'
+
+const PHONE = '6a:00:00:00:00:01'
+const POINT = '02:48:57:00:00:02'
+const POINT_ADDRESS = '192.168.76.200'
+const NOBODY = { wireless: [], guests: [], wired: [] }
+
+const madeUp = (number) =>
+  `6e:00:00:00:${number.toString(16).padStart(4, '0').replace(/../, '$&:')}`
+
+function startTracker({ points = [POINT], controlled = [], ...context } = {}) {
+  let time = 0
+  const tracker = createTracker({ now: () => time })
+  tracker.setContext({
+    points: new Set(points),
+    controlled: new Set(controlled),
+    ...context
+  })
+  return {
+    ...tracker,
+    pass: (ms) => (time += ms),
+    join: (mac, port, bridge = 'br-lan') =>
+      tracker.learn({ mac, port, bridge }),
+    leave: (mac, bridge = 'br-lan') => tracker.unlearn({ mac, bridge }),
+    online: () => tracker.devices().map(({ mac }) => mac),
+    own: () => tracker.clients().map(({ mac }) => mac)
+  }
+}
+
+function withMeshPoint() {
+  const tracker = startTracker()
+  tracker.join(POINT, 'eth1')
+  tracker.book.addAddress(POINT, POINT_ADDRESS)
+  return tracker
+}
+
+test('D2: a device that its bridge has dropped goes offline after a moment', () => {
+  const tracker = startTracker()
+  tracker.join(PHONE, 'eth1')
+  tracker.leave(PHONE)
+  assert.deepEqual(tracker.online(), [PHONE])
+  tracker.pass(TIMES.grace)
+  assert.deepEqual(tracker.online(), [])
+})
+
+test('a device that shows up on another port in that moment never goes offline', () => {
+  const tracker = startTracker()
+  tracker.join(PHONE, 'eth1')
+  tracker.leave(PHONE)
+  tracker.join(PHONE, 'eth2')
+  tracker.pass(10 * TIMES.grace)
+  assert.deepEqual(tracker.online(), [PHONE])
+})
+
+test('a device that moved to the guest network outlives its entry in the main one', () => {
+  const tracker = startTracker()
+  tracker.join(PHONE, 'wlan0')
+  tracker.join(PHONE, 'apguest0', 'br-guest')
+  tracker.leave(PHONE)
+  tracker.pass(TIMES.grace)
+  assert.equal(tracker.devices()[0].guest, true)
+})
+
+test('D1: a station stays online however long it is silent, on any point', () => {
+  const own = startTracker()
+  own.setStations([{ mac: PHONE, signal: -50, guest: false }])
+  const meshed = withMeshPoint()
+  meshed.setRoster(POINT_ADDRESS, { ...NOBODY, guests: [PHONE] })
+  for (const tracker of [own, meshed]) {
+    tracker.join(PHONE, 'wlan0')
+    tracker.leave(PHONE)
+    tracker.pass(2 * TIMES.grace)
+    tracker.expireRosters()
+    assert.deepEqual(tracker.online(), [PHONE])
+  }
+  assert.deepEqual(own.clients(), [{ mac: PHONE, signal: -50 }])
+  assert.equal(meshed.devices()[0].guest, true)
+})
+
+test('D2: a device that a radio or a mesh point stops naming is doubted, unless another names it', () => {
+  const tracker = withMeshPoint()
+  const onMesh = { ...NOBODY, wireless: [PHONE] }
+  const station = { mac: PHONE, signal: null }
+  tracker.join(PHONE, 'eth1')
+  tracker.setRoster(POINT_ADDRESS, onMesh)
+  tracker.setStations([station])
+  assert.deepEqual(tracker.setRoster(POINT_ADDRESS, NOBODY), [])
+  assert.deepEqual(tracker.setStations([]), [PHONE])
+  tracker.setRoster(POINT_ADDRESS, onMesh)
+  assert.deepEqual(tracker.setRoster(POINT_ADDRESS, NOBODY), [PHONE])
+})
+
+test('the roster of a mesh point that has fallen silent keeps nobody online', () => {
+  const tracker = withMeshPoint()
+  tracker.setRoster(POINT_ADDRESS, { ...NOBODY, wireless: [PHONE] })
+  tracker.pass(3 * TIMES.roster + 1)
+  tracker.expireRosters()
+  assert.deepEqual(tracker.online(), [])
+})
+
+test("behind a shared port, the primary's clients are those that no mesh point names", () => {
+  const tracker = withMeshPoint()
+  for (const mac of [PHONE, madeUp(1)]) tracker.join(mac, 'eth1')
+  tracker.join(madeUp(2), 'mesh0')
+  assert.deepEqual(tracker.own(), [])
+  tracker.setRoster(POINT_ADDRESS, { ...NOBODY, wired: [PHONE] })
+  tracker.pass(TIMES.grace)
+  assert.deepEqual(tracker.own(), [madeUp(1)])
+})
+
+test("a mesh point's clients are not those behind its backhaul, or behind a further point", () => {
+  const tracker = startTracker({ backhaulPort: 'wan0' })
+  tracker.join(PHONE, 'eth1')
+  tracker.join(madeUp(1), 'wan0')
+  for (const mac of [POINT, madeUp(2)]) tracker.join(mac, 'eth2')
+  tracker.pass(TIMES.grace)
+  assert.deepEqual(tracker.roster(), { ...NOBODY, wired: [PHONE] })
+})
+
+test('D3: a point is never listed, and a device that poses as one cannot hide for long', () => {
+  const tracker = withMeshPoint()
+  const poser = '02:48:57:00:00:99'
+  tracker.join(poser, 'eth2')
+  assert.deepEqual(tracker.online(), [])
+  tracker.pass(TIMES.claim - 1)
+  // Changing ports does not start the wait again.
+  tracker.join(poser, 'eth3')
+  tracker.pass(1)
+  assert.deepEqual(tracker.online(), [poser])
+})
+
+test('a flood fills no more than its share, and keeps out no device that matters', () => {
+  const paused = '6a:00:00:00:00:02'
+  const tracker = startTracker({ controlled: [paused] })
+  for (let number = 0; number < 20_000; number++)
+    tracker.join(madeUp(number), 'eth1')
+  assert.equal(tracker.online().length, MOST_TRACKED)
+  tracker.book.addLease(PHONE, { ipv4: '192.168.76.120', hostname: 'phone' })
+  for (const mac of [PHONE, paused]) {
+    tracker.join(mac, 'eth2')
+    assert.ok(tracker.online().includes(mac))
+  }
+})
+
+test('a renewal that leaves out the host name does not erase it', () => {
+  const book = createAddressBook(10)
+  book.addLease(PHONE, { ipv4: '192.168.76.120', hostname: 'phone' })
+  book.addLease(PHONE, { ipv4: '192.168.76.120', hostname: null })
+  assert.equal(book.lookUp(PHONE).hints.hostname, 'phone')
+})
+
+test('an address has one owner, and a device a bounded number of them', () => {
+  const macs = [0, 1, 2, 3].map(madeUp)
+  const addresses = [1, 2, 3, 4, 5].flatMap((last) => [
+    `192.168.76.${last}`,
+    `2001:db8::${last}`,
+    `fe80::${last}`
+  ])
+  const sighting = fc.tuple(
+    fc.constantFrom(...macs),
+    fc.constantFrom(...addresses)
+  )
+  fc.assert(
+    fc.property(
+      fc.array(sighting, { maxLength: 80, size: 'max' }),
+      (sightings) => {
+        const book = createAddressBook(3)
+        for (const pair of sightings) book.addAddress(...pair)
+        for (const mac of macs) {
+          const { ipv4, ipv6 = [] } = book.lookUp(mac) ?? {}
+          assert.ok(ipv6.length <= 4)
+          assert.deepEqual(
+            [ipv4 ?? [], ipv6].flat().sort(),
+            addresses.filter((address) => book.macAt(address) === mac).sort()
+          )
+        }
+      }
+    ),
+    { seed: 20, numRuns: 300 }
+  )
+})
