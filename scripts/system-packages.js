@@ -14,6 +14,7 @@ const NEEDS = {
     ...LAB_PROGRAMS,
     chromium: 'chromium',
     git: 'git',
+    '/usr/lib/postgresql': 'postgresql',
     socat: 'socat',
     depmod: 'kmod',
     'mkfs.ext4': 'e2fsprogs',
