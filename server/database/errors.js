@@ -5,7 +5,7 @@ const FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/
 // PostgreSQL's classes 08 and 57 are lost connections and shutdowns; 53300 is
 // too many connections and 40P01 a deadlock.
 const AWAY =
-  /^(SQLITE_BUSY.*|08...|57...|53300|40P01|25P03|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH)$/
+  /^(SQLITE_BUSY.*|08...|57...|53300|40P01|25P03|ECONNRESET|EPIPE|ETIMEDOUT)$/
 
 // pg gives these no code.
 const DROPPED =
@@ -14,7 +14,9 @@ const DROPPED =
 /** Names a fault of the database that trying again can cure, or returns null. */
 export function databaseRefusal(error) {
   if (FULL.test(error.code)) return new Refusal('storage_full')
-  if (AWAY.test(error.code) || DROPPED.test(error.message))
-    return new Refusal('unavailable')
-  return null
+  const away =
+    AWAY.test(error.code) ||
+    DROPPED.test(error.message) ||
+    ['connect', 'getaddrinfo'].includes((error.errors?.[0] ?? error).syscall)
+  return away ? new Refusal('unavailable') : null
 }

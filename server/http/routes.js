@@ -1,4 +1,5 @@
 import { deepStrictEqual } from 'node:assert'
+import ipaddr from 'ipaddr.js'
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
 import { errorRow } from '#protocol/rows.js'
@@ -15,6 +16,14 @@ const withoutUndefined = (object) =>
   Object.fromEntries(
     Object.entries(object).filter(([, value]) => value !== undefined)
   )
+
+/** Whom a rate counts against. One home has a whole /64 of IPv6 addresses. */
+function callerOf({ user, point, ip }) {
+  if (user || point) return (user ?? point).id
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  const address = ipaddr.process(ip)
+  return address.parts?.slice(0, 4).join(':') ?? address.toString()
+}
 
 /** For tests: an answer must hold its schema's fields and no others. */
 function requireExact(schema, answer) {
@@ -33,8 +42,7 @@ export function installRoutes(core, app) {
     const guard = guardFor({ ...route, access })
     async function admit(request) {
       await guard(core, request)
-      const caller = request.user?.id ?? request.point?.id ?? request.ip
-      if (limit) await core.limits.spend(limit, caller)
+      if (limit) await core.limits.spend(limit, callerOf(request))
     }
     route.onRequest = [admit, route.onRequest ?? []].flat()
   })
