@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict'
+import { execFile } from 'node:child_process'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { promisify } from 'node:util'
+import { startTestServer, until } from './support/index.js'
+
+const HOMEWIFI = fileURLToPath(
+  new URL('../../bin/homewifi.js', import.meta.url)
+)
+
+function accountKeyTool({ options: { dataDir, database } }, ...words) {
+  const where = database ? ['--database', database] : ['--data', dataDir]
+  return promisify(execFile)(process.execPath, [
+    HOMEWIFI,
+    'account-key',
+    ...where,
+    ...words
+  ])
+}
+
+test('a change keeps the fields and switches that it does not name', async (t) => {
+  const user = await (await startTestServer(t)).signIn()
+  await user.patch('/me', {
+    displayName: ' Sam ',
+    email: 'Sam@Example.com',
+    pushToken: 'local:1'
+  })
+  await Promise.all([
+    user.patch('/me', { notify: { checkDone: false } }),
+    user.patch('/me', { notify: { deviceJoined: false } }),
+    user.patch('/me', {})
+  ])
+  const { id, createdAt, ...row } = await user.get('/me')
+  assert.deepEqual(row, {
+    displayName: 'Sam',
+    email: 'sam@example.com',
+    pushToken: 'local:1',
+    notify: { networkOffline: true, deviceJoined: false, checkDone: false }
+  })
+
+  const cleared = await user.patch('/me', { email: '', pushToken: null })
+  assert.deepEqual([cleared.email, cleared.pushToken], ['', null])
+  await assert.rejects(
+    user.patch('/me', { email: 'sam@' }),
+    /email: Enter an e-mail/
+  )
+  await assert.rejects(
+    user.patch('/me', { displayName: 'a\nb' }),
+    /displayName: .*line breaks/
+  )
+})
+
+test('a replacement key ends the old one and other phones at its first use, not before', async (t) => {
+  const server = await startTestServer(t)
+  const user = await server.signIn()
+  const { accountKey } = await user.post('/me/key')
+  const phone = await (await server.signIn(user.accountKey)).listen()
+
+  assert.equal((await server.signIn(accountKey)).id, user.id)
+  await assert.rejects(server.signIn(user.accountKey), {
+    code: 'wrong_account_key'
+  })
+  await assert.rejects(user.get('/me'), { status: 401 })
+  await until(() => phone.socket.disconnected)
+})
+
+test('deleting an account resets its homes, and leaves the ones that it managed', async (t) => {
+  const server = await startTestServer(t)
+  const managed = await server.setUpHome({ devices: 1 })
+  const user = await managed.addManager()
+  await managed.command('pause', { deviceId: managed.devices[0].id }, user)
+  const owned = await server.setUpHome({ owner: user, devices: 2 })
+  await user.post(`${owned.path}/invites`, { email: 'kim@example.com' })
+  await user.post('/networks', {})
+  const helper = await (await owned.addManager()).listen()
+
+  await user.delete('/me')
+  await owned.agent.next('reset')
+  await helper.next('network:remove')
+  await assert.rejects(server.signIn(user.accountKey), { status: 401 })
+  assert.deepEqual(await managed.owner.get(`${managed.path}/managers`), [])
+  const [command] = await managed.owner.get(`${managed.path}/commands`)
+  assert.deepEqual([command.status, command.createdBy], ['applied', null])
+  for (const [table, left] of [
+    ['networks', 1],
+    ['devices', 1],
+    ['invites', 0]
+  ])
+    assert.equal(
+      (await server.db.selectFrom(table).selectAll().execute()).length,
+      left,
+      table
+    )
+})
+
+test('account-key issues a key that signs in, while the server runs', async (t) => {
+  const server = await startTestServer(t)
+  const { owner } = await server.setUpHome()
+  await server.signIn()
+  const { stdout } = await accountKeyTool(server, ' homenet ')
+  const [key] = stdout.match(/\w{4}(-\w{4}){6}/)
+  assert.equal((await server.signIn(key)).id, owner.id)
+})
+
+test('account-key lists the accounts rather than guess, and makes no database', async (t) => {
+  const server = await startTestServer(t)
+  const users = [await server.signIn(), await server.signIn()]
+  for (const user of users)
+    await user.patch('/me', { email: 'sam@example.com' })
+
+  await assert.rejects(
+    accountKeyTool(server, 'sam@example.com'),
+    ({ stderr }) => users.every(({ id }) => stderr.includes(id))
+  )
+  await assert.rejects(
+    accountKeyTool(server, 'kim'),
+    /No account matches "kim"/
+  )
+  const dataDir = join(server.options.dataDir, 'mistyped')
+  await assert.rejects(
+    accountKeyTool({ options: { dataDir } }),
+    /There is no database in/
+  )
+})

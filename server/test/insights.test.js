@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict'
+import { after, test } from 'node:test'
+import { DAY } from '#protocol/limits.js'
+import { hourStart } from '#protocol/time.js'
+import { runCheck } from './support/checks.js'
+import { received } from './support/devices.js'
+import { startTestServer } from './support/index.js'
+
+const noon = Date.parse('2027-01-06T12:00:00Z')
+const server = await startTestServer(null, { now: () => noon, limits: false })
+after(server.close)
+
+const insights = (home) => home.owner.get(`${home.path}/insights`)
+const dismiss = (home, { id }) =>
+  home.owner.patch(`${home.path}/insights/${id}`, { dismissed: true })
+
+const download = (home, ...megabytes) =>
+  home.agent.send('usage', {
+    rows: megabytes.map((each, index) => ({
+      mac: home.devices[index].mac,
+      epoch: 'boot',
+      hour: hourStart(server.core.now(), 'UTC'),
+      bytesDown: each * 1_000_000,
+      bytesUp: 0
+    }))
+  })
+
+test('a slow line is told once, and withdrawn when it recovers', async () => {
+  const home = await server.setUpHome()
+  const phone = await home.owner.listen(home.id)
+  for (const downMbps of [100, 90, 110, 30, 20])
+    await runCheck(home, { downMbps })
+
+  const { id, kind } = await phone.next('insight:new')
+  assert.equal(kind, 'slowSpeed')
+  assert.match(
+    (await insights(home))[0].text,
+    /20 Mbps, under half of your usual 95 Mbps/
+  )
+  await runCheck(home, { downMbps: 100 })
+  assert.equal((await phone.next('insight:remove')).id, id)
+  assert.equal((await received(phone, 'insight:new')).length, 1)
+  assert.deepEqual(await insights(home), [])
+})
+
+test('a dismissed weak point stays dismissed while it is weak, and goes with its point', async () => {
+  const home = await server.setUpHome()
+  const { pointId } = await home.addPoint()
+  const measure = (mbps) =>
+    runCheck(home, { mesh: [{ pointId, mbps, loss: 0 }] })
+  await measure(8)
+  const [weak] = await insights(home)
+  assert.match(weak.text, /Attic point has a weak mesh link \(20 %\)/)
+  assert.equal((await dismiss(home, weak)).dismissed, true)
+  await measure(9)
+  assert.deepEqual(await insights(home), [])
+
+  await measure(200)
+  await measure(8)
+  const [again] = await insights(home)
+  const phone = await home.owner.listen(home.id)
+  await home.command('removePoint', { pointId })
+  assert.equal((await phone.next('insight:remove')).id, again.id)
+  assert.deepEqual(await insights(home), [])
+})
+
+test('a heavy device is found at a read, follows its name, and ends with the day', async () => {
+  const home = await server.setUpHome({ devices: 3 })
+  await download(home, 2, 0, 0)
+  assert.deepEqual(await insights(home), [])
+  await download(home, 900, 100, 50)
+  await home.owner.patch(`${home.path}/devices/${home.devices[0].id}`, {
+    name: 'Big TV'
+  })
+
+  const [heavy] = await insights(home)
+  assert.equal(heavy.subjectId, home.devices[0].id)
+  assert.match(heavy.text, /^Big TV has used over 40 %/)
+  await server.advance(DAY)
+  assert.deepEqual(await insights(home), [])
+})
+
+test('a watched home is told of a heavy device live, and not again once dismissed', async () => {
+  const home = await server.setUpHome({ devices: 3 })
+  const phone = await home.owner.listen(home.id)
+  await home.agent.next('watch')
+  await download(home, 900, 100, 50)
+  await dismiss(home, await phone.next('insight:new'))
+  await server.advance(DAY)
+  assert.deepEqual(await insights(home), [])
+  await download(home, 900, 100, 50)
+  assert.deepEqual(await insights(home), [])
+})

@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { DAY, HOUR } from '#protocol/limits.js'
+import { USAGE_ROWS } from '#protocol/link.js'
+import { hourStart } from '#protocol/time.js'
+import { macOf, report } from './support/devices.js'
+import { startTestServer } from './support/index.js'
+
+const MB = 1_000_000
+
+/** A home with two devices, on a server whose clock stands at `time`. */
+async function homeAt(t, time = '2027-01-06T12:20:00Z', timeZone = 'UTC') {
+  const now = Date.parse(time)
+  const server = await startTestServer(t, { now: () => now, limits: false })
+  const home = await server.setUpHome({ devices: 2, timeZone })
+  const total = ({ device = 0, back = 0, ...row }) => ({
+    mac: home.devices[device].mac,
+    epoch: 'boot-1',
+    hour: hourStart(now - back * HOUR, timeZone),
+    bytesUp: 0,
+    ...row
+  })
+  async function send(...rows) {
+    assert.deepEqual(
+      await home.agent.send('usage', { rows: rows.map(total) }),
+      { ok: true }
+    )
+  }
+  return {
+    server,
+    home,
+    send,
+    sendHourly: (hours) =>
+      send(
+        ...Array.from({ length: hours }, (_, back) => ({ back, bytesDown: MB }))
+      ),
+    read: (query = '') => home.owner.get(`${home.path}/usage?${query}`)
+  }
+}
+
+const megabytes = ({ samples }) =>
+  samples.map(({ bytesDown }) => bytesDown / MB)
+
+test('a replay, a lower resend and a repeat in one message change nothing', async (t) => {
+  const { send, read } = await homeAt(t)
+  await send({ bytesDown: 5, bytesUp: 1 })
+  await send({ bytesDown: 9, bytesUp: 2 }, { bytesDown: 7, bytesUp: 3 })
+  await send({ bytesDown: 9, bytesUp: 2 })
+  await send({ bytesDown: 5, bytesUp: 1 })
+  const { bytesDown, bytesUp } = await read()
+  assert.deepEqual([bytesDown, bytesUp], [9, 3])
+})
+
+test('U1: after 900 MB and a reboot, 2 MB add 2 MB', async (t) => {
+  const { send, read } = await homeAt(t)
+  await send({ bytesDown: 900 * MB })
+  await send({ bytesDown: 2 * MB, epoch: 'boot-2' })
+  assert.equal((await read()).bytesDown, 902 * MB)
+})
+
+test('U2: totals pass 2^32, and hold a week at 2.5 Gbps, exactly', async (t) => {
+  const { send, read } = await homeAt(t)
+  await send({ bytesDown: 2 ** 32 - 1 })
+  await send({ bytesDown: 2 ** 32 + 1 })
+  assert.equal((await read()).bytesDown, 2 ** 32 + 1)
+
+  const bytesDown = (2.5e9 / 8) * 3600 + 1
+  await send(...Array.from({ length: 144 }, (_, back) => ({ back, bytesDown })))
+  assert.equal((await read('range=7d')).bytesDown, 144 * bytesDown)
+})
+
+for (const [noon, hours] of [
+  ['2027-03-15T16:00:00Z', 23],
+  ['2027-11-08T17:00:00Z', 25]
+]) {
+  test(`U3: a daylight-saving day of ${hours} hours totals ${hours} MB`, async (t) => {
+    const { sendHourly, read } = await homeAt(t, noon, 'America/New_York')
+    await sendHourly(200)
+    assert.deepEqual(megabytes(await read('range=7d')), [
+      24,
+      24,
+      24,
+      24,
+      24,
+      hours,
+      13
+    ])
+  })
+
+  test(`U3: the 24 h chart has 24 bars on the day of ${hours} hours`, async (t) => {
+    const thatDay = new Date(Date.parse(noon) - DAY).toISOString()
+    const { sendHourly, read } = await homeAt(t, thatDay, 'America/New_York')
+    await sendHourly(48)
+    assert.deepEqual(megabytes(await read('range=24h')), Array(24).fill(1))
+  })
+}
+
+test("U4: hours and days are the home's, also after its zone changes", async (t) => {
+  const { home, sendHourly, read } = await homeAt(
+    t,
+    '2027-01-06T19:00:00Z',
+    'Asia/Kolkata'
+  )
+  await sendHourly(20)
+  const week = await read('range=7d')
+  assert.equal(week.samples.at(-1).periodStart, '2027-01-06T18:30:00.000Z')
+  assert.deepEqual(megabytes(week), [0, 0, 0, 0, 0, 19, 1])
+  assert.equal(
+    (await read()).samples.at(-2).periodStart,
+    '2027-01-06T17:30:00.000Z'
+  )
+
+  await home.command('setTimeZone', { timeZone: 'Europe/London' })
+  assert.deepEqual(megabytes(await read('range=7d')), [0, 0, 0, 0, 0, 1, 19])
+  assert.deepEqual(megabytes(await read()), [0, 0, 0, ...Array(20).fill(1), 0])
+})
+
+test('U5: late usage lands in its own hour, and none from 1970 or next year is kept', async (t) => {
+  const { server, send, read } = await homeAt(t)
+  await send(
+    { back: 5, bytesDown: MB },
+    { hour: 0, bytesDown: MB },
+    { back: -9000, bytesDown: MB }
+  )
+  assert.equal(megabytes(await read()).indexOf(1), 18)
+  assert.equal(
+    (await server.db.selectFrom('usageHours').selectAll().execute()).length,
+    1
+  )
+})
+
+test("a device's usage is its own, and the home's outlives a forgotten device", async (t) => {
+  const { home, send, read } = await homeAt(t)
+  const [light, heavy] = home.devices
+  await send(
+    { bytesDown: 10, bytesUp: 1 },
+    { device: 1, bytesDown: 70 },
+    { mac: macOf(1), bytesDown: 20 }
+  )
+
+  const own = await read(`deviceId=${light.id}`)
+  assert.deepEqual([own.bytesDown, own.bytesUp, own.top], [10, 1, []])
+  assert.deepEqual((await read('deviceId=&range=24h')).top, [
+    { deviceId: heavy.id, bytesDown: 70, bytesUp: 0 },
+    { deviceId: light.id, bytesDown: 10, bytesUp: 1 }
+  ])
+
+  await report(home, { mac: heavy.mac, online: false })
+  await home.owner.delete(`${home.path}/devices/${heavy.id}`)
+  const { bytesDown, top } = await read()
+  assert.deepEqual([bytesDown, top.length], [100, 1])
+  await assert.rejects(read(`deviceId=${heavy.id}`), {
+    code: 'device_not_found'
+  })
+  await assert.rejects(read('range=1y'), /A range is 24h or 7d/)
+})
+
+test('a full message is stored whole, and hours are kept for 90 days', async (t) => {
+  const { server, sendHourly } = await homeAt(t)
+  const hours = async () =>
+    (await server.db.selectFrom('usageHours').select('hour').execute()).length
+  await sendHourly(USAGE_ROWS)
+  assert.equal(await hours(), USAGE_ROWS)
+  await server.advance(89 * DAY)
+  assert.equal(await hours(), 24)
+})
