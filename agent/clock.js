@@ -1,17 +1,18 @@
 // The home's time. Routers have no battery clock, so this one is an anchor (a
 // time, and the uptime at which it held) that the best source at hand sets.
 import * as z from 'zod/mini'
+import { time as milliseconds } from '#protocol/state.js'
 
 /** A correction above this moves end times enough to matter. */
 const JUMP = 500
 
 export const clockCheckpoint = z.object({
   bootId: z.string(),
-  uptime: z.number(),
-  time: z.number(),
+  uptime: milliseconds,
+  time: milliseconds,
   source: z.enum(['server', 'system', 'guess']),
   /** While the time is a guess, the last time that was known. */
-  frozenAt: z.nullable(z.number())
+  frozenAt: z.nullable(milliseconds)
 })
 
 function firstAnchor({ bootId, uptime }, saved) {
@@ -48,7 +49,7 @@ export function createClock(system, saved) {
    * stuck in a queue never sets it back.
    */
   function hear(now, age = Infinity) {
-    if (!Number.isFinite(now)) return
+    if (!milliseconds.safeParse(now).success) return
     const { uptime } = system.clock()
     const own = anchor.source === 'server' ? timeAt(uptime) : now
     set(Math.min(Math.max(own, now), now + age), uptime, 'server')

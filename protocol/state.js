@@ -5,7 +5,10 @@ import * as z from 'zod/mini'
 import * as fields from './fields.js'
 import { LIMITS } from './limits.js'
 
-const time = z.number()
+/** Milliseconds up to the year 2200: far inside what dates and timeouts can hold. */
+export const time = z.number().check(z.gte(0), z.lte(Date.UTC(2200, 0)))
+
+const speed = z.number().check(z.gt(0), z.lte(LIMITS.lineMbps))
 const orNull = (schema) => z._default(z.nullable(schema), null)
 const byMac = (schema) => z._default(z.record(fields.mac, schema), () => ({}))
 const list = (schema, most) =>
@@ -36,8 +39,8 @@ export const homeState = z.object({
       mac: fields.mac,
       since: time,
       until: time,
-      downMbps: z.number(),
-      upMbps: z.number()
+      downMbps: speed,
+      upMbps: speed
     })
   ),
   groups: list(

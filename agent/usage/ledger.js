@@ -8,8 +8,10 @@
 // sent before the disk knows of it and of its hour.
 import { randomBytes } from 'node:crypto'
 import * as z from 'zod/mini'
+import { mac as macAddress } from '#protocol/fields.js'
 import { LIMITS, MINUTE } from '#protocol/limits.js'
 import { USAGE_ROWS } from '#protocol/link.js'
+import { time as milliseconds } from '#protocol/state.js'
 import { hourStart } from '#protocol/time.js'
 import { readOrNull } from '../store.js'
 import { deviceGrowth, heaviest } from './counts.js'
@@ -23,16 +25,16 @@ const SLICE = 15 * MINUTE
 /** 41 days of hours, or 10 days of slices. */
 export const MOST_PAGES = 1000
 
-const count = z.int().check(z.gte(0))
-const totals = z.array(z.tuple([z.string(), count, count]))
+const count = z.int().check(z.gte(0), z.lte(2 ** 52))
+const totals = z.array(z.tuple([macAddress, count, count]))
 const pageSchema = z.object({
   id: z.string().check(z.regex(/^[0-9a-f]{12}$/)),
   hour: z.nullable(count),
   bootId: z.string(),
   /** The uptime at its first and last reading, and the clock at its first. */
-  from: z.number(),
-  to: z.number(),
-  time: z.number()
+  from: milliseconds,
+  to: milliseconds,
+  time: milliseconds
 })
 const indexSchema = z.object({
   epoch: z.string(),
