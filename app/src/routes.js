@@ -1,4 +1,5 @@
 import lazyView from 'components/ui/lazyView'
+import { DeviceDetail } from 'views/DevicesTab'
 import NetworkHome from 'views/NetworkHome'
 import NetworkList from 'views/NetworkList'
 import SignIn from 'views/SignIn'
@@ -26,6 +27,21 @@ export const ROUTES = {
   },
 
   NetworkHome: { path: NETWORK, view: NetworkHome },
+  DeviceDetail: {
+    path: `${NETWORK}/devices/:deviceId`,
+    parent: 'NetworkHome',
+    view: DeviceDetail
+  },
+  Usage: {
+    path: `${NETWORK}/usage`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/Usage'))
+  },
+  Activity: {
+    path: `${NETWORK}/activity`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/Activity'))
+  },
 
   CheckHistory: {
     path: `${NETWORK}/checks`,
@@ -48,6 +64,12 @@ export const ROUTES = {
     path: `${NETWORK}/share`,
     parent: 'NetworkHome',
     view: lazyView(() => import('views/SharePassword'))
+  },
+
+  PointDetail: {
+    path: `${NETWORK}/points/:pointId`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/PointDetail'))
   },
 
   AcceptInvite: {

@@ -1,6 +1,7 @@
 // The two sides of a setup: the server's draft, and the point's own endpoint.
 import { SECOND } from '#protocol/limits.js'
 import { readUrl } from '#protocol/addresses.js'
+import { phoneTimeZone } from 'platform/timeZone'
 import { client } from './client'
 import * as networks from './networks'
 import * as points from './points'
@@ -12,8 +13,9 @@ export const drafts = {
       const { id, ...grant } = await points.create(networkId)
       return { ...grant, networkId, pointId: id }
     }
-    const { timeZone } = new Intl.DateTimeFormat().resolvedOptions()
-    const { id, agentToken } = await networks.create({ timeZone })
+    const { id, agentToken } = await networks.create({
+      timeZone: phoneTimeZone()
+    })
     return { agentToken, networkId: id, pointId: null }
   },
 

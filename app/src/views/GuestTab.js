@@ -1,10 +1,20 @@
-import { Text } from 'components/ui'
+import GuestPanel from 'components/Guest/GuestPanel'
+import GuestSwitch from 'components/Guest/GuestSwitch'
+import { Loaded } from 'components/ui'
 import Page from 'layouts/Page'
+import { useNetwork } from 'store/networks'
+import { useWifi } from 'store/wifi'
 
-export default function GuestTab() {
+export default function GuestTab({ networkId }) {
+  const { network } = useNetwork()
+  const query = useWifi(networkId)
   return (
     <Page>
-      <Text>Guest</Text>
+      {/* Passwords are never cached, but whether it is on is known offline too. */}
+      {!query.data && <GuestSwitch enabled={network.guest.enabled} disabled />}
+      <Loaded query={query}>
+        {(wifi) => <GuestPanel wifi={wifi} reload={query.reload} />}
+      </Loaded>
     </Page>
   )
 }

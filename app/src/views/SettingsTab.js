@@ -1,10 +1,115 @@
-import { Text } from 'components/ui'
+import { useNavigation } from '@react-navigation/native'
+import Bell from 'lucide-react-native/icons/bell'
+import CircleUser from 'lucide-react-native/icons/circle-user'
+import Globe from 'lucide-react-native/icons/globe'
+import History from 'lucide-react-native/icons/history'
+import Moon from 'lucide-react-native/icons/moon'
+import Plus from 'lucide-react-native/icons/plus'
+import Users from 'lucide-react-native/icons/users'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import DeleteNetworkButton from 'components/Settings/DeleteNetworkButton'
+import PointItem from 'components/Settings/PointItem'
+import TimeZoneDialog from 'components/Settings/TimeZoneDialog'
+import WifiForm from 'components/Settings/WifiForm'
+import { Card, Loaded, Row, Section, Skeleton } from 'components/ui'
 import Page from 'layouts/Page'
+import { useNetwork } from 'store/networks'
+import { useWifi } from 'store/wifi'
 
-export default function SettingsTab() {
+export default function SettingsTab({ networkId }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings' })
+  const navigation = useNavigation()
+  const { network, isOwner, canAct } = useNetwork()
+  const wifi = useWifi(networkId)
+  const [choosingZone, setChoosingZone] = useState(false)
+  const open = (name, params) => () =>
+    navigation.navigate(name, { networkId, ...params })
+
   return (
     <Page>
-      <Text>Settings</Text>
+      <Section title={t('wifi.title')}>
+        <Card>
+          {!wifi.data && wifi.error?.status === 0 ? (
+            <Row title={network.ssid} subtitle={t('wifi.hidden')} />
+          ) : (
+            <Loaded query={wifi} skeleton={<Skeleton rows={3} />}>
+              {(data) => <WifiForm wifi={data} reload={wifi.reload} />}
+            </Loaded>
+          )}
+        </Card>
+      </Section>
+
+      <Section title={t('points.title')}>
+        <Card list>
+          {network.points.map((point) => (
+            <PointItem
+              key={point.id}
+              point={point}
+              onPress={open('PointDetail', { pointId: point.id })}
+            />
+          ))}
+          {isOwner && (
+            <Row
+              icon={Plus}
+              tone="accent"
+              title={t('points.add')}
+              disabled={!canAct}
+              onPress={open('Setup')}
+            />
+          )}
+        </Card>
+      </Section>
+
+      <Section title={t('network')}>
+        <Card list>
+          {isOwner && (
+            <Row
+              icon={Users}
+              title={t('managers')}
+              onPress={open('Managers')}
+            />
+          )}
+          <Row icon={Moon} title={t('groups')} onPress={open('Groups')} />
+          <Row
+            icon={History}
+            title={t('activity')}
+            onPress={open('Activity')}
+          />
+          <Row
+            icon={Globe}
+            title={t('timeZone.title')}
+            subtitle={network.timeZone.replaceAll('_', ' ')}
+            {...(isOwner && {
+              disabled: !canAct,
+              onPress: () => setChoosingZone(true)
+            })}
+          />
+        </Card>
+      </Section>
+
+      <Section title={t('you')}>
+        <Card list>
+          <Row
+            icon={Bell}
+            title={t('notifications')}
+            onPress={() => navigation.navigate('Notifications')}
+          />
+          <Row
+            icon={CircleUser}
+            title={t('account')}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </Card>
+      </Section>
+
+      {isOwner && <DeleteNetworkButton />}
+      {choosingZone && (
+        <TimeZoneDialog
+          current={network.timeZone}
+          onClose={() => setChoosingZone(false)}
+        />
+      )}
     </Page>
   )
 }

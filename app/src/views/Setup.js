@@ -1,7 +1,70 @@
+import { usePreventRemove } from '@react-navigation/native'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import CodeStep from 'components/Setup/CodeStep'
+import DoneStep from 'components/Setup/DoneStep'
+import JoinStep from 'components/Setup/JoinStep'
+import RoomStep from 'components/Setup/RoomStep'
+import StepProgress from 'components/Setup/StepProgress'
+import WaitStep from 'components/Setup/WaitStep'
+import WifiStep from 'components/Setup/WifiStep'
+import { confirm } from 'components/ui'
 import Screen from 'layouts/Screen'
+import { canGoBack } from 'setup/machine'
+import useWizard, { isUnderWay } from 'setup/useWizard'
 
-export default function Setup() {
-  const { t } = useTranslation()
-  return <Screen title={t('networks.setUp')} />
+const STEPS = {
+  code: CodeStep,
+  join: JoinStep,
+  room: RoomStep,
+  wifi: WifiStep,
+  wait: WaitStep,
+  done: DoneStep
+}
+
+/** The wizard. With a `networkId` it adds a point to that network. */
+export default function Setup({ navigation, route }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'setup' })
+  const [state, send] = useWizard(route.params?.networkId)
+  const { step, networkId, madeNetwork } = state
+
+  useEffect(() => {
+    if (step !== 'closed') return
+    if (madeNetwork) navigation.replace('NetworkHome', { networkId })
+    else navigation.goBack()
+  }, [navigation, step, networkId, madeNetwork])
+
+  async function askToStop() {
+    const stop =
+      !isUnderWay(state) ||
+      (await confirm({
+        title: t('stop.title'),
+        message: t('stop.message'),
+        confirmLabel: t('stop.confirm'),
+        cancelLabel: t('stop.cancel'),
+        destructive: true
+      }))
+    if (stop) send({ type: 'cancel' })
+  }
+  const back = () => (canGoBack(state) ? send({ type: 'back' }) : askToStop())
+
+  usePreventRemove(isUnderWay(state), ({ data: { action } }) =>
+    action.forced ? navigation.dispatch(action) : back()
+  )
+
+  const Step = STEPS[step]
+  return (
+    <Screen
+      title={t(route.params?.networkId ? 'titleFurther' : 'title')}
+      outage={false}
+      onBack={step === 'done' ? null : back}
+    >
+      {Step && (
+        <>
+          <StepProgress state={state} />
+          <Step state={state} send={send} />
+        </>
+      )}
+    </Screen>
+  )
 }

@@ -1,0 +1,124 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Form, SubmitButton } from 'components/Form'
+import { wifiSchema } from 'components/Settings/wifiSchema'
+import WifiSharePanel from 'components/Share/WifiSharePanel'
+import { Banner, Button, Card, Text } from 'components/ui'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+import GuestFields from './GuestFields'
+import GuestSwitch from './GuestSwitch'
+import { suggestName, suggestPassword } from './suggestions'
+
+// Failures that a retry would not mend, so their reason stays on the tab.
+const STAYING = ['radio_failed', 'guest_unsupported']
+
+/** Each online point on which the guest network has failed since it was confirmed. */
+const breakdowns = (points) =>
+  points.flatMap(({ room, online, problems }) =>
+    problems
+      .filter(({ code }) => online && code === 'guest_failed')
+      .map(({ message }) => `${room}: ${message}`)
+  )
+
+export default function GuestPanel({
+  wifi: { ssid: mainName, guest },
+  reload
+}) {
+  const { t } = useTranslation()
+  const { network, isOwner, canAct } = useNetwork()
+  const { send } = useCommands()
+  const [firstPassword] = useState(suggestPassword)
+  const [editing, setEditing] = useState(false)
+  const [asked, setAsked] = useState(undefined)
+  const [refusal, setRefusal] = useState(null)
+  const { enabled } = guest
+  const broken = enabled ? breakdowns(network.points) : []
+  const locked = !isOwner || !canAct || asked !== undefined
+
+  async function change(payload) {
+    setAsked(payload.enabled)
+    setRefusal(null)
+    const { ok, error } = await send('setGuest', payload, { quiet: STAYING })
+    await reload()
+    setAsked(undefined)
+    if (ok) setEditing(false)
+    else if (STAYING.includes(error.code)) setRefusal(error.message)
+  }
+
+  return (
+    <Form
+      schema={wifiSchema(mainName)}
+      enableReinitialize
+      initialValues={{
+        ssid: guest.ssid || suggestName(mainName),
+        password: guest.password || firstPassword
+      }}
+      onSubmit={(values) => change({ enabled: true, ...values })}
+    >
+      {({ submitForm, resetForm, dirty }) => (
+        <>
+          <GuestSwitch
+            enabled={enabled}
+            asked={asked}
+            broken={broken.length > 0}
+            disabled={locked}
+            onChange={(on) =>
+              on ? submitForm() : change({ enabled: false, ssid: guest.ssid })
+            }
+          />
+          {[refusal, ...broken].filter(Boolean).map((message) => (
+            <Banner
+              key={message}
+              tone="danger"
+              title={t('guest.failed')}
+              message={message}
+            />
+          ))}
+
+          {isOwner && (editing || !enabled) && (
+            <Card>
+              <GuestFields
+                readOnly={locked}
+                hint={enabled ? t('guest.changeHint') : undefined}
+              />
+              {enabled && (
+                <>
+                  <SubmitButton
+                    label={t('common.save')}
+                    disabled={locked || !dirty}
+                  />
+                  <Button
+                    variant="outline"
+                    label={t('common.cancel')}
+                    onPress={() => {
+                      resetForm()
+                      setEditing(false)
+                    }}
+                  />
+                </>
+              )}
+            </Card>
+          )}
+          {!enabled && (
+            <Text variant="small" tone="muted">
+              {t('guest.intro')} {!isOwner && t('guest.ownerOnly')}
+            </Text>
+          )}
+
+          {enabled && !editing && broken.length === 0 && (
+            <WifiSharePanel ssid={guest.ssid} password={guest.password} />
+          )}
+          {enabled && !editing && isOwner && (
+            <Button
+              variant="link"
+              label={t('guest.change')}
+              disabled={locked}
+              onPress={() => setEditing(true)}
+            />
+          )}
+        </>
+      )}
+    </Form>
+  )
+}

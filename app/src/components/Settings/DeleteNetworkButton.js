@@ -1,0 +1,66 @@
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import * as api from 'api'
+import { Button, confirm, showError } from 'components/ui'
+import { forgetNetwork } from 'store/access'
+import { useNetwork } from 'store/networks'
+
+const roomsOf = (points) => ({
+  rooms: points.map(({ room }) => room).join(', ')
+})
+
+export default function DeleteNetworkButton() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { network, outage } = useNetwork()
+  const [busy, setBusy] = useState(false)
+
+  async function remove() {
+    setBusy(true)
+    try {
+      const { offlinePoints } = await api.networks.remove(network.id)
+      dispatch(forgetNetwork(network.id))
+      if (offlinePoints.length === 0) return
+      await confirm({
+        title: t('settings.remove.byHandTitle'),
+        message: t('settings.remove.byHand', roomsOf(offlinePoints)),
+        confirmLabel: t('common.ok'),
+        cancelLabel: null
+      })
+    } catch (error) {
+      setBusy(false)
+      showError(error, remove)
+    }
+  }
+
+  async function ask() {
+    const offline = network.points.filter(({ online }) => !online)
+    const parts = [
+      t('settings.remove.message'),
+      offline.length > 0 && t('settings.remove.offline', roomsOf(offline))
+    ]
+    const agreed = await confirm({
+      title: t('settings.remove.title', { name: network.name }),
+      message: parts.filter(Boolean).join('\n\n'),
+      confirmLabel: t('settings.remove.confirm'),
+      destructive: true
+    })
+    if (agreed) await remove()
+  }
+
+  // A network whose router has died must still be deletable.
+  const serverAway = outage !== null && outage !== 'network_offline'
+  return (
+    <Button
+      variant="outline"
+      tone="danger"
+      icon={Trash2}
+      label={t('settings.remove.label')}
+      busy={busy}
+      disabled={serverAway}
+      onPress={ask}
+    />
+  )
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Form, SubmitButton } from 'components/Form'
+import { Banner, confirm, showBanner } from 'components/ui'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+import WifiFields from './WifiFields'
+import { wifiSchema } from './wifiSchema'
+
+export default function WifiForm({ wifi: { ssid, password, guest }, reload }) {
+  const { t } = useTranslation()
+  const { isOwner, canAct } = useNetwork()
+  const { send } = useCommands()
+  const [sent, setSent] = useState(null)
+  const differs = (wifi) => wifi.ssid !== ssid || wifi.password !== password
+
+  async function save(wifi) {
+    const agreed = await confirm({
+      title: t('settings.wifi.confirmTitle'),
+      message: t('settings.wifi.confirm', wifi),
+      confirmLabel: t('settings.wifi.confirmLabel')
+    })
+    if (!agreed) return
+    setSent(wifi)
+    // The change may cut this phone off, so the outcome is read on its return.
+    const { ok, error } = await send('setWifi', wifi, { outlast: true })
+    if (error?.code !== 'unreachable') setSent(null)
+    if (!ok) return
+    showBanner({
+      id: 'wifi',
+      tone: 'success',
+      message: t('settings.wifi.changed', wifi),
+      brief: true
+    })
+    await reload()
+  }
+
+  // With a lost answer, the way back stays on screen until the change is seen.
+  const waiting = sent && differs(sent)
+  return (
+    <Form
+      schema={wifiSchema(guest.ssid)}
+      initialValues={{ ssid, password }}
+      enableReinitialize
+      guard
+      onSubmit={(wifi) => differs(wifi) && save(wifi)}
+    >
+      {({ dirty }) => (
+        <>
+          <WifiFields
+            readOnly={!isOwner || !canAct}
+            passwordHint={isOwner ? undefined : t('settings.wifi.ownerOnly')}
+          />
+          {waiting && (
+            <Banner
+              title={t('settings.wifi.waiting')}
+              message={t('settings.wifi.rejoin', sent)}
+            />
+          )}
+          {isOwner && (
+            <SubmitButton
+              label={t('common.save')}
+              disabled={!dirty || !canAct}
+            />
+          )}
+        </>
+      )}
+    </Form>
+  )
+}

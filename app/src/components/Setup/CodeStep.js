@@ -1,0 +1,62 @@
+import QrCode from 'lucide-react-native/icons/qr-code'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import * as z from 'zod/mini'
+import { groupCode } from '#protocol/codes.js'
+import { setupCode } from '#protocol/fields.js'
+import { Field, Form } from 'components/Form'
+import ScanBox from 'components/Share/ScanBox'
+import { Banner } from 'components/ui'
+import useOpenedLink from 'navigation/useOpenedLink'
+import { readLabel } from 'setup/label'
+import StepActions from './StepActions'
+import StepHeading from './StepHeading'
+
+// A pasted link stands for its code.
+const typed = z.transform((text) => readLabel(text)?.setupCode ?? text)
+const schema = z.object({ setupCode: z.pipe(typed, setupCode) })
+
+export default function CodeStep({ state, send }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'setup.code' })
+  const opened = useOpenedLink('setup')
+  const [misread, setMisread] = useState(false)
+  const known = state.label?.setupCode ?? opened?.value
+
+  function takeScan(text) {
+    const label = readLabel(text)
+    setMisread(!label)
+    if (label) send({ type: 'code', label })
+  }
+
+  return (
+    <>
+      <StepHeading
+        icon={QrCode}
+        title={t('title')}
+        intro={t(state.networkId ? 'introFurther' : 'intro')}
+      />
+      <ScanBox onScan={takeScan} disabled={state.task !== null} />
+      {misread && <Banner tone="warning" message={t('notALabel')} />}
+      <Form
+        schema={schema}
+        enableReinitialize
+        initialValues={{ setupCode: known ? groupCode(known) : '' }}
+        onSubmit={(label) => send({ type: 'code', label })}
+      >
+        {({ submitForm }) => (
+          <>
+            <Field
+              name="setupCode"
+              label={t('label')}
+              hint={t('hint')}
+              placeholder="XXXX-XXXX-XXXX"
+              autoCapitalize="characters"
+              autoComplete="off"
+            />
+            <StepActions state={state} send={send} onPress={submitForm} />
+          </>
+        )}
+      </Form>
+    </>
+  )
+}

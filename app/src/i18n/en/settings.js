@@ -1,0 +1,66 @@
+export default {
+  wifi: {
+    title: 'Wi-Fi',
+    ownerOnly: 'Only the owner can change these.',
+    hidden: 'The password shows when the server can be reached.',
+    confirmTitle: 'Every device will need to rejoin',
+    confirm:
+      'This phone too, if it is on this Wi-Fi. Join with these in Settings, then come back here.\n\nName: {{ssid}}\nPassword: {{password}}',
+    confirmLabel: 'Change Wi-Fi',
+    waiting: 'Waiting for the router',
+    rejoin:
+      'If this phone lost its Wi-Fi, join “{{ssid}}” with the password {{password}}',
+    changed: 'Wi-Fi changed. Devices now join “{{ssid}}” with the new settings.'
+  },
+  points: {
+    title: 'Points',
+    add: 'Add a point',
+    roles: { primary: 'Primary', mesh: 'Mesh' },
+    summary: '{{state}} · {{role}} · Firmware {{firmware}}',
+    outdated: 'Old Wi-Fi settings',
+    outdatedWhy: 'This point takes the new settings as soon as it reconnects.',
+    attention: 'Needs attention',
+    gone: 'This point is no longer in the network',
+    room: 'Room',
+    rename: 'Rename',
+    status: 'Status',
+    lastSeen: 'Last seen',
+    role: 'Role',
+    link: 'Link',
+    links: { wired: 'Cable', wireless: 'Wireless' },
+    firmware: 'Firmware',
+    serial: 'Serial',
+    remove: 'Remove point',
+    removeConfirm: 'Remove',
+    removeTitle: 'Remove {{room}}?',
+    removeOnline:
+      'The point is reset to factory settings. Its devices move to another point.',
+    removeOffline:
+      'The point is offline. It resets itself if it reconnects. Otherwise, run “homewifi-agent reset” on it.',
+    primaryStays: 'The primary point leaves only when the network is deleted.'
+  },
+  network: 'Network',
+  you: 'You',
+  managers: 'Managers',
+  activity: 'Activity',
+  groups: 'Groups and bedtime',
+  notifications: 'Notifications',
+  account: 'Account',
+  timeZone: {
+    title: 'Time zone',
+    name: 'Region and city',
+    why: 'Bedtimes and daily usage follow this time zone.',
+    usePhone: 'Use {{timeZone}}'
+  },
+  remove: {
+    label: 'Delete network',
+    title: 'Delete {{name}}?',
+    message:
+      'The Wi-Fi stops, every point is reset to factory settings, and all devices, usage and history are deleted. This cannot be undone.',
+    confirm: 'Delete',
+    offline: 'Offline, and so in need of a reset by hand: {{rooms}}.',
+    byHandTitle: 'Reset by hand',
+    byHand:
+      'The reset did not reach: {{rooms}}. Run “homewifi-agent reset” there.'
+  }
+}

@@ -1,0 +1,2 @@
+export const phoneTimeZone = () =>
+  new Intl.DateTimeFormat().resolvedOptions().timeZone

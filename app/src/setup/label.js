@@ -1,0 +1,21 @@
+// What a point's label and its setup address may look like, typed or scanned.
+import { readUrl } from '#protocol/addresses.js'
+import * as fields from '#protocol/fields.js'
+import { readLink } from '#protocol/links.js'
+
+/** `{setupCode, server}` from a label's QR code or its bare code, or null. */
+export function readLabel(text) {
+  const link = readLink(text)
+  if (link?.kind === 'setup')
+    return { setupCode: link.value, server: link.server }
+  const { success, data } = fields.setupCode.safeParse(text)
+  return success ? { setupCode: data, server: null } : null
+}
+
+const LOOPBACK = /^https?:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?$/
+
+/** A link may point the setup request, which holds the Wi-Fi password, only at this machine. */
+export function loopbackUrl(text) {
+  const address = text && readUrl(text)
+  return address && LOOPBACK.test(address.origin) ? address.url : null
+}

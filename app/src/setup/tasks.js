@@ -1,0 +1,124 @@
+// The work behind each of the wizard's tasks. Each resolves to its next event.
+import { SECOND, TIMES } from '#protocol/limits.js'
+import { setupNetwork } from '#protocol/setup.js'
+
+const RETRY_MS = 500
+
+const PATIENCE = {
+  /** Long enough to answer the permission prompt, and for DHCP to finish. */
+  point: 12 * SECOND,
+  /** For the phone to find the internet again after it leaves the setup network. */
+  server: 8 * SECOND,
+  setup: TIMES.setup
+}
+
+const failure = (code, cause) =>
+  Object.assign(new Error(code, { cause }), { code })
+
+/** For a request that got no answer, which is worth repeating. A refusal is not. */
+function falseIfUnanswered(error) {
+  if (error.status) throw error
+  return false
+}
+
+/** Repeats `attempt` until it gives true, or gives false at the deadline. */
+async function persist(attempt, deadline, signal) {
+  while (!signal.aborted) {
+    if (await attempt()) return true
+    if (Date.now() >= deadline) break
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
+  }
+  return false
+}
+
+const within = (period) => Date.now() + period
+
+/**
+ * @param drafts the server's side: `create`, `remove` and `isOnline`
+ * @param pointAt gives the endpoint at a setup address: `probe` and `configure`
+ * @param phone `platform/setupNetwork`
+ */
+export function createTasks({ drafts, pointAt, phone }) {
+  // A failed join is not the end, since the user may have joined by hand.
+  const tryToJoin = ({ setupCode }) =>
+    phone.join(setupNetwork(setupCode)).then(
+      () => phone.joinsByItself,
+      (error) => {
+        console.warn('The setup network was not joined.', error)
+        return false
+      }
+    )
+
+  const leave = ({ setupCode }) =>
+    phone
+      .leave(setupNetwork(setupCode))
+      .catch((error) => console.warn('The setup network was not left.', error))
+
+  const isOnline = (draft) =>
+    drafts.isOnline(draft).catch((error) => {
+      if (error.status === 404) throw failure('draft_expired', error)
+      return error.status >= 429 ? false : falseIfUnanswered(error)
+    })
+
+  /** Sends the settings, which is safe to repeat, and always leaves the network. */
+  async function deliver({ label, draft, room, wifi, setupUrl }, signal) {
+    const point = pointAt(setupUrl)
+    const { pointId, ...fromServer } = draft
+    const request = { ...wifi, ...fromServer, setupCode: label.setupCode, room }
+    try {
+      await tryToJoin(label)
+      return await persist(
+        () => point.configure(request, signal).catch(falseIfUnanswered),
+        within(PATIENCE.point),
+        signal
+      )
+    } finally {
+      await leave(label)
+    }
+  }
+
+  return {
+    /** The token is fetched first, while the phone still has the internet. */
+    async prepare({ networkId }) {
+      return { type: 'prepared', draft: await drafts.create(networkId) }
+    },
+
+    async connect({ label, setupUrl }, signal) {
+      const point = pointAt(setupUrl)
+      const joined = await tryToJoin(label)
+      const probe = () => point.probe(signal).catch(falseIfUnanswered)
+      try {
+        if (await persist(probe, within(PATIENCE.point), signal))
+          return { type: 'joined' }
+        const denied = joined && phone.localNetworkGate
+        throw failure(denied ? 'local_network_denied' : 'point_unreachable')
+      } catch (error) {
+        await leave(label)
+        throw error
+      }
+    },
+
+    async apply(state, signal, send) {
+      const deadline = within(PATIENCE.setup)
+      const waitUntil = (time) =>
+        persist(() => isOnline(state.draft), time, signal)
+      if (state.sent && (await waitUntil(0))) return { type: 'online' }
+
+      const accepted = await deliver(state, signal)
+      if (accepted) send({ type: 'accepted' })
+      // The point may have taken a request whose reply was lost.
+      if (await waitUntil(accepted ? deadline : within(PATIENCE.server)))
+        return { type: 'online' }
+      throw failure(accepted ? 'setup_timeout' : 'point_unreachable')
+    },
+
+    async cancel({ label, draft }, signal) {
+      await leave(label)
+      const remove = () =>
+        drafts.remove(draft).then(() => true, falseIfUnanswered)
+      if (draft && !(await persist(remove, within(PATIENCE.server), signal)))
+        throw failure('draft_kept')
+      return { type: 'cancelled' }
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import { initialState, transition } from './machine'
+
+/** Runs the machine: a small store whose `task` is kept running, one at a time. */
+export function createWizard({ networkId, tasks }) {
+  let state = initialState({ networkId })
+  let controller = null
+  let queue = Promise.resolve()
+  const listeners = new Set()
+
+  async function run(task, signal) {
+    if (signal.aborted) return
+    try {
+      send(await tasks[task](state, signal, send))
+    } catch (error) {
+      const { code, message } = error
+      if (!signal.aborted) send({ type: 'failed', code, message })
+    }
+  }
+
+  function send(event) {
+    const before = state
+    state = transition(state, event)
+    if (state.task !== before.task) {
+      controller?.abort()
+      controller = new AbortController()
+      const { task } = state
+      const { signal } = controller
+      // Cancel waits for the task that it interrupts, so that nothing is made
+      // or joined behind its back.
+      if (task) queue = queue.then(() => run(task, signal))
+    }
+    if (state !== before) listeners.forEach((listener) => listener())
+  }
+
+  return {
+    send,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    }
+  }
+}

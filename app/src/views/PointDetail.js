@@ -1,0 +1,144 @@
+import Router from 'lucide-react-native/icons/router'
+import { useTranslation } from 'react-i18next'
+import * as z from 'zod/mini'
+import { name } from '#protocol/fields.js'
+import * as api from 'api'
+import { Field, Form, SubmitButton } from 'components/Form'
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Loaded,
+  Row,
+  Text,
+  confirm
+} from 'components/ui'
+import { formatDateTime } from 'format/time'
+import Screen from 'layouts/Screen'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+
+const schema = z.object({ room: name })
+
+function RoomForm({ point }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.points' })
+  const { networkId, canAct, reload } = useNetwork()
+  async function rename(values, formik) {
+    await api.points.update(networkId, point.id, values)
+    await reload()
+    formik.resetForm({ values })
+  }
+  return (
+    <Form
+      schema={schema}
+      initialValues={{ room: point.room }}
+      enableReinitialize
+      guard
+      onSubmit={rename}
+    >
+      {({ dirty }) => (
+        <>
+          <Field name="room" label={t('room')} autoCapitalize="sentences" />
+          <SubmitButton label={t('rename')} disabled={!dirty || !canAct} />
+        </>
+      )}
+    </Form>
+  )
+}
+
+function Facts({ point }) {
+  const { t } = useTranslation()
+  const { online, lastSeenAt, role, backhaul, firmware, serial } = point
+  const facts = {
+    status: t(online ? 'common.online' : 'common.offline'),
+    lastSeen: !online && lastSeenAt && formatDateTime(lastSeenAt),
+    role: t(`settings.points.roles.${role}`),
+    link: backhaul && t(`settings.points.links.${backhaul}`),
+    firmware,
+    serial
+  }
+  return (
+    <Card list>
+      {Object.entries(facts).map(
+        ([key, value]) =>
+          value && (
+            <Row key={key} title={t(`settings.points.${key}`)} value={value} />
+          )
+      )}
+    </Card>
+  )
+}
+
+function RemoveButton({ point: { id, room, online, role }, onRemoved }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.points' })
+  const { canAct } = useNetwork()
+  const { send, pending } = useCommands()
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('removeTitle', { room }),
+      message: t(online ? 'removeOnline' : 'removeOffline'),
+      confirmLabel: t('removeConfirm'),
+      destructive: true
+    })
+    if (agreed && (await send('removePoint', { pointId: id })).ok) onRemoved()
+  }
+
+  return role === 'primary' ? (
+    <Text variant="small" tone="muted" center>
+      {t('primaryStays')}
+    </Text>
+  ) : (
+    <Button
+      variant="outline"
+      tone="danger"
+      label={t('remove')}
+      busy={pending.some(({ payload }) => payload.pointId === id)}
+      disabled={!canAct}
+      onPress={remove}
+    />
+  )
+}
+
+export default function PointDetail({ navigation, route }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings.points' })
+  const query = useNetwork()
+  const point = query.network?.points.find(
+    ({ id }) => id === route.params.pointId
+  )
+  const close = () => navigation.isFocused() && navigation.goBack()
+  return (
+    <Screen title={point?.room ?? t('title')}>
+      <Loaded query={query}>
+        {() =>
+          point ? (
+            <>
+              {point.outdated && (
+                <Banner
+                  tone="warning"
+                  title={t('outdated')}
+                  message={t('outdatedWhy')}
+                />
+              )}
+              {point.problems.map(({ message }) => (
+                <Banner key={message} tone="warning" message={message} />
+              ))}
+              <Facts point={point} />
+              {query.isOwner && (
+                <>
+                  <Card>
+                    <RoomForm point={point} />
+                  </Card>
+                  <RemoveButton point={point} onRemoved={close} />
+                </>
+              )}
+            </>
+          ) : (
+            <EmptyState icon={Router} title={t('gone')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}
