@@ -1,3 +1,6 @@
+// gluestack wraps every core component as it loads, this deprecated one too.
+jest.mock('@gluestack-ui/themed/build/components/SafeAreaView', () => ({}))
+
 // Stand-ins for the native modules, which only a phone has.
 jest.mock(
   'react-native-safe-area-context',

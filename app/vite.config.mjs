@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs'
 import path from 'node:path'
 import react from '@vitejs/plugin-react'
-import { defineConfig, transformWithOxc } from 'vite'
+import { defineConfig } from 'vite'
+import { jsxInJs, offlineWorker, precompress } from './web/plugins.mjs'
 
 const here = (name) => path.join(import.meta.dirname, name)
 const roots = readdirSync(here('src')).map((name) => path.parse(name).name)
@@ -10,20 +11,9 @@ const kinds = ['.mjs', '.js', '.jsx', '.ts', '.tsx']
 const extensions = [...kinds.map((kind) => `.web${kind}`), ...kinds, '.json']
 const moduleTypes = { '.js': 'jsx' }
 
-// React Native code keeps JSX in .js files.
-const jsxInJs = {
-  name: 'jsx-in-js',
-  enforce: 'pre',
-  transform: {
-    filter: { id: { include: /\.js$/, exclude: /node_modules/ } },
-    handler: (code, id) =>
-      transformWithOxc(code, id, { lang: 'jsx', jsx: { runtime: 'automatic' } })
-  }
-}
-
 export default defineConfig(({ mode }) => ({
   base: '/app/',
-  plugins: [jsxInJs, react()],
+  plugins: [jsxInJs, react(), offlineWorker, precompress],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production')

@@ -7,6 +7,7 @@ import Notices from 'components/Notices/Notices'
 import OverlayHost from 'layouts/OverlayHost'
 import Navigator from 'navigation/Navigator'
 import GestureRoot from 'platform/GestureRoot'
+import { keepAppOffline } from 'platform/launch'
 import { createStore } from 'store'
 import { selectSession } from 'store/session'
 import { startSync } from 'store/sync'
@@ -14,6 +15,7 @@ import { ThemeProvider, useColors, useMode } from 'theme'
 
 function Shell({ start }) {
   const { restored, server, userId } = useSelector(selectSession)
+  useEffect(() => (userId ? keepAppOffline() : undefined), [userId])
   return (
     <GestureRoot style={{ flex: 1, backgroundColor: useColors().page }}>
       <StatusBar

@@ -96,3 +96,8 @@ export const client = {
 /** A template tag that keeps each value inside its own path segment. */
 export const path = (parts, ...values) =>
   String.raw({ raw: parts }, ...values.map(encodeURIComponent))
+
+/** For a call that is repeated anyway. One with no answer shows as the offline banner. */
+export function noteFailure(error) {
+  if (![0, 401].includes(error.status)) console.warn(error)
+}

@@ -14,3 +14,7 @@ export function onLink(listener) {
   )
   return () => subscription.remove()
 }
+
+// A phone app has all its code with it, so these two have nothing to do.
+export const restartApp = () => {}
+export const keepAppOffline = () => {}

@@ -17,3 +17,18 @@ export function onLink(listener) {
   addEventListener('hashchange', take)
   return () => removeEventListener('hashchange', take)
 }
+
+/** Fetches the app anew, as after a part of it failed to load. */
+export const restartApp = () => location.reload()
+
+// Late enough to leave the line to the first screen.
+const KEEP_AFTER = 5000
+
+/** Lets the app start with no connection. Browsers allow that on HTTPS and loopback. */
+export function keepAppOffline() {
+  if (__DEV__) return
+  const register = () =>
+    navigator.serviceWorker?.register('/app/worker.js').catch(console.warn)
+  const timer = setTimeout(register, KEEP_AFTER)
+  return () => clearTimeout(timer)
+}

@@ -1,6 +1,7 @@
 import { isFinished } from '#protocol/commands.js'
 import { SECOND } from '#protocol/limits.js'
 import * as api from 'api'
+import { noteFailure } from 'api/client'
 import * as live from 'api/live'
 
 const POLL = 3 * SECOND
@@ -32,7 +33,7 @@ export function followCommand(
     known &&
     api.commands
       .get(networkId, known.id)
-      .then((row) => see(row, false), console.info)
+      .then((row) => see(row, false), noteFailure)
 
   const timer = setInterval(look, POLL)
   const unwatch = live.watch(networkId)

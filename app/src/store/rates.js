@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { sessionChanged } from './session'
 
-export const TRACE_SECONDS = 60
+const TRACE_SECONDS = 60
 
 // Apart from the device rows, so that a tick redraws figures and nothing else.
 const slice = createSlice({
@@ -9,13 +9,13 @@ const slice = createSlice({
   initialState: {},
   reducers: {
     ratesArrived(state, { payload: { networkId, rxBps, txBps, devices } }) {
-      const trace = [...(state[networkId]?.trace ?? []), { rxBps, txBps }]
-      state[networkId] = Object.freeze({
-        rxBps,
-        txBps,
-        trace: trace.slice(-TRACE_SECONDS),
-        byDevice: Object.fromEntries(devices.map((rate) => [rate.id, rate]))
-      })
+      const byDevice = Object.fromEntries(
+        devices.map((rate) => [rate.id, rate])
+      )
+      // Frozen here, or immer would walk every device's rate.
+      const tick = Object.freeze({ rxBps, txBps, byDevice })
+      state[networkId] ??= []
+      if (state[networkId].push(tick) > TRACE_SECONDS) state[networkId].shift()
     },
     /** The ticks stopped. An old figure must not pass for a live one. */
     ratesLapsed: (state, { payload: networkId }) => void delete state[networkId]
@@ -26,11 +26,12 @@ const slice = createSlice({
 export default slice.reducer
 export const { ratesArrived, ratesLapsed } = slice.actions
 
-/** `{rxBps, txBps, trace, byDevice}`, or undefined while there are no live rates. */
-export const selectRates = (state, networkId) => state.rates[networkId]
+const NO_TICKS = []
 
-/** One device's `rxBps` or `txBps`, or undefined while there are no live rates. */
-export function selectRate(state, { networkId, id }, direction) {
-  const rates = state.rates[networkId]
-  return rates && (rates.byDevice[id]?.[direction] ?? 0)
-}
+/** The last minute's ticks, oldest first, each `{rxBps, txBps, byDevice}`. */
+export const selectTrace = (state, networkId) =>
+  state.rates[networkId] ?? NO_TICKS
+
+/** The newest tick, or undefined while there are no live rates. */
+export const selectRates = (state, networkId) =>
+  selectTrace(state, networkId).at(-1)

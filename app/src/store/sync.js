@@ -3,7 +3,7 @@ import { AppState } from 'react-native'
 import { SECOND } from '#protocol/limits.js'
 import { readLink } from '#protocol/links.js'
 import * as api from 'api'
-import { configureClient } from 'api/client'
+import { configureClient, noteFailure } from 'api/client'
 import * as live from 'api/live'
 import { clearOverlays } from 'components/ui/overlays'
 import { onConnectivity } from 'platform/connectivity'
@@ -37,7 +37,7 @@ function followEvents({ dispatch }) {
   const handlers = {
     'live:synced': () => dispatch(resynced()),
     // The answer tells a server that is down from one that has signed us out.
-    'live:down': () => api.account.get().catch(console.info),
+    'live:down': () => api.account.get().catch(noteFailure),
     'live:refused': forget,
     'network:remove': forget,
     'rates:update'(rates) {

@@ -12,7 +12,7 @@ import Screen from 'layouts/Screen'
 import { useNetwork } from 'store/networks'
 import DevicesTab from './DevicesTab'
 
-export const TABS = {
+const TABS = {
   devices: DevicesTab,
   guest: lazyView(() => import('./GuestTab')),
   check: lazyView(() => import('./CheckTab')),

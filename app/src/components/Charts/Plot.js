@@ -1,7 +1,8 @@
-import { BarChart, LineChart } from 'react-native-chart-kit/v2'
+import { LineChart } from 'react-native-chart-kit/v2'
 import { FONT, useColors } from 'theme'
+import PickableBars from './PickableBars'
 
-const KINDS = { bar: BarChart, line: LineChart }
+const KINDS = { bar: PickableBars, line: LineChart }
 
 export default function Plot({ kind, series, ...props }) {
   const colors = useColors()

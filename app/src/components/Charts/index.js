@@ -11,7 +11,8 @@ const Plot = lazyView(
 /**
  * A chart-kit chart in the theme, as wide as its parent. `kind` is `bar` or
  * `line`, each of `series` is `{yKey, label, tone}`, `label` describes it for
- * screen readers, and other props go to chart-kit.
+ * screen readers, and other props go to chart-kit. Bars also take
+ * `onPick(index)` and `picked`.
  */
 export default function Chart({ height = 180, label, ...props }) {
   const [width, setWidth] = useState(0)

@@ -19,6 +19,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card
   },
+  snug: { paddingHorizontal: 6, gap: 3 },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary }
 }))
 
@@ -32,6 +33,7 @@ export default function Chips({
   value,
   onChange,
   disabled,
+  snug,
   style
 }) {
   const styles = useStyles()
@@ -62,7 +64,13 @@ export default function Chips({
             }
             style={styles.target}
           >
-            <View style={[styles.chip, chosen && styles.chosen]}>
+            <View
+              style={[
+                styles.chip,
+                snug && styles.snug,
+                chosen && styles.chosen
+              ]}
+            >
               {option.icon && <Icon as={option.icon} tone={tone} size={16} />}
               <Text variant="label" tone={tone}>
                 {option.label}

@@ -2,8 +2,9 @@ import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet'
-import { GUTTER, WIDTHS, makeStyles } from 'theme'
+import { GUTTER, WIDTHS, makeStyles, useColors } from 'theme'
 import Button from './Button'
+import Card from './Card'
 import Row from './Row'
 import Text from './Text'
 
@@ -14,6 +15,7 @@ const useStyles = makeStyles((colors) => ({
     alignSelf: 'center'
   },
   grip: { backgroundColor: colors.outline, width: 36, height: 4, marginTop: 8 },
+  options: { marginHorizontal: GUTTER, backgroundColor: colors.field },
   part: { padding: GUTTER, gap: 4 }
 }))
 
@@ -29,7 +31,8 @@ export default function ChoiceSheet({ title, message, options, answer }) {
       gestureEnabled
       containerStyle={styles.sheet}
       indicatorStyle={styles.grip}
-      defaultOverlayOpacity={0.5}
+      overlayColor={useColors().scrim}
+      defaultOverlayOpacity={1}
       backdropProps={{ role: 'button', 'aria-label': t('common.close') }}
       onClose={() => answer()}
     >
@@ -44,16 +47,22 @@ export default function ChoiceSheet({ title, message, options, answer }) {
             </Text>
           ) : null}
         </View>
-        {options.map(({ value, label, hint, icon }) => (
-          <Row
-            key={label}
-            icon={icon}
-            title={label}
-            subtitle={hint}
-            chevron={false}
-            onPress={() => answer(value)}
-          />
-        ))}
+        <Card list style={styles.options}>
+          {options.map(({ value, label, hint, icon }) => (
+            <Row
+              key={label}
+              icon={icon}
+              title={label}
+              trailing={
+                <Text variant="small" tone="muted">
+                  {hint}
+                </Text>
+              }
+              chevron={false}
+              onPress={() => answer(value)}
+            />
+          ))}
+        </Card>
         <View style={styles.part}>
           <Button
             variant="outline"

@@ -21,11 +21,18 @@ const useStyles = makeStyles((colors) => ({
 }))
 
 /** An icon on its tone's tint. `dot` is the colour of a status dot on its rim. */
-export default function IconCircle({ icon, tone = 'neutral', dot, size = 40 }) {
+export default function IconCircle({
+  icon,
+  tone = 'neutral',
+  dot,
+  size = 40,
+  ...props
+}) {
   const styles = useStyles()
   const colors = useColors()
   return (
     <View
+      {...props}
       style={[
         styles.circle,
         { width: size, height: size, backgroundColor: colors[`${tone}Tint`] }

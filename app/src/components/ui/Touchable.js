@@ -8,11 +8,12 @@ const useStyles = makeStyles((colors) => ({
   disabled: { opacity: 0.45 }
 }))
 
-/** Anything that can be tapped: thumb-sized, and shown as pressed. */
+/** Anything that can be tapped: thumb-sized, and shown as pressed and as disabled (`dim`). */
 export default function Touchable({
   role = 'button',
   filled,
   disabled,
+  dim = disabled,
   style,
   ...props
 }) {
@@ -24,8 +25,10 @@ export default function Touchable({
       style={({ pressed, hovered }) => [
         styles.target,
         style,
-        (pressed || hovered) && (filled ? styles.dimmed : styles.pressed),
-        disabled && styles.disabled
+        filled
+          ? pressed && styles.dimmed
+          : (pressed || hovered) && styles.pressed,
+        dim && styles.disabled
       ]}
       {...props}
     />

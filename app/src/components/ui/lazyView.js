@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react'
-import { ErrorState } from './Loaded'
 import { t } from 'i18next'
+import { useEffect, useState } from 'react'
+import { restartApp } from 'platform/launch'
+import { ErrorState } from './Loaded'
 
 /**
  * A component whose code is fetched when first needed, or by `preload()`.
- * React's own `lazy` would hold each screen back for 300 ms, and cannot retry.
+ * React's own `lazy` would hold each screen back for 300 ms.
  */
 export default function lazyView(load, Fallback = () => null) {
   let View = null
@@ -26,13 +27,23 @@ export default function lazyView(load, Fallback = () => null) {
 
     if (View) return <View {...props} />
     if (waiting) return <Fallback {...props} />
-    return (
-      <ErrorState
-        error={state.error}
-        onRetry={() => setState({ error: null })}
-      />
-    )
+    return <ErrorState error={state.error} onRetry={restartApp} />
   }
 
   return Object.assign(LazyView, { preload })
+}
+
+// Long enough for the screen that asks to have drawn itself.
+const PRELOAD_AFTER = 400
+
+/** Fetches the code of lazy views that this screen is likely to lead to. */
+export function usePreload(...given) {
+  const [views] = useState(given)
+  useEffect(() => {
+    // One that fails is fetched again when it is needed, and says so then.
+    const preload = () =>
+      views.forEach((view) => view.preload().catch(console.info))
+    const timer = setTimeout(preload, PRELOAD_AFTER)
+    return () => clearTimeout(timer)
+  }, [views])
 }

@@ -1,0 +1,101 @@
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import Timer from 'lucide-react-native/icons/timer'
+import Zap from 'lucide-react-native/icons/zap'
+import ZapOff from 'lucide-react-native/icons/zap-off'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { errorMessage } from '#protocol/errors.js'
+import { Button, Text } from 'components/ui'
+import lazyView from 'components/ui/lazyView'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+import { askPriorityTime } from './choices'
+import { pauseAction, usePause, useRestingPress } from './usePause'
+
+const LineSpeedDialog = lazyView(() => import('./LineSpeedDialog'))
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: 148, paddingHorizontal: 8 }
+})
+
+/** Device detail's buttons. `holder` is the device that has priority now. */
+export default function ControlPanel({ device, change, holder, selfId }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'control' })
+  const { network, canAct } = useNetwork()
+  const { send } = useCommands()
+  const { toggle, timed } = usePause(network, selfId)
+  const [resting, pressToggle] = useRestingPress(() => toggle(device))
+  const [needsSpeed, setNeedsSpeed] = useState(null)
+  const disabled = !canAct || change !== undefined
+  const deviceId = device.id
+
+  async function prioritize() {
+    const time = await askPriorityTime(device.name, holder?.name)
+    if (!time) return
+    const payload = { deviceId, ...time }
+    const { error } = await send('prioritize', payload, {
+      quiet: ['speed_unknown']
+    })
+    if (error?.code === 'speed_unknown') setNeedsSpeed(payload)
+  }
+
+  const priority = device.priorityUntil
+    ? {
+        icon: ZapOff,
+        label: t('stopPriority'),
+        onPress: () => send('unprioritize', { deviceId })
+      }
+    : { icon: Zap, label: t('prioritize'), onPress: prioritize }
+
+  return (
+    <View style={styles.buttons}>
+      {!device.protected && (
+        <Button
+          icon={device.paused ? Play : Pause}
+          label={t(pauseAction(device))}
+          busy={change === 'pause' || change === 'resume'}
+          disabled={disabled || resting}
+          dim={disabled}
+          style={styles.whole}
+          onPress={pressToggle}
+        />
+      )}
+      {!device.protected && !device.paused && deviceId !== selfId && (
+        <Button
+          variant="outline"
+          icon={Timer}
+          label={t('pauseFor')}
+          disabled={disabled}
+          style={styles.half}
+          onPress={() => timed(device)}
+        />
+      )}
+      {!device.paused && (
+        <Button
+          variant="outline"
+          disabled={disabled}
+          style={styles.half}
+          {...priority}
+        />
+      )}
+      {device.protected && (
+        <Text variant="small" tone="muted" style={styles.whole}>
+          {errorMessage('device_protected')}
+        </Text>
+      )}
+      {needsSpeed && (
+        <LineSpeedDialog
+          onClose={() => setNeedsSpeed(null)}
+          onKnown={() => {
+            setNeedsSpeed(null)
+            send('prioritize', needsSpeed)
+          }}
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,124 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import * as z from 'zod/mini'
+import { mbps } from '#protocol/fields.js'
+import { SECOND } from '#protocol/limits.js'
+import * as api from 'api'
+import { Field, Form, SubmitButton } from 'components/Form'
+import { Banner, Button, Dialog, Text, VStack } from 'components/ui'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+import { defineResource } from 'store/resources'
+import { useResource } from 'store/useResource'
+
+const typedSpeed = z.pipe(
+  z.transform((text) =>
+    Number(text.replace(',', '.').replace(/mbps|\s/gi, ''))
+  ),
+  mbps
+)
+const schema = z.object({ downMbps: typedSpeed, upMbps: typedSpeed })
+
+const startedCheck = defineResource({
+  name: 'startedCheck',
+  fetch: async ({ networkId, checkId }) =>
+    (await api.checks.list(networkId, { limit: 5 })).find(
+      ({ id }) => id === checkId
+    ) ?? null,
+  events: {
+    'check:update': (check, row, { checkId }) =>
+      row.id === checkId ? row : undefined
+  },
+  every: 3 * SECOND
+})
+
+function useCheck(networkId, onDone) {
+  const { send } = useCommands()
+  const [{ starting, checkId, refusal }, setAttempt] = useState({})
+  const { data: check } = useResource(
+    startedCheck,
+    checkId ? { networkId, checkId } : null
+  )
+  const done = useEffectEvent(onDone)
+  useEffect(() => {
+    if (check?.status === 'done') done()
+  }, [check?.status])
+
+  async function run() {
+    setAttempt({ starting: true })
+    const { ok, command, error } = await send('runCheck', {}, { quiet: true })
+    setAttempt(
+      ok ? { checkId: command.payload.checkId } : { refusal: error.message }
+    )
+  }
+
+  const failure = refusal ?? (check?.status === 'failed' ? check.message : null)
+  return { run, failure, running: Boolean(starting || checkId) && !failure }
+}
+
+/** Finds the line's speed for a priority, by a check or from the owner. */
+export default function LineSpeedDialog({ onKnown, onClose }) {
+  const { t } = useTranslation()
+  const { networkId, isOwner, update } = useNetwork()
+  const { run, running, failure } = useCheck(networkId, onKnown)
+  const [chosen, setChosen] = useState(false)
+  const typing = isOwner && (chosen || Boolean(failure))
+
+  async function save(lineSpeed) {
+    update(await api.networks.update(networkId, { lineSpeed }))
+    onKnown()
+  }
+
+  return (
+    <Dialog
+      title={t('control.speed.title')}
+      message={!typing && t('control.speed.message')}
+      onClose={onClose}
+    >
+      {failure ? <Banner tone="warning" message={failure} /> : null}
+      {typing && (
+        <Form
+          schema={schema}
+          initialValues={{ downMbps: '', upMbps: '' }}
+          onSubmit={save}
+        >
+          <Field
+            name="downMbps"
+            label={t('control.speed.down')}
+            inputMode="decimal"
+          />
+          <Field
+            name="upMbps"
+            label={t('control.speed.up')}
+            hint={t('control.speed.hint')}
+            inputMode="decimal"
+          />
+          <SubmitButton label={t('control.speed.save')} />
+        </Form>
+      )}
+      <VStack space="sm">
+        {!typing && (
+          <Button
+            label={t(running ? 'control.speed.running' : 'control.speed.run')}
+            busy={running}
+            onPress={run}
+          />
+        )}
+        {!typing && isOwner && (
+          <Button
+            variant="outline"
+            label={t('control.speed.type')}
+            disabled={running}
+            onPress={() => setChosen(true)}
+          />
+        )}
+        {!isOwner && failure ? (
+          <Text variant="small" tone="muted">
+            {t('control.speed.askOwner')}
+          </Text>
+        ) : null}
+        <Button variant="link" label={t('common.cancel')} onPress={onClose} />
+      </VStack>
+    </Dialog>
+  )
+}

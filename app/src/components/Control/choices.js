@@ -1,0 +1,51 @@
+// The questions that come before a command. Each resolves the rest of its
+// payload, or undefined if the user backs out.
+import { t } from 'i18next'
+import { PRIORITY_HOURS } from '#protocol/commands.js'
+import { bedtimesByMac } from '#protocol/controls.js'
+import { MINUTE } from '#protocol/limits.js'
+import { choose } from 'components/ui'
+import { formatMinutes, formatUntil } from 'format/time'
+import { serverNow } from 'store/clock'
+
+const PAUSE_MINUTES = [30, 60, 120]
+const EXTRA_MINUTES = [15, 30, 60]
+
+const lasting = (minutes, value = { minutes }) => ({
+  value,
+  label: formatMinutes(minutes),
+  hint: t('control.ends', { time: formatUntil(serverNow() + minutes * MINUTE) })
+})
+
+export const askPauseTime = (name, isSelf) =>
+  choose({
+    title: t('control.pauseTitle', { name }),
+    message: isSelf && t('control.selfNote'),
+    options: PAUSE_MINUTES.map((minutes) => lasting(minutes))
+  })
+
+export const askExtraTime = (name) =>
+  choose({
+    title: t('control.bedtime.title', { name }),
+    message: t('control.bedtime.message'),
+    options: [
+      ...EXTRA_MINUTES.map((minutes) => lasting(minutes)),
+      { value: {}, label: t('control.bedtime.skip') }
+    ]
+  })
+
+export const askPriorityTime = (name, holder) =>
+  choose({
+    title: t('control.priorityTitle', { name }),
+    message: t(holder ? 'control.priorityTakes' : 'control.priorityNote', {
+      holder
+    }),
+    options: PRIORITY_HOURS.map((hours) => lasting(hours * 60, { hours }))
+  })
+
+/** Also true where a manual pause hides the bedtime that runs beneath it. */
+export function inBedtime({ mac }, { state }) {
+  const now = serverNow()
+  const spans = bedtimesByMac(state, now).get(mac) ?? []
+  return spans.some(([start, end]) => start <= now && now < end)
+}

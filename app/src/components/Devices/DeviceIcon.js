@@ -1,0 +1,31 @@
+import Cpu from 'lucide-react-native/icons/cpu'
+import Gamepad from 'lucide-react-native/icons/gamepad-2'
+import Laptop from 'lucide-react-native/icons/laptop'
+import Smartphone from 'lucide-react-native/icons/smartphone'
+import Tablet from 'lucide-react-native/icons/tablet'
+import Tv from 'lucide-react-native/icons/tv'
+import { useTranslation } from 'react-i18next'
+import { IconCircle } from 'components/ui'
+
+export const DEVICE_ICONS = {
+  phone: Smartphone,
+  laptop: Laptop,
+  tv: Tv,
+  console: Gamepad,
+  tablet: Tablet,
+  other: Cpu
+}
+
+export default function DeviceIcon({ device: { type, online }, tone, size }) {
+  const { t } = useTranslation()
+  return (
+    <IconCircle
+      role="img"
+      aria-label={`${t(`devices.types.${type}`)}, ${t(online ? 'common.online' : 'common.offline')}`}
+      icon={DEVICE_ICONS[type]}
+      tone={tone}
+      dot={online ? 'online' : undefined}
+      size={size}
+    />
+  )
+}

@@ -1,0 +1,20 @@
+import { t } from 'i18next'
+import { formatAgo } from 'format/time'
+
+export const roomOf = (device, { points }) =>
+  points.find(({ id }) => id === device.pointId)?.room
+
+/** Where a device is, or since when it is gone. */
+export function describePlace(device, network) {
+  if (!device.online)
+    return t('devices.offlineSince', { ago: formatAgo(device.lastSeenAt) })
+  return roomOf(device, network) ?? t('common.online')
+}
+
+/** The Badges that say what a device is, as against what was done to it. */
+export const tagsOf = (device, isSelf) =>
+  [
+    isSelf && { label: t('devices.tags.self'), tone: 'neutral' },
+    device.guest && { label: t('devices.tags.guest'), tone: 'info' },
+    device.isNew && !isSelf && { label: t('devices.tags.new'), tone: 'success' }
+  ].filter(Boolean)

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native'
+import { t } from 'i18next'
+import { useDispatch } from 'react-redux'
+import * as api from 'api'
+import { confirm, showError } from 'components/ui'
+import { devicesResource } from 'store/devices'
+import { removeRow, updateResource } from 'store/resources'
+
+/** The changes that are the server's alone, and need no word from the router. */
+export default function useDeviceEdits({ networkId, id, name }) {
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const changeRows = (change) =>
+    dispatch(updateResource(devicesResource, { networkId }, change))
+
+  async function save(changes) {
+    const saved = await api.devices.update(networkId, id, changes)
+    // The rest of the answer may be older than an event that overtook it.
+    changeRows((rows) => {
+      const row = rows.find((each) => each.id === id)
+      if (row) Object.assign(row, { name: saved.name, type: saved.type })
+    })
+  }
+
+  const setType = (type) =>
+    save({ type }).catch((error) => showError(error, () => setType(type)))
+
+  async function forget() {
+    const agreed = await confirm({
+      title: t('devices.detail.forgetTitle', { name }),
+      message: t('devices.detail.forgetMessage'),
+      confirmLabel: t('devices.detail.forgetConfirm'),
+      destructive: true
+    })
+    if (!agreed) return
+    try {
+      await api.devices.forget(networkId, id)
+      if (navigation.isFocused()) navigation.goBack()
+      changeRows((rows) => removeRow(rows, { id }))
+    } catch (error) {
+      showError(error, forget)
+    }
+  }
+
+  return { save, setType, forget }
+}

@@ -1,0 +1,70 @@
+export default {
+  pause: 'Pause',
+  pauseFor: 'Timed pause',
+  resume: 'Resume',
+  letIn: 'Let in',
+  prioritize: 'Prioritize',
+  stopPriority: 'Stop priority',
+  named: '{{action}} {{name}}',
+  changes: {
+    pause: 'Pausing…',
+    resume: 'Resuming…',
+    prioritize: 'Prioritizing…',
+    unprioritize: 'Ending priority…'
+  },
+  waiting: 'Waiting for the router',
+  paused: 'Paused',
+  held: 'Held',
+  priority: 'Priority',
+  until: 'until {{time}}',
+  untilResumed: 'until resumed',
+  reasons: {
+    manual: '{{until}}',
+    group: 'with {{group}} {{until}}',
+    bedtime: 'Bedtime {{until}}',
+    held: 'New, waiting to be let in'
+  },
+  itsGroup: 'its group',
+  pauseTitle: 'Pause {{name}} for',
+  selfNote:
+    'This phone cannot resume itself while it is cut off, so its pause always ends by itself.',
+  bedtime: {
+    title: 'Extra time for {{name}}',
+    message: 'Bedtime starts again when the time is up.',
+    skip: 'Until the next bedtime'
+  },
+  priorityTitle: 'Prioritize {{name}}',
+  priorityNote: 'It goes first whenever the line is busy.',
+  priorityTakes:
+    'It goes first whenever the line is busy. {{holder}} loses its priority.',
+  ends: 'Until {{time}}',
+  speed: {
+    title: 'How fast is your line?',
+    message:
+      'Priority shares out the line, so the router needs its speed. A check takes about 10 seconds.',
+    run: 'Run a check',
+    running: 'Checking the line…',
+    type: 'Type the speed',
+    down: 'Download (Mbps)',
+    up: 'Upload (Mbps)',
+    hint: "It is on your provider's bill. If unsure, go a little lower.",
+    save: 'Save and prioritize',
+    askOwner: "The network's owner can type the speed instead."
+  },
+  activity: {
+    title: 'Activity',
+    empty: 'Nothing has been changed yet',
+    emptyHint:
+      'Pauses, priorities and settings show here, with who asked and how it ended.',
+    you: 'You',
+    someone: 'A manager',
+    owner: 'The owner',
+    nobody: 'Automatic',
+    statuses: {
+      queued: 'Waiting',
+      sent: 'Waiting',
+      applied: 'Done',
+      failed: 'Failed'
+    }
+  }
+}

@@ -1,0 +1,72 @@
+export default {
+  filter: 'Show',
+  filters: { all: 'All', online: 'Online', paused: 'Paused' },
+  search: 'Search devices',
+  searchHint: 'Name, room, address or maker',
+  openSearch: 'Search',
+  closeSearch: 'Close search',
+  sortBy: { name: 'Sort by name', activity: 'Sort by activity' },
+  empty: {
+    all: {
+      title: 'No devices yet',
+      message: 'Join {{ssid}} on a phone or laptop, and it shows here at once.'
+    },
+    online: {
+      title: 'No device is online',
+      message: 'Devices show here while they are connected.'
+    },
+    paused: {
+      title: 'No device is paused',
+      message: "Tap the pause button on a device's row to cut its internet."
+    },
+    search: {
+      title: 'No device matches',
+      message: 'Search by name, room, address or maker.'
+    }
+  },
+  showAll: 'Show all devices',
+  tags: { self: 'This phone', guest: 'Guest', new: 'New' },
+  offlineSince: 'Offline · {{ago}}',
+  idle: 'Idle',
+  types: {
+    phone: 'Phone',
+    laptop: 'Laptop',
+    tv: 'TV',
+    console: 'Console',
+    tablet: 'Tablet',
+    other: 'Other'
+  },
+  detail: {
+    title: 'Device',
+    missing: 'This device is not in the network any more',
+    rename: 'Rename',
+    name: 'Name',
+    type: 'Type',
+    usage: 'Usage',
+    about: 'About',
+    point: 'Point',
+    signal: 'Signal',
+    signals: { strong: 'Strong', fair: 'Fair', weak: 'Weak' },
+    signalValue: '{{quality}} ({{dbm}} dBm)',
+    group_one: 'Group',
+    group_other: 'Groups',
+    ipv4: 'IPv4 address',
+    ipv6: 'IPv6 address',
+    mac: 'MAC address',
+    private: 'Private',
+    privateNote:
+      'This device picks its own address, and can come back under another one.',
+    maker: 'Maker',
+    hostname: 'Host name',
+    firstSeen: 'First seen',
+    lastSeen: 'Last seen',
+    now: 'Now',
+    resembles: 'This may be {{name}} under a new address.',
+    open: 'Open',
+    forget: 'Forget this device',
+    forgetTitle: 'Forget {{name}}?',
+    forgetMessage:
+      'Its name and usage are deleted. If it joins again, it shows as a new device.',
+    forgetConfirm: 'Forget'
+  }
+}

@@ -1,0 +1,65 @@
+import { controlsAt, deviceControls } from '#protocol/controls.js'
+import { Refusal } from '#protocol/errors.js'
+import { nextState } from '#protocol/transitions.js'
+
+const DEVICE_KINDS = ['pause', 'resume', 'prioritize', 'unprioritize']
+// The server knows the line's speed. Any will do to see who gets priority.
+const ANY_SPEED = { downMbps: 1, upMbps: 1 }
+
+function changeBetween(before, after) {
+  if (before.paused !== after.paused) return after.paused ? 'pause' : 'resume'
+  if (before.priorityUntil && !after.priorityUntil) return 'unprioritize'
+  return null
+}
+
+/**
+ * What each device is about to undergo: device id to `pause`, `resume`,
+ * `prioritize` or `unprioritize`. It plays the unconfirmed commands through the
+ * server's own rules, so a group's devices and a replaced priority show too.
+ * The rows themselves change only when the router has confirmed.
+ */
+export function expectedChanges(network, devices, pending, now) {
+  const changes = new Map()
+  const context = { now, devices, points: network.points, speed: ANY_SPEED }
+  let { state } = network
+  for (const command of pending) {
+    if (!DEVICE_KINDS.includes(command.kind)) continue
+    try {
+      const before = controlsAt(state, now)
+      state = nextState(state, command, context)
+      const after = controlsAt(state, now)
+      for (const device of devices) {
+        const change = changeBetween(
+          deviceControls(before, device),
+          deviceControls(after, device)
+        )
+        if (change) changes.set(device.id, change)
+      }
+    } catch (error) {
+      // The server will refuse it too, and say why.
+      if (!(error instanceof Refusal)) throw error
+    }
+    if (command.payload.deviceId)
+      changes.set(command.payload.deviceId, command.kind)
+  }
+  return changes
+}
+
+const isPast = (time, now) => time !== null && Date.parse(time) <= now
+
+/** End times run on the router itself, so one that has passed needs no event. */
+export function withoutLapsed(device, now) {
+  if (isPast(device.pausedUntil, now))
+    return { ...device, paused: false, pauseReason: null, pausedUntil: null }
+  return isPast(device.priorityUntil, now)
+    ? { ...device, priorityUntil: null }
+    : device
+}
+
+/** The next instant at which a pause or priority ends, or Infinity. */
+export const nextLapse = (devices) =>
+  devices.reduce(
+    (next, { pausedUntil, priorityUntil }) =>
+      Math.min(next, Date.parse(pausedUntil ?? priorityUntil) || Infinity),
+    Infinity
+  )

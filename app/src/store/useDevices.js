@@ -1,0 +1,46 @@
+import { useEffect, useMemo, useState } from 'react'
+import { DAY } from '#protocol/limits.js'
+import { serverNow } from './clock'
+import { useCommands } from './commands'
+import { devicesResource, selfResource } from './devices'
+import { useNetwork } from './networks'
+import { expectedChanges, nextLapse, withoutLapsed } from './optimistic'
+import { useResource } from './useResource'
+
+function useUnlapsed(rows) {
+  const [woken, setWoken] = useState(0)
+  const devices = useMemo(() => {
+    const now = Math.max(woken, serverNow())
+    return rows?.map((row) => withoutLapsed(row, now))
+  }, [rows, woken])
+  useEffect(() => {
+    const wait = nextLapse(devices ?? []) - serverNow()
+    if (wait === Infinity) return
+    const timer = setTimeout(
+      () => setWoken(serverNow()),
+      Math.min(wait + 1, DAY)
+    )
+    return () => clearTimeout(timer)
+  }, [devices])
+  return devices
+}
+
+/**
+ * This screen's devices, as `useResource` gives them, with `changes`, as in
+ * `expectedChanges`, and `selfId`, the device that the app runs on.
+ */
+export function useDevices() {
+  const { networkId, network } = useNetwork()
+  const { pending } = useCommands()
+  const query = useResource(devicesResource, { networkId })
+  const self = useResource(selfResource, { networkId })
+  const data = useUnlapsed(query.data)
+  const changes = useMemo(
+    () =>
+      network && data
+        ? expectedChanges(network, data, pending, serverNow())
+        : new Map(),
+    [network, data, pending]
+  )
+  return { ...query, data, changes, selfId: self.data?.deviceId ?? null }
+}

@@ -1,0 +1,68 @@
+import History from 'lucide-react-native/icons/history'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import * as api from 'api'
+import ActivityItem from 'components/Activity/ActivityItem'
+import { Card, EmptyState, Loaded, Section } from 'components/ui'
+import { formatDay } from 'format/time'
+import Screen from 'layouts/Screen'
+import { devicesResource } from 'store/devices'
+import { useNetwork } from 'store/networks'
+import { defineResource, upsertRow } from 'store/resources'
+import { selectSession } from 'store/session'
+import { useResource } from 'store/useResource'
+
+const activityResource = defineResource({
+  name: 'activity',
+  fetch: ({ networkId }) => api.commands.list(networkId),
+  cached: true,
+  events: { 'command:update': upsertRow }
+})
+
+function byDay(commands) {
+  const days = new Map()
+  for (const command of commands) {
+    const day = formatDay(command.createdAt)
+    days.set(day, [...(days.get(day) ?? []), command])
+  }
+  return [...days]
+}
+
+export default function Activity() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'control.activity' })
+  const { networkId, network } = useNetwork()
+  const { userId } = useSelector(selectSession)
+  const query = useResource(activityResource, { networkId })
+  const { data: devices } = useResource(devicesResource, { networkId })
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={query}>
+        {(commands) =>
+          commands.length === 0 ? (
+            <EmptyState
+              icon={History}
+              title={t('empty')}
+              message={t('emptyHint')}
+            />
+          ) : (
+            byDay(commands).map(([day, own]) => (
+              <Section key={day} title={day}>
+                <Card list>
+                  {own.map((command) => (
+                    <ActivityItem
+                      key={command.id}
+                      command={command}
+                      network={network}
+                      devices={devices}
+                      userId={userId}
+                    />
+                  ))}
+                </Card>
+              </Section>
+            ))
+          )
+        }
+      </Loaded>
+    </Screen>
+  )
+}
