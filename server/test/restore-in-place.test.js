@@ -1,0 +1,42 @@
+// What `homewifi restore --database` does, on whichever database the suite uses.
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { distrustDatabase } from '../operations/restore.js'
+import { startTestServer } from './support/index.js'
+
+test('a restored database takes back access, and leaves revisions alone', async (t) => {
+  const server = await startTestServer(t)
+  const { owner, path, agent, devices, ...home } = await server.setUpHome({
+    devices: 1
+  })
+  const manager = await home.addManager()
+  await owner.post(`${path}/invites`, { email: 'kim@example.com' })
+  await owner.post('/networks', {})
+  agent.silence()
+  await owner.post(`${path}/commands`, {
+    kind: 'pause',
+    payload: { deviceId: devices[0].id }
+  })
+  const inFlight = await agent.next('command')
+  await server.stop()
+
+  assert.deepEqual(await distrustDatabase(server.options), {
+    takenAt: null,
+    homes: 1,
+    managers: 1,
+    invites: 1,
+    commands: 1
+  })
+  await server.start()
+  await server.advance(server.core.times.command)
+  await assert.rejects(owner.get(path), { status: 401 })
+  const [again, suspended] = await Promise.all(
+    [owner, manager].map(({ accountKey }) => server.signIn(accountKey))
+  )
+  await assert.rejects(suspended.get(path), { status: 404 })
+
+  // The router did apply that command, and is believed.
+  Object.assign(agent, { revision: inFlight.revision, state: inFlight.state })
+  await agent.connect()
+  assert.equal((await again.get(`${path}/devices`))[0].paused, true)
+})
