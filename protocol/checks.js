@@ -172,6 +172,9 @@ export function gradeOf(check) {
   return added === null ? null : GRADES.find(([under]) => added < under)[1]
 }
 
+/** A mesh link below this is weak. */
+export const WEAK_QUALITY = 50
+
 const FULL_MESH_MBPS = 200
 const RUINOUS_LOSS = 0.2
 const SIGNAL = { none: -90, full: -55 }

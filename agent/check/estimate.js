@@ -1,11 +1,10 @@
 // From counts to a speed. `counts` holds a `direction` and Tallies: the check's
-// `own` streams, the `household`'s payload, and the `wan` port's whole frames.
+// `own` streams, the `household`'s payload, and the `wan` port's whole packets.
+import { PAYLOAD_SHARE } from './household.js'
 import { mbpsOf } from './tally.js'
 
 const SETTLED = 0.02
 
-// The payload's share of a full Ethernet frame, with IPv4 and TCP timestamps.
-const FRAME_PAYLOAD = 1448 / 1514
 const WAN_AGREES = 0.25
 
 // Uploads are counted as they leave the router, and the provider may drop them
@@ -19,7 +18,7 @@ function mbpsAtPort({ own, household, wan }, from, to) {
     (sum, each) => sum + each.at(to),
     0
   )
-  const share = Math.min(1, Math.max(FRAME_PAYLOAD, payload / wan.at(to)))
+  const share = Math.min(1, Math.max(PAYLOAD_SHARE, payload / wan.at(to)))
   return mbpsOf([wan], from, to) * share
 }
 

@@ -6,8 +6,9 @@ import { Tally } from './tally.js'
 
 const SAMPLE_MS = 200
 
-// The counters hold whole packets, and a speed counts only their payload.
-const PAYLOAD_SHARE = 0.965
+// The counters hold whole IP packets, and a speed counts only their payload:
+// this much of a full one, with IPv4 and TCP timestamps.
+export const PAYLOAD_SHARE = 1448 / 1500
 
 const QUIET = { ms: 3 * SECOND, mbps: 1 }
 

@@ -4,7 +4,7 @@ import { UPLOAD_BYTES } from '#protocol/checks.js'
 
 const FIRST_UPLOAD_BYTES = 12_000
 const REQUEST_BYTES = { least: 8000, most: UPLOAD_BYTES }
-const REQUEST_MS = { least: 300, most: 800 }
+const REQUEST_MS = { least: 150, most: 800 }
 const REQUEST_TRIPS = 6
 const MOST_GROWTH = 8
 

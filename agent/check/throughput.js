@@ -13,16 +13,18 @@ const TICK_MS = 100
 const RECENT_MS = 500
 const STALL_MS = 5 * SECOND
 const LEAST_MBPS = 0.05
-const MOST_STREAMS = 8
+
+// On a fast line, one stream's buffers hold only a few milliseconds.
+const FAST = { mbps: 300, streams: 8 }
 
 // Few streams are best, since many lose packets and make the count uneven. But a
 // long line needs more, and so do uploads, which pause for each answer.
-const firstStreams = (direction, latencyMs) =>
-  (direction === 'up' ? 4 : 2) * (latencyMs >= 10 ? 2 : 1)
+const FIRST_STREAMS = { down: { near: 2, far: 4 }, up: { near: 3, far: 8 } }
+const FAR_MS = 10
 
-/** A fast and long line needs more streams, until its queue shows that it is full. */
-const hasRoom = (mbps, latencyMs, loadedMs) =>
-  mbps * 125 * latencyMs > 2_000_000 && loadedMs < 1.2 * latencyMs
+// The later part of a phase counts. A download's start, which loses packets,
+// takes time to even out, and an upload's coarse count needs the longer period.
+const COUNTED_SHARE = { down: 0.5, up: 0.68 }
 
 /**
  * In milliseconds: the `warmUp` that is left out, the `least` period that is
@@ -30,7 +32,7 @@ const hasRoom = (mbps, latencyMs, loadedMs) =>
  * line moves few packets, so it needs longer for the same precision.
  */
 function timingFor(mbps, latencyMs) {
-  const stretch = Math.min(3.5, Math.max(1, 3 / mbps))
+  const stretch = Math.min(3.5, Math.max(1, 2.5 / mbps))
   const warmUp = Math.min(5 * SECOND, Math.max(700 * stretch, 16 * latencyMs))
   return {
     warmUp,
@@ -87,19 +89,19 @@ export function measureThroughput(options, parent) {
       return { ...speed, loadedMs: loadedSince(from), bytes }
     }
 
-    widen(firstStreams(direction, latencyMs))
+    widen(FIRST_STREAMS[direction][latencyMs < FAR_MS ? 'near' : 'far'])
     for (let timing = timingFor(0, latencyMs); ;) {
       await pause(TICK_MS, signal)
       const to = countedUntil(timing.lag)
       const elapsed = to - start
       const { mbps } = speedOf(counts, start + elapsed / 2, to)
-      if (hasRoom(mbps, latencyMs, roundTrip())) widen(MOST_STREAMS)
+      if (mbps > FAST.mbps) widen(FAST.streams)
       timing = timingFor(mbps, latencyMs)
       onProgress({ mbps, fraction: Math.min(1, elapsed / timing.most) })
       if (elapsed < timing.warmUp + timing.least) continue
 
-      // The later part counts: a start that lost packets takes time to even out.
-      const from = to - Math.max(timing.least, elapsed / 2)
+      const from =
+        to - Math.max(timing.least, COUNTED_SHARE[direction] * elapsed)
       const settled = hasSettled(counts, from, to)
       if (settled || elapsed >= timing.most) return resultOf(from, to, settled)
     }

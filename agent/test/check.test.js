@@ -179,7 +179,7 @@ describe('the estimate', () => {
       settled(
         () => 100,
         0,
-        () => 104.6
+        () => 103.6
       ),
       true
     )
@@ -191,7 +191,7 @@ describe('the estimate', () => {
       settled(
         () => 90,
         0,
-        () => 104.6
+        () => 103.6
       ),
       false
     )
@@ -199,7 +199,7 @@ describe('the estimate', () => {
 
   test("takes the WAN port's figure for a download that loses packets", () => {
     const bursty = (time) => (time < 2000 ? 80 : 125)
-    const counts = countsOf('down', bursty, 0, () => 104.6)
+    const counts = countsOf('down', bursty, 0, () => 103.6)
     assert.equal(round(speedOf(counts, 1500, 3000, { uneven: true })), 100)
   })
 

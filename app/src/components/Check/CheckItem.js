@@ -11,7 +11,6 @@ export default memo(function CheckItem({ check }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'check.history' })
   const navigation = useNavigation()
   const { id: checkId, networkId } = check
-  const time = formatDateTime(check.startedAt)
   const figures = check.status === 'done' && {
     down: formatMbps(check.downMbps),
     up: formatMbps(check.upMbps),
@@ -20,7 +19,7 @@ export default memo(function CheckItem({ check }) {
   return (
     <Row
       testID="check-item"
-      title={time}
+      title={formatDateTime(check.startedAt)}
       badge={
         <>
           {!figures && <Badge label={t('failed')} tone="danger" />}
@@ -28,7 +27,6 @@ export default memo(function CheckItem({ check }) {
         </>
       }
       subtitle={figures ? t('summary', figures) : check.message}
-      aria-label={figures ? t('spoken', { time, ...figures }) : undefined}
       onPress={() => navigation.navigate('CheckDetail', { networkId, checkId })}
     />
   )

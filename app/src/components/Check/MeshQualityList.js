@@ -1,16 +1,15 @@
 import Router from 'lucide-react-native/icons/router'
 import { useTranslation } from 'react-i18next'
+import { WEAK_QUALITY } from '#protocol/checks.js'
 import { Badge, Card, Row, Section, Text, VStack } from 'components/ui'
 import { describeLink, describeMesh } from 'format/checks'
 import Meter from './Meter'
-
-const WEAK = 50
 
 function Quality({ online, quality }) {
   const { t } = useTranslation()
   if (!online) return <Badge label={t('common.offline')} tone="danger" />
   if (quality === null) return <Badge label={t('check.mesh.unknown')} />
-  const weak = quality < WEAK
+  const weak = quality < WEAK_QUALITY
   return (
     <VStack space="xs" minWidth={56}>
       <Text variant="strong" tone={weak ? 'warning' : 'text'} center>

@@ -28,13 +28,11 @@ export default function TrendWidget({ networkId }) {
   const { data: checks } = useResource(goodChecksResource, { networkId })
   const data = useMemo(
     () =>
-      [...(checks ?? [])]
-        .reverse()
-        .map(({ startedAt, downMbps, upMbps }) => ({
-          startedAt,
-          downMbps,
-          upMbps
-        })),
+      [...(checks ?? [])].reverse().map(({ startedAt, downMbps, upMbps }) => ({
+        startedAt,
+        downMbps,
+        upMbps
+      })),
     [checks]
   )
   const count = data.length

@@ -64,9 +64,7 @@ export default {
     emptyHint: 'Run one from the Check tab.',
     nightly: 'Nightly',
     failed: 'Failed',
-    summary: '↓ {{down}}  ↑ {{up}} Mbps · {{latency}} ms',
-    spoken:
-      '{{time}}: download {{down}} Mbps, upload {{up}} Mbps, latency {{latency}} ms',
+    summary: '{{down}} Mbps down · {{up}} up · {{latency}} ms',
     older: 'Show older checks',
     share: 'Share as CSV',
     trend: 'Last {{count}} checks, in Mbps',
@@ -85,8 +83,8 @@ export default {
     nightly: 'By the nightly check',
     byHand: 'From the app',
     data: 'Data used',
-    household: 'Your devices were using',
-    both: '↓ {{down}}  ↑ {{up}} Mbps',
+    household: 'Your devices',
+    both: '{{down}} Mbps down · {{up}} up',
     householdNote: 'Their traffic is included in the speeds.'
   },
   options: 'Options',

@@ -1,0 +1,243 @@
+import Share from 'react-native-share'
+import { DAY } from '#protocol/limits.js'
+import {
+  createWorld,
+  happen,
+  press,
+  renderApp,
+  screen,
+  setPhoneOnline,
+  type,
+  waitFor,
+  within
+} from 'test-utils'
+
+async function openTab(world, options) {
+  await renderApp(world, {
+    route: 'NetworkHome',
+    params: { tab: 'check' },
+    ...options
+  })
+  await screen.findByRole('button', { name: /Run check|Checking…/ })
+}
+
+function asManager(world) {
+  const user = world.fake.addUser()
+  world.home.members.set(user.id, 'manager')
+  return { ...world, user }
+}
+
+/** A world with a check on each of the last days, oldest first. */
+function withHistory(outcomes) {
+  const world = createWorld()
+  outcomes.forEach((outcome, index) => {
+    const startedAt = new Date(
+      Date.now() - (outcomes.length - index) * DAY
+    ).toISOString()
+    world.fake.addCheck(world.home, { startedAt, ...outcome })
+  })
+  return world
+}
+
+const rising = (length) =>
+  Array.from({ length }, (_, index) => ({ downMbps: 101 + index }))
+const result = () => within(screen.getByTestId('check-result'))
+const rows = () => screen.queryAllByTestId('check-item')
+
+test('8. Network check: progress by phase, then results and a new history row', async () => {
+  const world = createWorld()
+  const { fake, home } = world
+  await openTab(world)
+  expect(rows()).toHaveLength(0)
+  await press('Run check')
+  expect(screen.getByRole('button', { name: 'Checking…' })).toBeDisabled()
+
+  const progress = {
+    phase: 'upload',
+    fraction: 0.5,
+    mbps: 17.5,
+    latencyMs: 12,
+    downMbps: 94.2
+  }
+  await happen(() => fake.reportCheck(home, progress))
+  await screen.findByText('17.5', { includeHiddenElements: true })
+  expect(screen.getByText('94.2 Mbps')).toBeOnTheScreen()
+
+  await happen(() => fake.finishCheck(home))
+  for (const text of [
+    '94.2 Mbps',
+    '18.6 Mbps',
+    '12 ms',
+    '+19 ms',
+    'Grade A',
+    /several 4K videos/
+  ])
+    expect(result().getByText(text)).toBeOnTheScreen()
+  expect(rows()).toHaveLength(1)
+  expect(rows()[0]).toHaveTextContent(/94.2 Mbps down · 18.6 up · 12 ms/)
+})
+
+test("a manager who opens the tab sees the owner's running check, and no options", async () => {
+  const world = createWorld()
+  world.fake.startCheck(world.home)
+  await openTab(asManager(world))
+  expect(screen.getByRole('button', { name: 'Checking…' })).toBeDisabled()
+  await happen(() => world.fake.finishCheck(world.home))
+  expect(result().getByText('94.2 Mbps')).toBeOnTheScreen()
+  expect(screen.queryByText(/every night|Nightly check|Test server/)).toBeNull()
+})
+
+test('progress that arrives after the result does not bring the gauge back', async () => {
+  const { fake, home, ...world } = createWorld()
+  const running = {
+    ...fake.startCheck(home),
+    progress: { phase: 'upload', fraction: 1 }
+  }
+  await openTab({ fake, home, ...world })
+  await happen(() => fake.finishCheck(home))
+  await happen(() => fake.emit(home, 'check:update', running))
+  expect(screen.getByRole('button', { name: 'Run check' })).toBeEnabled()
+})
+
+test('a result is compared with the median, and its weakness is named', async () => {
+  await openTab(withHistory([{}, {}, {}, { downMbps: 40, loadedUpMs: 300 }]))
+  for (const text of [
+    '58% under your usual 94.2',
+    'About your usual 18.6',
+    'Grade D',
+    /will lag/
+  ])
+    expect(result().getByText(text)).toBeOnTheScreen()
+})
+
+test('S2: a failure shows its reason and no number', async () => {
+  await openTab(withHistory([{}, { error: 'test_server_refused' }]))
+  expect(
+    result().getByText('The test server refused the check.')
+  ).toBeOnTheScreen()
+  expect(result().queryByText(/Mbps/)).toBeNull()
+  expect(rows()[0]).toHaveTextContent(/Failed.*refused the check/)
+})
+
+test('W6: each point shows its quality, or that it is unknown or offline', async () => {
+  const world = createWorld()
+  const { fake, home } = world
+  const [attic, loft] = ['Attic', 'Loft'].map((room) =>
+    fake.addPoint(home, { room })
+  )
+  fake.addPoint(home, { room: 'Shed', online: false })
+  const links = {
+    [attic.id]: { mbps: 32 },
+    [loft.id]: { backhaul: 'wireless', signal: 75 }
+  }
+  fake.addCheck(home, { links })
+  await openTab(world)
+  for (const text of [
+    '40%',
+    'Unknown',
+    'Offline',
+    /link to Attic is slower than your line/
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen()
+  expect(screen.queryByText(/75 dBm/)).toBeNull()
+})
+
+test('with the server at home, the owner is asked for a test server that is tried first', async () => {
+  const world = withHistory([{ error: 'test_server_needed' }])
+  await openTab(world)
+  await press('Choose a test server')
+  await type('Server address', '192.168.1.20')
+  await press('Test and save')
+  await screen.findByText(/inside your home or on a private address/)
+  expect(world.home.testServerUrl).toBeNull()
+
+  await type('Server address', ' Speed.Example.net/ ')
+  await press('Test and save')
+  await screen.findByText('https://speed.example.net')
+  expect(
+    screen.queryByRole('button', { name: 'Choose a test server' })
+  ).toBeNull()
+
+  await press(/Test server/)
+  await press('Use my Home Wi-Fi server')
+  await screen.findByText('Your Home Wi-Fi server')
+})
+
+test('a manager is told to ask the owner for a test server', async () => {
+  await openTab(asManager(withHistory([{ error: 'test_server_needed' }])))
+  expect(
+    screen.getByText('Ask the owner to choose a test server.')
+  ).toBeOnTheScreen()
+})
+
+test('the nightly check is offered once, after the first check, with its cost', async () => {
+  const world = createWorld()
+  await openTab(world)
+  expect(screen.queryByText('Check every night?')).toBeNull()
+  await happen(() => world.fake.addCheck(world.home))
+  expect(
+    screen.getByText(/line is quiet.*about 1.3 GB a month/)
+  ).toBeOnTheScreen()
+
+  await press('No thanks')
+  expect(world.home.nightlyCheck).toBe(false)
+  expect(screen.queryByText('Check every night?')).toBeNull()
+  await happen(() =>
+    screen
+      .getByLabelText('Nightly check')
+      .props.onChange({ nativeEvent: { value: true } })
+  )
+  expect(world.home.nightlyCheck).toBe(true)
+})
+
+test('the history pages to its end, and retries a page that fails', async () => {
+  const world = withHistory(rising(25))
+  await renderApp(world, { route: 'CheckHistory' })
+  await screen.findByText(/^125 Mbps down/)
+  const checks = world.home.checks.splice(0)
+  await press('Show older checks')
+  expect(screen.getByText(/does not exist/)).toBeOnTheScreen()
+
+  world.home.checks.push(...checks)
+  await press('Retry')
+  expect(screen.queryByRole('button', { name: 'Show older checks' })).toBeNull()
+  expect(
+    screen.UNSAFE_getByProps({ onEndReachedThreshold: 0.5 }).props.data
+  ).toHaveLength(25)
+})
+
+test('an old check opens from its address, with its measurements', async () => {
+  const world = withHistory([{ householdDownMbps: 20 }, ...rising(25)])
+  const checkId = world.home.checks.at(-1).id
+  await renderApp(world, { route: 'CheckDetail', params: { checkId } })
+  for (const text of [
+    '31 ms',
+    '26 ms',
+    'wifi.example.com',
+    '42 MB',
+    '20.0 Mbps down · 0.0 up'
+  ])
+    expect(await screen.findByText(text)).toBeOnTheScreen()
+})
+
+test('the whole history is shared as CSV, past the first pages', async () => {
+  Share.open.mockResolvedValue({ success: true })
+  await openTab(withHistory(rising(520)))
+  await press('Share as CSV')
+  await waitFor(() => expect(Share.open).toHaveBeenCalled())
+  const [{ urls, filenames }] = Share.open.mock.lastCall
+  const lines = Buffer.from(urls[0].split(',')[1], 'base64')
+    .toString()
+    .trim()
+    .split('\r\n')
+  expect(filenames[0]).toMatch(/^speed-checks-.*\.csv$/)
+  expect(lines).toHaveLength(521)
+  expect(lines.at(-1)).toContain(',done,101,18.6,12,')
+})
+
+test('offline, the last result stays and no check can start', async () => {
+  await openTab(withHistory([{}]))
+  await setPhoneOnline(false)
+  expect(result().getByText('94.2 Mbps')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Run check' })).toBeDisabled()
+})

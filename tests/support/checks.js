@@ -1,0 +1,18 @@
+import { until } from './wait.js'
+
+/** Starts a check in a `startHome`, with `read` for its row and `finished` for its last. */
+export async function startCheck(home) {
+  const { payload } = await home.apply('runCheck')
+  const read = () => home.owner.get(`${home.path}/checks/${payload.checkId}`)
+  const finished = () =>
+    until(
+      async () => {
+        const check = await read()
+        return check.status !== 'running' && check
+      },
+      { timeout: 120_000, what: 'the end of a check' }
+    )
+  return { id: payload.checkId, read, finished }
+}
+
+export const runCheck = async (home) => (await startCheck(home)).finished()
