@@ -66,12 +66,41 @@ export const ROUTES = {
     view: lazyView(() => import('views/SharePassword'))
   },
 
+  Groups: {
+    path: `${NETWORK}/groups`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/Groups'))
+  },
+  GroupEditor: {
+    path: `${NETWORK}/group/:groupId?`,
+    parent: 'Groups',
+    view: lazyView(() => import('views/GroupEditor'))
+  },
   PointDetail: {
     path: `${NETWORK}/points/:pointId`,
     parent: 'NetworkHome',
     view: lazyView(() => import('views/PointDetail'))
   },
 
+  Managers: {
+    path: `${NETWORK}/managers`,
+    parent: 'NetworkHome',
+    view: lazyView(() => import('views/Managers'))
+  },
+  ShareInvite: {
+    path: `${NETWORK}/managers/invite`,
+    parent: 'Managers',
+    view: lazyView(() => import('views/ShareInvite'))
+  },
+  Notifications: {
+    path: 'notifications',
+    view: lazyView(() => import('views/Notifications'))
+  },
+  SaveKey: {
+    path: 'account/key',
+    parent: 'Account',
+    view: lazyView(() => import('views/SaveKey'))
+  },
   AcceptInvite: {
     path: 'invite',
     view: lazyView(() => import('views/AcceptInvite'))

@@ -1,7 +1,79 @@
-import { useTranslation } from 'react-i18next'
+import { useFormikContext } from 'formik'
+import { t } from 'i18next'
+import { useCallback, useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import * as z from 'zod/mini'
+import * as fields from '#protocol/fields.js'
+import { makeLink, readLink } from '#protocol/links.js'
+import * as api from 'api'
+import { Field, Form, SubmitButton } from 'components/Form'
+import ScanBox from 'components/Share/ScanBox'
+import { Text } from 'components/ui'
 import Screen from 'layouts/Screen'
+import useOpenedLink from 'navigation/useOpenedLink'
+import { invitationRead } from 'store/people'
+import { linkOpened, selectServer } from 'store/session'
 
-export default function AcceptInvite() {
-  const { t } = useTranslation()
-  return <Screen title={t('networks.acceptInvite')} />
+/** An invite's link within any text, or its id alone. Otherwise null. */
+function readInvite(text) {
+  const link = readLink(text) ?? {
+    kind: 'invite',
+    value: fields.id.safeParse(text).data
+  }
+  return link.kind === 'invite' && link.value ? link : null
+}
+
+const schema = z.object({
+  link: z
+    .string()
+    .check(z.refine(readInvite, { error: () => t('people.accept.invalid') }))
+})
+
+/** The three ways in. A scanned or opened link needs no further tap. */
+function Entry() {
+  const { setFieldValue, submitForm } = useFormikContext()
+  const opened = useOpenedLink('invite')
+  const take = useCallback(
+    (text) => setFieldValue('link', text).then(submitForm),
+    [setFieldValue, submitForm]
+  )
+  useEffect(() => {
+    if (opened) take(makeLink('invite', opened.value, opened.server))
+  }, [opened, take])
+
+  return (
+    <>
+      <ScanBox label={t('people.accept.scan')} onScan={take} />
+      <Field
+        name="link"
+        label={t('people.accept.label')}
+        inputMode="url"
+        autoComplete="off"
+      />
+      <SubmitButton label={t('common.continue')} />
+    </>
+  )
+}
+
+export default function AcceptInvite({ navigation }) {
+  const dispatch = useDispatch()
+  const server = useSelector(selectServer)
+
+  async function read(values) {
+    const link = readInvite(values.link)
+    // The secret goes to its own server only, once the user agrees to move there.
+    if (link.server && link.server !== server)
+      return void dispatch(linkOpened(link))
+    dispatch(invitationRead(await api.people.readInvite(link.value)))
+    navigation.popTo('NetworkList')
+  }
+
+  return (
+    <Screen title={t('networks.acceptInvite')}>
+      <Text tone="muted">{t('people.accept.intro')}</Text>
+      <Form schema={schema} initialValues={{ link: '' }} onSubmit={read}>
+        <Entry />
+      </Form>
+    </Screen>
+  )
 }

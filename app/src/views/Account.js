@@ -1,7 +1,126 @@
+import KeyRound from 'lucide-react-native/icons/key-round'
+import LogOut from 'lucide-react-native/icons/log-out'
+import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { profile } from '#protocol/people.js'
+import * as api from 'api'
+import { Field, Form, SubmitButton } from 'components/Form'
+import {
+  Card,
+  Loaded,
+  Row,
+  Skeleton,
+  confirm,
+  showBanner,
+  showError
+} from 'components/ui'
 import Screen from 'layouts/Screen'
+import { meResource } from 'store/account'
+import {
+  deleteAccount,
+  leaveAccount,
+  updateAccount
+} from 'store/accountActions'
+import { selectOutage } from 'store/connection'
+import { selectServer } from 'store/session'
+import { useResource } from 'store/useResource'
 
-export default function Account() {
+function ProfileForm({ user: { displayName, email }, disabled }) {
   const { t } = useTranslation()
-  return <Screen title={t('networks.account')} />
+  const dispatch = useDispatch()
+
+  async function save(values, { resetForm }) {
+    await dispatch(updateAccount(values))
+    resetForm({ values })
+    showBanner({
+      id: 'saved',
+      tone: 'success',
+      message: t('account.saved'),
+      brief: true
+    })
+  }
+
+  return (
+    <Card>
+      <Form
+        guard
+        enableReinitialize
+        schema={profile}
+        initialValues={{ displayName, email }}
+        onSubmit={save}
+      >
+        <Field
+          name="displayName"
+          label={t('account.name')}
+          autoCapitalize="words"
+          autoComplete="name"
+        />
+        <Field
+          name="email"
+          label={t('account.email')}
+          hint={t('account.emailHint')}
+          inputMode="email"
+          autoComplete="email"
+        />
+        <SubmitButton label={t('common.save')} disabled={disabled} />
+      </Form>
+    </Card>
+  )
+}
+
+export default function Account({ navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account' })
+  const dispatch = useDispatch()
+  const server = useSelector(selectServer)
+  const disabled = useSelector(selectOutage) !== null
+  const query = useResource(meResource)
+
+  async function remove() {
+    const owned = (await api.networks.list()).filter(
+      ({ role }) => role === 'owner'
+    )
+    const networks = owned.map(({ name }) => name).join(', ')
+    const agreed = await confirm({
+      title: t('remove.title'),
+      message: t(networks ? 'remove.owned' : 'remove.message', { networks }),
+      confirmLabel: t('remove.confirm'),
+      destructive: true
+    })
+    if (agreed) await dispatch(deleteAccount())
+  }
+  const tryRemove = () => remove().catch((error) => showError(error, tryRemove))
+
+  return (
+    <Screen title={t('title')}>
+      <Card list>
+        <Row
+          icon={KeyRound}
+          title={t('key.title')}
+          subtitle={t('key.row')}
+          onPress={() => navigation.navigate('SaveKey')}
+        />
+        <Row title={t('server')} value={server} />
+      </Card>
+      <Loaded query={query} skeleton={<Skeleton rows={2} />}>
+        {(user) => <ProfileForm user={user} disabled={disabled} />}
+      </Loaded>
+      <Card list>
+        <Row
+          icon={LogOut}
+          title={t('signOut')}
+          chevron={false}
+          onPress={() => dispatch(leaveAccount())}
+        />
+        <Row
+          icon={Trash}
+          tone="danger"
+          title={t('remove.label')}
+          chevron={false}
+          disabled={disabled}
+          onPress={tryRemove}
+        />
+      </Card>
+    </Screen>
+  )
 }

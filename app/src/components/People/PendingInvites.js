@@ -1,3 +1,79 @@
+import MailOpen from 'lucide-react-native/icons/mail-open'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import * as api from 'api'
+import { Badge, Button, Card, HStack, Row, showError } from 'components/ui'
+import { networkListResource, useNetwork } from 'store/networks'
+import { invitationClosed, selectInvitations } from 'store/people'
+import { loadResource } from 'store/resources'
+import useNameFirst from './useNameFirst'
+
+const HALF = { flex: 1 }
+
+// After these, trying again cannot help.
+const FINAL = ['invite_closed', 'already_member', 'not_found']
+
+function InvitationCard({ invitation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'people.accept' })
+  const dispatch = useDispatch()
+  const { outage } = useNetwork()
+  const { hasName, dialog } = useNameFirst()
+  const [busy, setBusy] = useState(false)
+  const { id, networkName, ownerName: owner } = invitation
+  const close = () => dispatch(invitationClosed({ id }))
+
+  async function accept() {
+    setBusy(true)
+    try {
+      if (!(await hasName())) return
+      await api.people.acceptInvite(id)
+      await dispatch(loadResource(networkListResource))
+      close()
+    } catch (error) {
+      const final = FINAL.includes(error.code)
+      if (final) close()
+      showError(error, final ? undefined : accept)
+    } finally {
+      setBusy(false)
+    }
+  }
+
+  return (
+    <>
+      <Card list>
+        <Row
+          icon={MailOpen}
+          tone="accent"
+          title={networkName}
+          badge={<Badge tone="accent" label={t('badge')} />}
+          subtitle={t(owner ? 'from' : 'fromOwner', { owner })}
+        />
+        <HStack space="sm" p="$3">
+          <Button
+            variant="outline"
+            style={HALF}
+            label={t('later')}
+            disabled={busy}
+            onPress={close}
+          />
+          <Button
+            style={HALF}
+            label={t('button')}
+            busy={busy}
+            disabled={outage !== null}
+            onPress={accept}
+          />
+        </HStack>
+      </Card>
+      {dialog}
+    </>
+  )
+}
+
+/** The invites that this phone has read, at the top of the network list. */
 export default function PendingInvites() {
-  return null
+  return useSelector(selectInvitations).map((invitation) => (
+    <InvitationCard key={invitation.id} invitation={invitation} />
+  ))
 }

@@ -1,15 +1,8 @@
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useTranslation } from 'react-i18next'
-import {
-  Button,
-  Card,
-  Text,
-  VStack,
-  showBanner,
-  showError
-} from 'components/ui'
-import { shareText } from 'platform/share'
+import { Button, Card, Text, VStack } from 'components/ui'
 import CopyRow from './CopyRow'
+import { offerText } from './offerText'
 import QrCode from './QrCode'
 
 /**
@@ -24,16 +17,6 @@ export default function SharePanel({
   fields = []
 }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'share' })
-
-  async function share() {
-    if ((await shareText({ title, text })) === 'copied')
-      showBanner({
-        id: 'copied',
-        tone: 'success',
-        message: t('sharedByCopy'),
-        brief: true
-      })
-  }
 
   return (
     <VStack space="lg">
@@ -53,7 +36,7 @@ export default function SharePanel({
       <Button
         icon={Share2}
         label={t('share')}
-        onPress={() => share().catch(showError)}
+        onPress={() => offerText({ title, text })}
       />
     </VStack>
   )

@@ -1,0 +1,77 @@
+import { t } from 'i18next'
+import { AppState } from 'react-native'
+import { choose, showBanner } from 'components/ui/overlays'
+import { formatDateTime } from 'format/time'
+import { navigate, navigationRef } from 'navigation/ref'
+import { describeNotice, needsAnswer } from './describe'
+import { offerFor } from './offers'
+
+const MOST_OFFERS = 5
+
+function raise(dispatch, notice, changes) {
+  const { screen, ...banner } = describeNotice(notice)
+  const view = { label: t('notices.view'), onPress: () => navigate(...screen) }
+  const answerable = needsAnswer(notice)
+  showBanner({
+    // Of plain news, the latest of a kind takes the place of the last.
+    id: answerable ? notice.id : `${notice.kind} ${notice.networkId}`,
+    action: answerable ? offerFor(dispatch, notice) : view,
+    ...banner,
+    ...changes
+  })
+}
+
+function isOnScreen({ kind, networkId }) {
+  const { params } =
+    (navigationRef.isReady() && navigationRef.getCurrentRoute()) || {}
+  return (
+    kind === 'check:done' &&
+    params?.tab === 'check' &&
+    params.networkId === networkId
+  )
+}
+
+export function showNotice(dispatch, notice) {
+  if (isOnScreen(notice)) return
+  const watching = AppState.currentState !== 'background'
+  raise(dispatch, notice, { brief: watching && !needsAnswer(notice) })
+}
+
+/** Lists each piece of news once, the latest first. */
+async function listMissed(notices) {
+  const options = notices
+    .map((notice) => {
+      const { title, screen } = describeNotice(notice)
+      return {
+        value: screen,
+        label: title,
+        hint: formatDateTime(notice.createdAt)
+      }
+    })
+    .reverse()
+    .filter(
+      ({ label }, index, all) =>
+        all.findIndex((each) => each.label === label) === index
+    )
+  const screen = await choose({ title: t('notices.missed'), options })
+  if (screen) navigate(...screen)
+}
+
+/** Shows what came while the app was closed: each offer, and one banner for the rest. */
+export function showMissed(dispatch, notices) {
+  const offers = notices
+    .filter(needsAnswer)
+    .sort((a, b) => Boolean(a.resembles?.paused) - Boolean(b.resembles?.paused))
+    .slice(-MOST_OFFERS)
+  const news = notices.filter((notice) => !offers.includes(notice))
+  if (news.length === 1)
+    raise(dispatch, news[0], { message: formatDateTime(news[0].createdAt) })
+  else if (news.length > 1) {
+    showBanner({
+      title: t('notices.missed'),
+      message: t('notices.count', { count: news.length }),
+      action: { label: t('notices.view'), onPress: () => listMissed(news) }
+    })
+  }
+  for (const notice of offers) raise(dispatch, notice)
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import * as z from 'zod/mini'
+import { profile } from '#protocol/people.js'
+import { Field, Form, SubmitButton } from 'components/Form'
+import { Button, Dialog } from 'components/ui'
+import { updateAccount } from 'store/accountActions'
+
+const schema = z.pick(profile, { displayName: true })
+
+/** Asks for the user's name and saves it. `onClose` is told whether it did. */
+export default function NameDialog({ onClose }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const cancel = () => onClose(false)
+
+  async function save(values) {
+    await dispatch(updateAccount(values))
+    onClose(true)
+  }
+
+  return (
+    <Dialog
+      title={t('people.name.title')}
+      message={t('people.name.message')}
+      onClose={cancel}
+    >
+      <Form schema={schema} initialValues={{ displayName: '' }} onSubmit={save}>
+        <Field
+          name="displayName"
+          label={t('account.name')}
+          autoCapitalize="words"
+          autoComplete="name"
+          autoFocus
+        />
+        <SubmitButton label={t('common.continue')} />
+      </Form>
+      <Button variant="link" label={t('common.cancel')} onPress={cancel} />
+    </Dialog>
+  )
+}

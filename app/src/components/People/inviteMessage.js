@@ -1,0 +1,12 @@
+import { t } from 'i18next'
+import { makeLink } from '#protocol/links.js'
+
+/** An invite's `link`, and the `title` and `text` that the share sheet gets. */
+export function inviteMessage({ id }, networkName, server) {
+  const link = makeLink('invite', id, server)
+  return {
+    link,
+    title: t('people.invite.title'),
+    text: t('people.invite.text', { network: networkName, link })
+  }
+}

@@ -1,0 +1,60 @@
+export default {
+  title: 'Managers',
+  empty: 'No managers yet',
+  role: 'A manager sees devices and usage, runs checks, pauses and prioritizes devices, and shares passwords.',
+  count: 'Managers ({{count}} of {{most}})',
+  unnamed: 'Unnamed manager',
+  since: 'Since {{day}}',
+  suspended: 'Suspended',
+  suspendedNote:
+    'The server was restored from a backup, which cannot know whom you removed since. Confirm those who should still have access.',
+  confirm: 'Confirm',
+  confirmNamed: 'Confirm {{name}}',
+  remove: {
+    label: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message: 'Their access to {{network}} ends at once.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+    advice: 'They may still know the Wi-Fi password.',
+    change: 'Change password'
+  },
+  invite: {
+    section: 'Invite a manager',
+    email: 'E-mail address',
+    hint: 'No mail is sent. You get a link to pass on yourself.',
+    button: 'Invite',
+    pending: 'Pending invites',
+    expires: 'Expires {{time}}',
+    revoke: 'Revoke',
+    revokeNamed: 'Revoke the invite for {{email}}',
+    revokeTitle: 'Revoke this invite?',
+    revokeMessage: 'The link for {{email}} stops working.',
+    title: 'Invite',
+    intro:
+      'Give this link to {{email}} and nobody else: whoever opens it first becomes a manager. It expires {{time}}.',
+    homeOnly: 'The link works only where {{server}} can be reached.',
+    link: 'Invite link',
+    caption: 'Or let them scan this under "Accept an invite".',
+    text: 'Help me manage {{network}} in Home Wi-Fi: {{link}}',
+    closed: 'This invite is no longer pending',
+    closedHint: 'It was accepted or revoked, or it has expired.',
+    back: 'See the managers'
+  },
+  accept: {
+    intro:
+      "The network's owner makes an invite under Settings, Managers. Scan its code, or paste its link here.",
+    scan: 'Scan the invite',
+    label: 'Invite link',
+    invalid: 'Paste the whole link that the owner gave you.',
+    from: '{{owner}} invites you to manage this network.',
+    fromOwner: 'Its owner invites you to manage this network.',
+    badge: 'Invite',
+    button: 'Accept',
+    later: 'Not now'
+  },
+  name: {
+    title: 'What is your name?',
+    message: 'The others who manage the network see it beside what you do.'
+  }
+}

@@ -1,0 +1,44 @@
+// What the Account screen does to the session.
+import * as api from 'api'
+import * as live from 'api/live'
+import PushService from 'api/PushService'
+import { eraseAccountKey, saveAccountKey } from 'platform/keychain'
+import { endSession, meResource, signIn, signOut } from './account'
+import { selectOutage } from './connection'
+import { updateResource } from './resources'
+import { selectServer } from './session'
+import { reconnect } from './sync'
+
+export const updateAccount = (changes) => async (dispatch) =>
+  dispatch(updateResource(meResource, {}, await api.account.update(changes)))
+
+/** Runs a step that ends this token, which the socket would take for an expiry. */
+const endingToken = (step) => async (dispatch, getState) => {
+  live.disconnect()
+  try {
+    await step(dispatch, selectServer(getState()))
+  } catch (error) {
+    dispatch(reconnect())
+    throw error
+  }
+}
+
+export const replaceKey = () =>
+  endingToken(async (dispatch, server) => {
+    const { accountKey } = await api.account.replaceKey()
+    // Saved first: if the next answer is lost, only this key still works.
+    await saveAccountKey(server, accountKey)
+    await dispatch(signIn())
+  })
+
+export const deleteAccount = () =>
+  endingToken(async (dispatch, server) => {
+    await api.account.remove()
+    await eraseAccountKey(server)
+    await dispatch(endSession())
+  })
+
+export const leaveAccount = () => async (dispatch, getState) => {
+  if (!selectOutage(getState())) await PushService.unregister()
+  await dispatch(signOut())
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import { NOTICE_SWITCHES } from '#protocol/people.js'
+import {
+  Card,
+  Loaded,
+  Section,
+  Skeleton,
+  SwitchRow,
+  showError
+} from 'components/ui'
+import Screen from 'layouts/Screen'
+import { meResource } from 'store/account'
+import { updateAccount } from 'store/accountActions'
+import { useNetwork } from 'store/networks'
+import { useResource } from 'store/useResource'
+
+export default function Notifications() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'notices.settings' })
+  const dispatch = useDispatch()
+  const { outage } = useNetwork()
+  const query = useResource(meResource)
+  const [saving, setSaving] = useState({})
+
+  async function set(name, value) {
+    setSaving((others) => ({ ...others, [name]: value }))
+    await dispatch(updateAccount({ notify: { [name]: value } })).catch(
+      (error) => showError(error, () => set(name, value))
+    )
+    setSaving((others) => ({ ...others, [name]: undefined }))
+  }
+
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={query} skeleton={<Skeleton rows={3} />}>
+        {({ notify }) => (
+          <Section title={t('section')} note={t('note')}>
+            <Card list>
+              {Object.values(NOTICE_SWITCHES).map((name) => (
+                <SwitchRow
+                  key={name}
+                  title={t(name)}
+                  value={saving[name] ?? notify[name]}
+                  busy={saving[name] !== undefined}
+                  disabled={outage !== null}
+                  onChange={(value) => set(name, value)}
+                />
+              ))}
+            </Card>
+          </Section>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

@@ -1,0 +1,99 @@
+import KeyRound from 'lucide-react-native/icons/key-round'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import { groupCode } from '#protocol/codes.js'
+import { makeLink } from '#protocol/links.js'
+import SharePanel from 'components/Share/SharePanel'
+import {
+  Button,
+  EmptyState,
+  Skeleton,
+  Text,
+  confirm,
+  showBanner,
+  showError
+} from 'components/ui'
+import Screen from 'layouts/Screen'
+import { readAccountKey } from 'platform/keychain'
+import { replaceKey } from 'store/accountActions'
+import { selectOutage } from 'store/connection'
+import { selectServer } from 'store/session'
+
+function KeyPanel({ accountKey, server }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.key' })
+  if (accountKey === undefined) return <Skeleton />
+  if (accountKey === null)
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title={t('missing')}
+        message={t('missingHint')}
+      />
+    )
+  const key = groupCode(accountKey)
+  return (
+    <>
+      <Text tone="muted">{t('intro')}</Text>
+      <SharePanel
+        title={t('title')}
+        code={makeLink('key', accountKey, server)}
+        caption={t('caption')}
+        text={t('text', { server, key })}
+        fields={[{ label: t('title'), value: key }]}
+      />
+    </>
+  )
+}
+
+export default function SaveKey() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.key' })
+  const dispatch = useDispatch()
+  const server = useSelector(selectServer)
+  const disabled = useSelector(selectOutage) !== null
+  const [accountKey, setAccountKey] = useState()
+  const [busy, setBusy] = useState(false)
+
+  // Read again after a replacement, which may have stored a key even if it failed.
+  useEffect(() => {
+    if (busy) return
+    readAccountKey(server).then(setAccountKey, (error) => {
+      setAccountKey(null)
+      showError(error)
+    })
+  }, [server, busy])
+
+  async function replace() {
+    setBusy(true)
+    try {
+      await dispatch(replaceKey())
+      showBanner({ tone: 'success', message: t('replaced'), brief: true })
+    } catch (error) {
+      showError(error, replace)
+    }
+    setBusy(false)
+  }
+
+  async function askToReplace() {
+    const agreed = await confirm({
+      title: t('replaceTitle'),
+      message: t('replaceMessage'),
+      confirmLabel: t('replaceConfirm'),
+      destructive: true
+    })
+    if (agreed) await replace()
+  }
+
+  return (
+    <Screen title={t('title')}>
+      <KeyPanel accountKey={accountKey} server={server} />
+      <Button
+        variant="outline"
+        label={t('replace')}
+        busy={busy}
+        disabled={disabled}
+        onPress={askToReplace}
+      />
+    </Screen>
+  )
+}
