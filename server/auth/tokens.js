@@ -1,5 +1,6 @@
 import { Refusal } from '#protocol/errors.js'
 import { hashSecret, newSecret } from '../core/secrets.js'
+import { prepared } from '../database/prepared.js'
 
 /** Signing in on one more phone than this signs out the oldest. */
 const TOKENS_A_USER = 100
@@ -35,10 +36,16 @@ export async function issueToken(tx, userId) {
   return token
 }
 
-export const userOfToken = (db, tokenHash) =>
+const selectUser = prepared((db, tokenHash) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
     .where('tokens.hash', '=', tokenHash)
-    .executeTakeFirstOrThrow(() => new Refusal('unauthorized'))
+)
+
+export async function userOfToken(db, tokenHash) {
+  const [user] = await selectUser(db, tokenHash)
+  if (!user) throw new Refusal('unauthorized')
+  return user
+}

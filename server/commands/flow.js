@@ -10,6 +10,7 @@ import { CommandQueue } from './queue.js'
 import {
   commandRow,
   findCommandRow,
+  findRequestedRow,
   insertCommand,
   unfinishedCommands,
   updateCommand
@@ -95,13 +96,11 @@ export async function runQueue(tx, { linked, first, incoming }, act) {
 
 /** The command that already answers a request: its repeat, or a running check's. */
 async function earlierCommand(tx, { kind, requestId }) {
-  const find = (column, value) =>
-    value && findCommandRow(tx.db, tx.networkId, column, value)
-  return (
-    (await find('requestId', requestId)) ||
-    (kind === 'runCheck' &&
-      (await find('id', await tx.core.ask('runningCheckCommandId', tx))))
-  )
+  const { core, db, networkId } = tx
+  const repeated = await findRequestedRow(db, networkId, requestId)
+  if (repeated || kind !== 'runCheck') return repeated
+  const running = await core.ask('runningCheckCommandId', tx)
+  return findCommandRow(db, networkId, running)
 }
 
 /** Accepts a command from a user, or with null from the server, and returns its row. */

@@ -87,7 +87,7 @@ export default function commands(core) {
     summary: 'One command',
     response: rows.commandRow,
     async handler({ params }) {
-      const row = await findCommandRow(db, params.id, 'id', params.commandId)
+      const row = await findCommandRow(db, params.id, params.commandId)
       if (!row) throw new Refusal('not_found')
       return row
     }

@@ -1,5 +1,6 @@
 import { publicPayload } from '#protocol/commands.js'
 import { iso } from '../core/times.js'
+import { prepared } from '../database/prepared.js'
 
 const RECENT = 100
 
@@ -29,13 +30,16 @@ export const commandRow = (command) => ({
 const storedRow = (record) =>
   commandRow({ ...record, payload: JSON.parse(record.payload) })
 
-/** The row of a network's command whose `id` or `requestId` is this. */
-export async function findCommandRow(db, networkId, column, value) {
-  const record = await commandsOf(db, networkId)
-    .where(`commands.${column}`, '=', value)
-    .executeTakeFirst()
-  return record && storedRow(record)
+function rowFinder(column) {
+  const select = prepared((db, networkId, value) =>
+    commandsOf(db, networkId).where(column, '=', value)
+  )
+  return async (db, networkId, value) =>
+    value && (await select(db, networkId, value)).map(storedRow)[0]
 }
+
+export const findCommandRow = rowFinder('commands.id')
+export const findRequestedRow = rowFinder('requestId')
 
 export async function recentCommandRows(db, networkId) {
   const records = await commandsOf(db, networkId)
@@ -45,11 +49,13 @@ export async function recentCommandRows(db, networkId) {
   return records.map(storedRow)
 }
 
+// Not sorted here: asked to, the database would walk the home's whole history.
+const selectUnfinished = prepared((db, networkId) =>
+  commandsOf(db, networkId).where('finishedAt', 'is', null)
+)
+
 export async function unfinishedCommands({ core, db, networkId }) {
-  // Sorted here: asked to, the database would walk the home's whole history.
-  const records = await commandsOf(db, networkId)
-    .where('finishedAt', 'is', null)
-    .execute()
+  const records = await selectUnfinished(db, networkId)
   return records
     .map((record) => ({ ...record, ...core.secrets.open(record.sealed) }))
     .sort((a, b) => a.position - b.position)

@@ -1,4 +1,5 @@
 import { Refusal } from '#protocol/errors.js'
+import { prepared } from '../database/prepared.js'
 import { stateOf } from '../networks/records.js'
 
 /** A database transaction, and the messages that go out if it commits. */
@@ -78,13 +79,13 @@ class NetworkWrite extends Transaction {
 }
 
 // Writing the row locks it on both databases, so a network's writes never mix.
-const lockNetwork = (db, networkId) =>
+const lockNetwork = prepared((db, networkId) =>
   db
     .updateTable('networks')
     .set((row) => ({ writes: row('writes', '+', 1) }))
     .where('id', '=', networkId)
     .returningAll()
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'))
+)
 
 export function createWrites(core, bus) {
   const turns = new Map()
@@ -110,8 +111,11 @@ export function createWrites(core, bus) {
      * home holds one connection of the pool and not all of them.
      */
     write(networkId, work) {
-      const begin = async (db) =>
-        new NetworkWrite(core, db, await lockNetwork(db, networkId))
+      const begin = async (db) => {
+        const [network] = await lockNetwork(db, networkId)
+        if (!network) throw new Refusal('not_found')
+        return new NetworkWrite(core, db, network)
+      }
       const start = () => run(begin, work)
       const turn = turns.get(networkId)?.then(start, start) ?? start()
       const leave = () =>

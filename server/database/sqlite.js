@@ -11,7 +11,8 @@ class Driver extends SqliteDriver {
   constructor(sqlite) {
     // Kysely prepares a statement at every use, which costs more than running it.
     const statements = new LRUCache({
-      max: 500,
+      maxSize: 200_000,
+      sizeCalculation: (statement, text) => text.length,
       memoMethod: (text) => sqlite.prepare(text)
     })
     super({

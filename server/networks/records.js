@@ -1,5 +1,6 @@
 import { Refusal } from '#protocol/errors.js'
 import { newState } from '#protocol/state.js'
+import { prepared } from '../database/prepared.js'
 
 const DEFAULT_STATE = newState()
 
@@ -18,14 +19,18 @@ export const stateOf = (core, network) => ({
 
 const members = (db) => db.selectFrom('memberships').where('suspended', '=', 0)
 
-/** A member's role. To anyone else the network does not exist. */
-export async function roleOf(db, networkId, userId) {
-  const { role } = await members(db)
+const selectRole = prepared((db, networkId, userId) =>
+  members(db)
     .select('role')
     .where('networkId', '=', networkId)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'))
-  return role
+)
+
+/** A member's role. To anyone else the network does not exist. */
+export async function roleOf(db, networkId, userId) {
+  const [member] = await selectRole(db, networkId, userId)
+  if (!member) throw new Refusal('not_found')
+  return member.role
 }
 
 export async function memberIds(db, networkId) {

@@ -1,5 +1,6 @@
 import { Refusal } from '#protocol/errors.js'
 import { iso } from '../core/times.js'
+import { prepared } from '../database/prepared.js'
 
 function readPoint(core, record) {
   // What this node has heard is fresher than what has been stored.
@@ -20,16 +21,19 @@ function readPoint(core, record) {
   }
 }
 
-/** A network's points that have been set up, the primary first. */
-export async function pointsOf(core, db, networkId) {
-  const records = await db
+const selectPoints = prepared((db, networkId) =>
+  db
     .selectFrom('points')
     .selectAll()
     .where('networkId', '=', networkId)
     .where('credentialHash', 'is not', null)
     .orderBy('role', 'desc')
     .orderBy('createdAt')
-    .execute()
+)
+
+/** A network's points that have been set up, the primary first. */
+export async function pointsOf(core, db, networkId) {
+  const records = await selectPoints(db, networkId)
   return records.map((record) => readPoint(core, record))
 }
 

@@ -5,7 +5,7 @@ import { until } from './inbox.js'
 
 export const WIFI = { ssid: 'HomeNet', password: 'correct horse' }
 
-const deviceReport = (_, index) => ({
+export const deviceReport = (_, index) => ({
   mac: `00:11:22:33:${(index + 1).toString(16).padStart(4, '0').replace(/../, '$&:')}`,
   online: true,
   hostname: `device-${index + 1}`

@@ -15,6 +15,10 @@ export { until } from './inbox.js'
 
 export const TEST_KEY = '5e'.repeat(32)
 
+// A test that waits asks far more often than a phone does.
+const PLENTY = { points: 1e9, duration: 10 }
+const FOR_POLLING = { tokenRequests: PLENTY, requests: PLENTY }
+
 let postgres
 
 async function postgresOptions() {
@@ -38,6 +42,7 @@ export async function startTestServer(t, options = {}) {
       port: 0,
       dataDir,
       checkAnswers: true,
+      limits: FOR_POLLING,
       log: createLog(process.env.HOMEWIFI_LOG ?? 'error'),
       ...('database' in options ? {} : await postgresOptions()),
       ...options,

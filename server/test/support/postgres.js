@@ -33,7 +33,7 @@ function unprivileged() {
   return { uid: id('-u'), gid: id('-g') }
 }
 
-async function query(url, text) {
+export async function query(url, text) {
   const client = new pg.Client(url)
   await client.connect()
   try {

@@ -30,7 +30,8 @@ export function clientOf(server, token) {
   async function listen(networkId) {
     const socket = newSocket(server.url, { token })
     const { events, record, next } = createInbox()
-    const join = (id) => socket.emitWithAck('join', `network:${id}`)
+    const join = (id) =>
+      socket.timeout(30_000).emitWithAck('join', `network:${id}`)
     server.onClose(() => socket.close())
     socket.onAny(record)
     await connected(socket)
