@@ -12,9 +12,38 @@ function command(name, description, load) {
     .command(name)
     .description(description)
     .option('--config <file>', 'the config file', CONFIG_FILE)
-    .action(async (options) => (await load()).default(options))
+    .action(async (options) => {
+      if (process.getuid() !== 0)
+        throw new Error(`Run this as root: sudo homewifi-agent ${name}`)
+      await (await load()).default(options)
+    })
 }
 
+command(
+  'init',
+  'take over the network, and print the label',
+  () => import('./init.js')
+)
+  .option('--wan <name>', 'the port that leads to the internet')
+  .option('--lan <names>', 'the ports for wired devices, or "none"')
+  .option('--radios <names>', 'the Wi-Fi interfaces, or "none"')
+  .option('--country <code>', 'the country whose radio rules apply')
+  .option('--local-server <port>', 'the port of a server on this machine')
+  .option('--yes', 'take the suggested answers, and start without asking')
+  .option('--rollback-after <seconds>', 'the time to confirm in', '180')
+command('confirm', 'keep what init did', () => import('./confirm.js'))
+command('label', 'print the label again', () => import('./label.js'))
+command(
+  'doctor',
+  'name what is missing or in conflict',
+  () => import('./doctor.js')
+)
+command(
+  'reset',
+  'forget the home, and return to setup mode',
+  () => import('./reset.js')
+).option('--yes', 'do not ask first')
+command('release', 'give the interfaces back', () => import('./release.js'))
 command('run', 'run the point, as the service does', () => import('./run.js'))
 
 program.parseAsync().catch((error) => {

@@ -70,9 +70,15 @@ export const trialConfig = (network) =>
 
 /** The encrypted 802.11s link between points. */
 export const meshConfig = ({ ssid, password, channel }, { controlDir }) =>
-  format({ ctrl_interface: controlDir, mesh_max_inactivity: 30 }) +
+  format({
+    ctrl_interface: controlDir,
+    mesh_max_inactivity: 30,
+    p2p_disabled: 1
+  }) +
   `network={\n${format({
     mode: 5,
+    // As hostapd's: most radios cannot beacon at two intervals.
+    beacon_int: 100,
     ssid: hex(ssid),
     key_mgmt: 'SAE',
     sae_password: hex(password),

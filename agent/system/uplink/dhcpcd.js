@@ -1,9 +1,10 @@
 // The uplink's address, route and IPv6 prefix come from dhcpcd.
-import { mkdir, writeFile } from 'node:fs/promises'
+import { mkdir, rm, writeFile } from 'node:fs/promises'
 import { isIP } from 'node:net'
 import { join } from 'node:path'
 import { createDaemon } from '../daemon.js'
-import { run } from '../run.js'
+import { shellQuote } from '../dhcp/leases.js'
+import { installScript, readIfPresent } from '../files.js'
 
 const CONFIG = `# The same address as under most other clients, and the same prefix each time.
 duid ll
@@ -24,16 +25,22 @@ option dhcp6_name_servers
 ia_pd 1/::/56
 `
 
-const HELD = /^reason=(BOUND|RENEW|REBIND|REBOOT)6?$/m
+const LEASES = ['dhcp', 'dhcp6']
 
-/** `dhcpcd --dumplease`: `{ipv6Prefix, dnsServers}`, of the leases that hold. */
+/** Keeps each lease in a file, and then lets dhcpcd's own hooks set the resolver. */
+const hookFor = (folder) => `#!/bin/sh
+lease=${shellQuote(folder)}/$protocol.lease
+case "\${reason%6}" in
+  BOUND | RENEW | REBIND | REBOOT) env > "$lease.new" && mv "$lease.new" "$lease" ;;
+  EXPIRE | NAK) rm -f "$lease" ;;
+esac
+exec /usr/lib/dhcpcd/dhcpcd-run-hooks
+`
+
+/** The environment of dhcpcd's hook: `{ipv6Prefix, dnsServers}`. */
 export function parseLeases(text) {
   const values = new Map(
-    text
-      .split('\n\n')
-      .filter((lease) => HELD.test(lease))
-      .flatMap((lease) => [...lease.matchAll(/^(\w+)=(.*)$/gm)])
-      .map(([, key, value]) => [key, value])
+    [...text.matchAll(/^new_(\w+)=(.*)$/gm)].map(([, ...entry]) => entry)
   )
   // While a provider renumbers, the old prefix is listed too, as not preferred.
   const prefixes = [...values]
@@ -49,28 +56,38 @@ export function parseLeases(text) {
   }
 }
 
-export function createDhcpcd({ config: { wan, runDir }, log }) {
+export function createDhcpcd({ config: { wan, runDir, dataDir }, log }) {
   const folder = join(runDir, 'uplink')
   const file = join(folder, 'dhcpcd.conf')
+  // Nothing under /run may be executed.
+  const hook = join(dataDir, 'uplink-hook.sh')
+  const leaseFiles = LEASES.map((name) => join(folder, `${name}.lease`))
   const daemon = createDaemon({ name: 'dhcpcd', runDir: folder, log })
 
   return {
     daemon,
-    /** dhcpcd writes a line to a file in here whenever a lease changes. */
+    /** A file in here changes whenever a lease does. */
     folder,
 
     async start() {
       await mkdir(folder, { recursive: true })
       await writeFile(file, CONFIG)
+      await installScript(hook, hookFor(folder))
       await daemon.ensure({
         command: 'dhcpcd',
-        args: ['--nobackground', '--config', file, wan],
+        args: ['--nobackground', '--config', file, '--script', hook, wan],
         version: CONFIG
       })
     },
 
+    async stop() {
+      await daemon.stop()
+      for (const path of leaseFiles) await rm(path, { force: true })
+    },
+
     async leases() {
-      return parseLeases(await run('dhcpcd', ['--dumplease', wan]))
+      const texts = await Promise.all(leaseFiles.map(readIfPresent))
+      return parseLeases(texts.join('\n'))
     }
   }
 }

@@ -33,7 +33,7 @@ class Uplink extends Lookout {
       log: this.log
     })
     this.#client.daemon.on('change', look)
-    // A renewal that only changes the name servers makes no event.
+    // A client that could not be started is tried again at each look.
     if (this.config.uplink === 'dhcp') this.#timer = setInterval(look, MINUTE)
     await this.inTurn(() => this.look())
   }
@@ -84,7 +84,7 @@ class Uplink extends Lookout {
   async #endClient() {
     this.#clientEvents?.close()
     this.#leases = NO_LEASES
-    await this.#client.daemon.stop()
+    await this.#client.stop()
     await run('ip', ['address', 'flush', 'dev', this.config.wan]).catch(
       this.warn
     )
@@ -97,12 +97,7 @@ class Uplink extends Lookout {
       networkOf(`${local}/${prefixlen}`)
     )
     if (this.#leasing && this.#failure) await this.#startClient()
-    // While the client is starting it does not answer, and what it last said holds.
-    if (this.#leasing)
-      this.#leases = await this.#client.leases().catch((error) => {
-        this.log.debug(`uplink: ${error.message}`)
-        return this.#leases
-      })
+    if (this.#leasing) this.#leases = await this.#client.leases()
   }
 }
 

@@ -1,0 +1,100 @@
+// Each check resolves to sentences that name a fault and its remedy.
+import { findFlowOffload } from '../system/firewall/listing.js'
+import { TABLE } from '../system/firewall/rules.js'
+import { blockedRadios } from '../system/radio/blocks.js'
+import { findRadios } from '../system/radio/hardware.js'
+import { hardwareLimits } from '../system/radio/layout.js'
+import { findTool, run, runJson } from '../system/run.js'
+import { isServiceRunning, runningRivals } from './services.js'
+
+/** Each program that the agent runs, with its Debian package. */
+const PROGRAMS = {
+  busybox: 'busybox',
+  dhcpcd: 'dhcpcd-base',
+  dnsmasq: 'dnsmasq-base',
+  hostapd: 'hostapd',
+  ip: 'iproute2',
+  iw: 'iw',
+  modprobe: 'kmod',
+  nft: 'nftables',
+  setpriv: 'util-linux',
+  wpa_supplicant: 'wpasupplicant'
+}
+
+const MODULES = ['bridge', 'ifb', 'nf_tables', 'sch_htb', 'vxlan']
+
+export async function missingPrograms() {
+  return Object.entries(PROGRAMS).flatMap(([program, name]) => {
+    try {
+      findTool(program)
+      return []
+    } catch (error) {
+      return `${error.message} Run: apt install ${name}`
+    }
+  })
+}
+
+export async function missingInterfaces({ wan, lanPorts, radios }) {
+  const links = await runJson('ip', ['-j', 'link'])
+  const present = links.map(({ ifname }) => ifname)
+  return [wan, ...lanPorts, ...radios]
+    .filter((name) => !name.endsWith('*') && !present.includes(name))
+    .map(
+      (name) => `There is no ${name}. This machine has ${present.join(', ')}.`
+    )
+}
+
+export async function otherManagers() {
+  return (await runningRivals()).map(
+    (unit) => `${unit} also manages the network: systemctl mask --now ${unit}`
+  )
+}
+
+export async function flowOffload() {
+  const table = await findFlowOffload()
+  const finding = `Flow offload is on in the nftables table ${table}, so traffic would bypass pauses. Remove its flowtable.`
+  return table ? [finding] : []
+}
+
+export async function otherFirewalls() {
+  const { nftables } = await runJson('nft', ['-j', 'list', 'chains'])
+  return nftables
+    .flatMap(({ chain }) => chain ?? [])
+    .filter(({ table, policy }) => table !== TABLE && policy === 'drop')
+    .map(
+      ({ family, table, name }) =>
+        `Another firewall drops the home's traffic, in the nftables chain ${family} ${table} ${name}. Turn off the firewall or container engine that made it.`
+    )
+}
+
+export async function missingModules() {
+  const findings = MODULES.map((name) =>
+    run('modprobe', ['--dry-run', name]).then(
+      () => [],
+      () => [`This kernel lacks ${name}. If it was just upgraded, reboot.`]
+    )
+  )
+  return (await Promise.all(findings)).flat()
+}
+
+export async function radioBlocks({ radios }) {
+  return (await blockedRadios(radios)).map(({ name, kind, file }) =>
+    kind === 'hard'
+      ? `${name} is blocked by a switch, or in the firmware's settings.`
+      : `${name} is blocked (rfkill): echo 0 > ${file}`
+  )
+}
+
+export async function stoppedService() {
+  return (await isServiceRunning())
+    ? []
+    : [
+        'The agent is not running: homewifi-agent init, or see journalctl -u homewifi-agent'
+      ]
+}
+
+/** What the radios cannot do. These are limits to know, and not faults. */
+export async function radioLimits(config) {
+  const limits = hardwareLimits(await findRadios(config.radios), config)
+  return limits.map(({ message }) => message)
+}

@@ -1,0 +1,81 @@
+import { mkdir, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
+import { CONFIG_FILE, loadConfig, parseConfig } from '../config.js'
+import { readIfPresent } from '../system/files.js'
+import { Transmitters } from '../system/radio/transmitters.js'
+import confirm from './confirm.js'
+import { missingInterfaces, missingPrograms } from './findings.js'
+import { interview } from './interview.js'
+import { printLabel } from './label.js'
+import { ask, requireConsent } from './questions.js'
+import { isServiceRunning, runningRivals } from './services.js'
+import { readTakeover, takeOver } from './takeover.js'
+
+const CHOICES = ['wan', 'lan', 'radios', 'country', 'localServer']
+
+const printList = (heading, lines) =>
+  lines.length > 0 &&
+  console.log(`\n${heading}\n${lines.map((line) => `  - ${line}`).join('\n')}`)
+
+const takings = ({ wan, lanPorts, radios }, rivals) => [
+  `${wan}, as the uplink. New connections to it, SSH too, will be refused.`,
+  ...lanPorts.map((name) => `${name}, for wired devices.`),
+  ...radios.map((name) => `${name}, for Wi-Fi. It will leave any network.`),
+  ...rivals.map((unit) => `The work of ${unit}, which will be stopped.`)
+]
+
+async function requireFreshStart({ config, rollbackAfter }) {
+  if (config !== CONFIG_FILE)
+    throw new Error(`The service reads ${CONFIG_FILE}, so leave out --config.`)
+  if (!/^[1-9]\d{0,4}$/.test(rollbackAfter))
+    throw new Error('--rollback-after takes a number of seconds, such as 180.')
+  if ((await readTakeover())?.confirmed || (await isServiceRunning()))
+    throw new Error(
+      `This machine is already a point. Edit ${CONFIG_FILE}, or run homewifi-agent release first.`
+    )
+}
+
+/** A file that is there is used as it is, unless a choice is given anew. */
+async function settle(options) {
+  const isGiven = CHOICES.some((choice) => options[choice] !== undefined)
+  if (!isGiven && (await readIfPresent(CONFIG_FILE)) !== null) {
+    console.log(`Using ${CONFIG_FILE}. To choose again, delete it.`)
+    return { config: await loadConfig() }
+  }
+  const text = await interview(options)
+  return { text, config: parseConfig(text, 'Your answers') }
+}
+
+export default async function init(options) {
+  await requireFreshStart(options)
+  const { text, config } = await settle(options)
+  const missing = [
+    ...(await missingPrograms()),
+    ...(await missingInterfaces(config))
+  ]
+  if (missing.length > 0) throw new Error(missing.join('\n'))
+
+  const rivals = await runningRivals()
+  printList('Home Wi-Fi will take over:', takings(config, rivals))
+  if (config.radios.length > 0) {
+    const radios = new Transmitters({ config, log: console })
+    await radios.survey()
+    printList(
+      'This hardware has limits:',
+      radios.limits.map(({ message }) => message)
+    )
+  }
+  await requireConsent('\nGo on?', options)
+
+  await mkdir(dirname(CONFIG_FILE), { recursive: true })
+  if (text) await writeFile(CONFIG_FILE, text)
+  // All this is said first, since the next step may cut the person off.
+  await printLabel(config)
+  console.log(`Unless you confirm within ${options.rollbackAfter} seconds, everything is put back.
+If you are cut off, join the setup Wi-Fi, log in and run: homewifi-agent confirm\n`)
+
+  await takeOver(config, rivals, options.rollbackAfter)
+  if (options.yes) return
+  if (/^keep$/i.test(await ask('Still here? Type "keep" to confirm:')))
+    await confirm()
+}

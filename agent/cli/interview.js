@@ -1,0 +1,67 @@
+// The choices that `init` makes with the person, as the text of a config file.
+import { existsSync } from 'node:fs'
+import { stringify } from 'smol-toml'
+import { listInterfaces } from '../system/radio/hardware.js'
+import { run, runJson } from '../system/run.js'
+import { ask } from './questions.js'
+
+async function suggestions() {
+  const [links, routes, wireless] = await Promise.all([
+    runJson('ip', ['-j', 'link']),
+    runJson('ip', ['-j', 'route', 'show', 'default']),
+    listInterfaces()
+  ])
+  const isWired = (name) => !wireless.some((radio) => radio.name === name)
+  const ports = links
+    .filter(({ link_type }) => link_type === 'ether')
+    .map(({ ifname }) => ifname)
+    .filter((name) => existsSync(`/sys/class/net/${name}/device`))
+    .filter(isWired)
+  const oneEach = new Map(wireless.map(({ phy, name }) => [phy, name]))
+  const rules = oneEach.size > 0 ? await run('iw', ['reg', 'get']) : ''
+  return {
+    ports,
+    wan: routes.map(({ dev }) => dev).find(isWired) ?? ports[0],
+    radios: [...oneEach.values()].sort(),
+    country: /^country ([A-Z]{2}):/m.exec(rules)?.[1]
+  }
+}
+
+const namesIn = (answer) =>
+  /^none$/i.test(answer.trim()) ? [] : answer.split(/[\s,]+/).filter(Boolean)
+
+export async function interview(options) {
+  async function choose(option, question, suggested) {
+    if (options[option] !== undefined) return options[option]
+    const hint = suggested ? ` [${suggested}]` : ''
+    const typed = options.yes ? null : await ask(`${question}${hint}`)
+    const answer = typed || suggested
+    if (answer) return answer
+    throw new Error(`${question} Give the answer with --${option}.`)
+  }
+  const chooseMany = async (option, question, names) =>
+    namesIn(await choose(option, question, names.join(' ') || 'none'))
+
+  const found = await suggestions()
+  const wan = await choose(
+    'wan',
+    'Which port leads to the internet?',
+    found.wan
+  )
+  const lan = await chooseMany(
+    'lan',
+    'Which ports are for wired devices?',
+    found.ports.filter((name) => name !== wan)
+  )
+  const radios = await chooseMany('radios', 'Which radios?', found.radios)
+  const settings = { wan, lan_ports: lan, radios }
+  if (radios.length > 0)
+    settings.country = await choose(
+      'country',
+      'Which country is this, in two letters such as DE or US?',
+      found.country
+    )
+  if (options.localServer)
+    settings.local_server_port = Number(options.localServer)
+  return `# After a change: systemctl restart homewifi-agent\n${stringify(settings)}`
+}

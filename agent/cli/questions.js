@@ -1,0 +1,21 @@
+import { createInterface } from 'node:readline'
+
+let lines
+
+/** Resolves to the next line typed, or to null once there is no more input. */
+export async function ask(question) {
+  process.stdout.write(`${question} `)
+  lines ??= createInterface({ input: process.stdin })[Symbol.asyncIterator]()
+  process.stdin.resume()
+  const { value, done } = await lines.next()
+  // Otherwise waiting for input would keep the program from ending.
+  process.stdin.pause()
+  if (done) process.stdout.write('\n')
+  return done ? null : value.trim()
+}
+
+/** Goes on only if the person agrees, or has said so with --yes. */
+export async function requireConsent(question, { yes }) {
+  if (yes || /^y(es)?$/i.test(await ask(`${question} [y/N]`))) return
+  throw new Error('Nothing was changed.')
+}

@@ -1,0 +1,85 @@
+// Taking the machine's network over, and giving it back. Until the person
+// confirms, nothing outlasts a reboot and a timer stands ready to undo it all.
+import { mkdir, rm, writeFile } from 'node:fs/promises'
+import { dirname } from 'node:path'
+import { writeAtomically } from '../store.js'
+import { readIfPresent } from '../system/files.js'
+import { removeRouter } from '../system/remove.js'
+import { unblockRadios } from '../system/radio/blocks.js'
+import { Transmitters } from '../system/radio/transmitters.js'
+import { run } from '../system/run.js'
+import { createDhcpcd } from '../system/uplink/dhcpcd.js'
+import { SERVICE, runningUnits, systemctl } from './services.js'
+
+const RECORD = '/etc/homewifi/takeover.json'
+const RESOLVER = '/etc/resolv.conf'
+const ROLLBACK = 'homewifi-rollback'
+
+/** `{config, rivals, resolver, confirmed}`, or null if nothing is taken over. */
+export const readTakeover = async () => JSON.parse(await readIfPresent(RECORD))
+
+async function saveTakeover(takeover) {
+  await mkdir(dirname(RECORD), { recursive: true })
+  await writeAtomically(RECORD, JSON.stringify(takeover))
+}
+
+const isPending = async () =>
+  (await runningUnits(`${ROLLBACK}.timer`)).length > 0
+
+const withUnits = (units, ...verb) =>
+  units.length > 0 ? systemctl(...verb, ...units) : null
+
+export async function takeOver(config, rivals, seconds) {
+  const resolver = await readIfPresent(RESOLVER)
+  await saveTakeover({ config, rivals, resolver, confirmed: false })
+  await run('systemd-run', [
+    ...['--collect', `--unit=${ROLLBACK}`, `--on-active=${seconds}`],
+    ...['--timer-property=AccuracySec=1', process.argv[1], 'release']
+  ])
+  await withUnits(rivals, 'mask', '--runtime', '--now')
+  await unblockRadios(config.radios)
+  await systemctl('start', SERVICE)
+}
+
+export async function confirmTakeover() {
+  const takeover = await readTakeover()
+  if (takeover?.confirmed) return
+  if (!takeover || !(await isPending()))
+    throw new Error('There is nothing to keep. Run homewifi-agent init again.')
+  await systemctl('stop', `${ROLLBACK}.timer`)
+  await saveTakeover({ ...takeover, confirmed: true })
+  await withUnits(takeover.rivals, 'mask', '--no-reload')
+  await systemctl('enable', SERVICE)
+  await run('sync')
+}
+
+/**
+ * Every step is tried whatever became of the others, since this may be the
+ * machine's only way back online. Resolves to the failures.
+ */
+export async function giveBack({ config, rivals, resolver }) {
+  const parts = { config, log: console }
+  const steps = [
+    async () => (await isPending()) && systemctl('stop', `${ROLLBACK}.timer`),
+    () => systemctl('disable', '--now', SERVICE),
+    () => new Transmitters(parts).stopAll(),
+    () => createDhcpcd(parts).stop(),
+    () => removeRouter(parts),
+    () =>
+      rivals.length > 0 && run('ip', ['-4', 'address', 'flush', config.wan]),
+    () => resolver !== null && writeFile(RESOLVER, resolver),
+    () => withUnits(rivals, 'unmask', '--no-reload'),
+    () => withUnits(rivals, 'unmask', '--runtime'),
+    () => withUnits(rivals, 'start'),
+    () => rm(RECORD, { force: true })
+  ]
+  const failures = []
+  for (const step of steps) {
+    try {
+      await step()
+    } catch (error) {
+      failures.push(error)
+    }
+  }
+  return failures
+}
