@@ -7,7 +7,7 @@ import { useNetwork } from './networks'
 import { expectedChanges, nextLapse, withoutLapsed } from './optimistic'
 import { useResource } from './useResource'
 
-function useUnlapsed(rows) {
+export function useUnlapsed(rows) {
   const [woken, setWoken] = useState(0)
   const devices = useMemo(() => {
     const now = Math.max(woken, serverNow())

@@ -8,6 +8,7 @@ import { useWifi } from 'store/wifi'
 export default function GuestTab({ networkId }) {
   const { network } = useNetwork()
   const query = useWifi(networkId)
+  if (!network) return null
   return (
     <Page>
       {/* Passwords are never cached, but whether it is on is known offline too. */}

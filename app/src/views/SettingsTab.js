@@ -14,6 +14,7 @@ import TimeZoneDialog from 'components/Settings/TimeZoneDialog'
 import WifiForm from 'components/Settings/WifiForm'
 import { Card, Loaded, Row, Section, Skeleton } from 'components/ui'
 import Page from 'layouts/Page'
+import { useCommands } from 'store/commands'
 import { useNetwork } from 'store/networks'
 import { useWifi } from 'store/wifi'
 
@@ -23,9 +24,13 @@ export default function SettingsTab({ networkId }) {
   const { network, isOwner, canAct } = useNetwork()
   const wifi = useWifi(networkId)
   const [choosingZone, setChoosingZone] = useState(false)
+  const savingZone = useCommands().pending.some(
+    ({ kind }) => kind === 'setTimeZone'
+  )
   const open = (name, params) => () =>
     navigation.navigate(name, { networkId, ...params })
 
+  if (!network) return null
   return (
     <Page>
       <Section title={t('wifi.title')}>
@@ -79,7 +84,11 @@ export default function SettingsTab({ networkId }) {
           <Row
             icon={Globe}
             title={t('timeZone.title')}
-            subtitle={network.timeZone.replaceAll('_', ' ')}
+            subtitle={
+              savingZone
+                ? t('timeZone.saving')
+                : network.timeZone.replaceAll('_', ' ')
+            }
             {...(isOwner && {
               disabled: !canAct,
               onPress: () => setChoosingZone(true)

@@ -61,7 +61,7 @@ export default function Setup({ navigation, route }) {
     >
       {Step && (
         <>
-          <StepProgress state={state} />
+          {step !== 'done' && <StepProgress state={state} />}
           <Step state={state} send={send} />
         </>
       )}

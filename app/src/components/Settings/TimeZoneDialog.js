@@ -15,9 +15,8 @@ export default function TimeZoneDialog({ current, onClose }) {
   const { send } = useCommands()
   const own = phoneTimeZone()
 
-  async function save(payload) {
-    const { ok, error } = await send('setTimeZone', payload, { quiet: true })
-    if (!ok) throw error
+  function save(payload) {
+    send('setTimeZone', payload)
     onClose()
   }
 

@@ -1,6 +1,6 @@
 export default {
   title: 'Guest network',
-  on: 'On. Guests reach only the internet.',
+  on: 'On, for internet only',
   off: 'Off',
   turningOn: 'Turning on…',
   turningOff: 'Turning off…',

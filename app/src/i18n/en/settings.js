@@ -5,7 +5,7 @@ export default {
     hidden: 'The password shows when the server can be reached.',
     confirmTitle: 'Every device will need to rejoin',
     confirm:
-      'This phone too, if it is on this Wi-Fi. Join with these in Settings, then come back here.\n\nName: {{ssid}}\nPassword: {{password}}',
+      'This phone too, if it is on this Wi-Fi. Join with these in its Wi-Fi list, then come back here.\n\nName: {{ssid}}\nPassword: {{password}}',
     confirmLabel: 'Change Wi-Fi',
     waiting: 'Waiting for the router',
     rejoin:
@@ -50,6 +50,7 @@ export default {
     title: 'Time zone',
     name: 'Region and city',
     why: 'Bedtimes and daily usage follow this time zone.',
+    saving: 'Saving…',
     usePhone: 'Use {{timeZone}}'
   },
   remove: {

@@ -1,0 +1,101 @@
+import { useField } from 'formik'
+import Moon from 'lucide-react-native/icons/moon'
+import Trash2 from 'lucide-react-native/icons/trash-2'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { LIMITS } from '#protocol/limits.js'
+import {
+  Button,
+  Card,
+  Chips,
+  HStack,
+  IconButton,
+  Section,
+  Text
+} from 'components/ui'
+import TimeField from './TimeField'
+import { readTime, suggestBedtimes } from './bedtimeForm'
+import { WEEK, dayName, describeDays } from './describe'
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 4, gap: 8 },
+  days: { justifyContent: 'space-between', columnGap: 0 }
+})
+
+function ScheduleCard({ index, schedule, onRemove }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups.editor' })
+  const name = `schedules.${index}`
+  const [{ value: days }, { error }, { setValue }] = useField(`${name}.days`)
+  const overnight = readTime(schedule.to) < readTime(schedule.from)
+  return (
+    <Card style={styles.card}>
+      <HStack alignItems="center" justifyContent="space-between">
+        <Text
+          variant="strong"
+          tone={error ? 'danger' : 'text'}
+          role={error ? 'alert' : undefined}
+        >
+          {error ?? describeDays(days)}
+        </Text>
+        <IconButton
+          icon={Trash2}
+          size={18}
+          label={t('removeBedtime', { number: index + 1 })}
+          onPress={onRemove}
+        />
+      </HStack>
+      <Chips
+        label={t('nights')}
+        options={WEEK.map((day) => ({
+          value: day,
+          label: dayName(day, 'dd'),
+          name: dayName(day, 'dddd')
+        }))}
+        value={days}
+        onChange={(next) => setValue(next)}
+        style={styles.days}
+      />
+      <TimeField name={`${name}.from`} label={t('from')} />
+      <TimeField
+        name={`${name}.to`}
+        label={t('to')}
+        hint={overnight && t('nextDay')}
+      />
+    </Card>
+  )
+}
+
+export default function BedtimeFields({ timeZone }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups' })
+  const [{ value: schedules }, , { setValue }] = useField('schedules')
+  const any = schedules.length > 0
+  return (
+    <Section
+      title={t('bedtime')}
+      note={
+        any && t('editor.zone', { timeZone: timeZone.replaceAll('_', ' ') })
+      }
+    >
+      {schedules.map((schedule, index) => (
+        <ScheduleCard
+          key={index}
+          index={index}
+          schedule={schedule}
+          onRemove={() =>
+            setValue(schedules.filter((each) => each !== schedule))
+          }
+        />
+      ))}
+      {schedules.length < LIMITS.groupSchedules && (
+        <Button
+          variant="outline"
+          icon={Moon}
+          label={t(any ? 'editor.addAnother' : 'editor.addBedtime')}
+          onPress={() =>
+            setValue([...schedules, ...suggestBedtimes(schedules)])
+          }
+        />
+      )}
+    </Section>
+  )
+}

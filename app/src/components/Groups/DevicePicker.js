@@ -1,0 +1,110 @@
+import { useField, useFormikContext } from 'formik'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import DeviceIcon from 'components/Devices/DeviceIcon'
+import { arrange } from 'components/Devices/arrange'
+import { tagsOf } from 'components/Devices/describe'
+import {
+  Badge,
+  Button,
+  Card,
+  HStack,
+  Icon,
+  Section,
+  Text,
+  Touchable
+} from 'components/ui'
+import TextBox from 'components/ui/TextBox'
+
+const FEW = 8
+const MORE = 50
+
+function Choice({ device, isSelf, chosen, onPress }) {
+  return (
+    <Touchable role="checkbox" aria-checked={chosen} onPress={onPress}>
+      <HStack space="md" alignItems="center" px="$4" py="$1.5">
+        <DeviceIcon device={device} />
+        <HStack flex={1} space="sm" alignItems="center">
+          <Text variant="strong" numberOfLines={1}>
+            {device.name}
+          </Text>
+          {tagsOf(device, isSelf).map((tag) => (
+            <Badge key={tag.label} {...tag} />
+          ))}
+        </HStack>
+        <Icon
+          as={chosen ? SquareCheck : Square}
+          tone={chosen ? 'accent' : 'muted'}
+          size={24}
+        />
+      </HStack>
+    </Touchable>
+  )
+}
+
+/** The form's `deviceIds`. A long list folds, so that the bedtime stays in reach. */
+export default function DevicePicker({ network, devices, selfId }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups.editor' })
+  const [{ value: ids }, { initialValue, error }, { setValue }] =
+    useField('deviceIds')
+  const { submitCount } = useFormikContext()
+  const [search, setSearch] = useState('')
+  const [limit, setLimit] = useState(FEW)
+
+  // The group's own come first and appliances last. Ticking moves no row.
+  const rank = ({ id, type }) =>
+    initialValue.includes(id) ? 0 : 1 + (type === 'other')
+  const candidates = devices.filter(
+    (device) => !device.protected || ids.includes(device.id)
+  )
+  const byId = new Map(candidates.map((device) => [device.id, device]))
+  const matches = arrange(candidates, network, { filter: 'all', search })
+    .map((id) => byId.get(id))
+    .sort((a, b) => rank(a) - rank(b))
+  const shown = matches.filter(
+    ({ id }, index) => index < limit || ids.includes(id)
+  )
+  const toggle = (id) =>
+    setValue(
+      ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]
+    )
+
+  return (
+    <Section title={t('devices')}>
+      {candidates.length > FEW && (
+        <TextBox
+          label={t('search')}
+          placeholder={t('search')}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      <Card list={shown.length > 0}>
+        {shown.map((device) => (
+          <Choice
+            key={device.id}
+            device={device}
+            isSelf={device.id === selfId}
+            chosen={ids.includes(device.id)}
+            onPress={() => toggle(device.id)}
+          />
+        ))}
+        {shown.length === 0 && <Text tone="muted">{t('none')}</Text>}
+        {shown.length < matches.length && (
+          <Button
+            variant="link"
+            label={t('showMore')}
+            onPress={() => setLimit(limit + MORE)}
+          />
+        )}
+      </Card>
+      {submitCount > 0 && error ? (
+        <Text variant="small" tone="danger" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </Section>
+  )
+}

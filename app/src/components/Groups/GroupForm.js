@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Field, Form, SubmitButton } from 'components/Form'
+import { Banner, Button, confirm, showError } from 'components/ui'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+import BedtimeFields from './BedtimeFields'
+import DevicePicker from './DevicePicker'
+import { groupSchema, toFields } from './bedtimeForm'
+
+/** Edits `group`, or makes one. */
+export default function GroupForm({ group, network, devices, selfId }) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { canAct } = useNetwork()
+  const { send, pending } = useCommands()
+  const removing = pending.some(
+    ({ kind, payload }) =>
+      kind === 'removeGroup' && payload.groupId === group?.id
+  )
+
+  async function save(values) {
+    const joins =
+      values.deviceIds.includes(selfId) && !group?.deviceIds.includes(selfId)
+    const pause = network.state.groups.find(({ id }) => id === group?.id)?.pause
+    if (joins && pause?.until === null)
+      throw new Error(t('groups.editor.ownPause'))
+
+    const { ok, error } = await send(
+      'setGroup',
+      { id: group?.id, ...values },
+      { quiet: true }
+    )
+    if (!navigation.isFocused()) return ok || showError(error)
+    if (!ok) throw error
+    navigation.goBack()
+  }
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('groups.editor.removeTitle', { name: group.name }),
+      message: t('groups.editor.removeMessage'),
+      confirmLabel: t('groups.editor.removeConfirm'),
+      destructive: true
+    })
+    if (!agreed) return
+    const { ok } = await send('removeGroup', { groupId: group.id })
+    if (ok && navigation.isFocused()) navigation.goBack()
+  }
+
+  const firstName =
+    network.groups.length === 0 ? t('groups.editor.defaultName') : ''
+  return (
+    <Form
+      schema={groupSchema}
+      initialValues={{
+        name: group?.name ?? firstName,
+        deviceIds: group?.deviceIds ?? [],
+        schedules: group?.schedules.map(toFields) ?? []
+      }}
+      guard
+      onSubmit={save}
+    >
+      {({ values, isValid, submitCount }) => (
+        <>
+          <Field
+            name="name"
+            label={t('groups.editor.name')}
+            autoCapitalize="words"
+            onSubmitEditing={undefined}
+          />
+          <DevicePicker network={network} devices={devices} selfId={selfId} />
+          <BedtimeFields timeZone={network.timeZone} />
+          {values.schedules.length > 0 && values.deviceIds.includes(selfId) && (
+            <Banner tone="warning" message={t('groups.editor.ownBedtime')} />
+          )}
+          {submitCount > 0 && !isValid && (
+            <Banner tone="danger" message={t('groups.editor.invalid')} />
+          )}
+          <SubmitButton
+            label={t('common.save')}
+            disabled={!canAct || removing}
+          />
+          {group && (
+            <Button
+              variant="outline"
+              tone="danger"
+              label={t('groups.editor.remove')}
+              busy={removing}
+              disabled={!canAct}
+              onPress={remove}
+            />
+          )}
+        </>
+      )}
+    </Form>
+  )
+}

@@ -1,0 +1,27 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useTranslation } from 'react-i18next'
+import { Card, Section, SwitchRow } from 'components/ui'
+import { useCommands } from 'store/commands'
+import { useNetwork } from 'store/networks'
+
+export default function HoldNewSection({ holdNew }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups.hold' })
+  const { isOwner, canAct } = useNetwork()
+  const { send, pending } = useCommands()
+  const asked = pending.findLast(({ kind }) => kind === 'setHoldNew')
+  return (
+    <Section title={t('section')} note={t('note')}>
+      <Card list>
+        <SwitchRow
+          icon={ShieldCheck}
+          title={t('title')}
+          subtitle={t(isOwner ? 'subtitle' : 'ownerOnly')}
+          value={asked?.payload.enabled ?? holdNew}
+          busy={asked !== undefined}
+          disabled={!isOwner || !canAct}
+          onChange={(enabled) => send('setHoldNew', { enabled })}
+        />
+      </Card>
+    </Section>
+  )
+}

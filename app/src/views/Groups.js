@@ -1,0 +1,69 @@
+import Moon from 'lucide-react-native/icons/moon'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import GroupItem from 'components/Groups/GroupItem'
+import HoldNewSection from 'components/Groups/HoldNewSection'
+import useGroups from 'components/Groups/useGroups'
+import { Banner, Button, Card, EmptyState, Loaded } from 'components/ui'
+import Screen from 'layouts/Screen'
+import { useNetwork } from 'store/networks'
+
+/** A router that has lost the time says so, since its bedtimes then stand still. */
+const clockProblem = ({ points }) =>
+  points
+    .find(({ role }) => role === 'primary')
+    ?.problems.find(({ code }) => code === 'clock_unknown')
+
+export default function Groups({ navigation }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'groups' })
+  const query = useNetwork()
+  const { networkId, canAct } = query
+  const groups = useGroups()
+  const edit = (groupId) =>
+    navigation.navigate('GroupEditor', { networkId, groupId })
+  const add = (
+    <Button
+      icon={Plus}
+      label={t('add')}
+      disabled={!canAct}
+      onPress={() => edit()}
+    />
+  )
+
+  return (
+    <Screen title={t('title')}>
+      <Loaded query={query}>
+        {(network) => (
+          <>
+            {clockProblem(network) && (
+              <Banner tone="warning" message={clockProblem(network).message} />
+            )}
+            {groups.length === 0 ? (
+              <EmptyState
+                icon={Moon}
+                title={t('empty')}
+                message={t('emptyHint')}
+              >
+                {add}
+              </EmptyState>
+            ) : (
+              <>
+                <Card list>
+                  {groups.map((group) => (
+                    <GroupItem
+                      key={group.id}
+                      group={group}
+                      onPress={() => edit(group.id)}
+                    />
+                  ))}
+                </Card>
+                {add}
+              </>
+            )}
+            <HoldNewSection holdNew={network.holdNew} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
