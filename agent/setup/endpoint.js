@@ -70,7 +70,8 @@ export async function listenForSetup({ host, port, setUp, log }) {
   return {
     url: `http://${host}:${server.address().port}${SETUP_PATH}`,
     async close() {
-      const closed = once(server.close(), 'close')
+      const closed = once(server, 'close')
+      server.close()
       server.closeAllConnections()
       await closed
     }
