@@ -75,10 +75,10 @@ export async function openFirewall({ config, log, onDisturbed }) {
     await fill(rules)
     epoch = randomUUID()
     builtFrom = digestOf(rules)
-    builtShape = (await readRuleset()).shape
+    const { shape } = await readRuleset()
+    // If another program has edited meanwhile, this may not be our shape.
+    builtShape = trusted ? shape : 'unknown'
     await writeFile(recordFile, `${builtFrom} ${builtShape} ${epoch}`)
-    // The shape just read may hold another program's edit, made meanwhile.
-    if (!trusted) builtShape = null
   }
 
   async function verify() {

@@ -10,7 +10,8 @@ import { createQueue } from '../serial.js'
 /** The kernel names the process behind each change, which tells ours from others'. */
 export const SESSION_NAME = 'homewifi-nft'
 
-const TIMEOUT_MS = 15_000
+/** The first load brings in a dozen kernel modules, which is slow on a small CPU. */
+const TIMEOUT_MS = 60_000
 
 // nft prints nothing when a command succeeds, so one that always prints follows it.
 const END_COMMAND = 'describe ether_addr'

@@ -1,0 +1,93 @@
+// That the right packets are shaped. How well is for bench/priority.bench.js.
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { until } from '../support/wait.js'
+import { CHOSEN, OTHERS, carryingClasses } from './support/classes.js'
+import { GUEST_WIFI, LAPTOP, TABLET, TV, shareHome } from './support/home.js'
+import {
+  background,
+  datagrams,
+  download,
+  tapDownloads,
+  untilConnected
+} from './support/packets.js'
+
+const home = shareHome({ points: 2, devices: 3, down: 20, up: 5 }, async () => {
+  await home.owner.patch(home.path, { lineSpeed: { downMbps: 4, upMbps: 2 } })
+  await home.apply('setGuest', GUEST_WIFI)
+  await home.lab.move(TV, 'point2', { guest: true })
+  await untilConnected(home.lab, TV)
+})
+
+const onRouter = (command) => home.lab.run('point1', command)
+const prioritize = (name) => home.control('prioritize', name, { hours: 1 })
+
+const classesOf = (host, family) => carryingClasses(home.lab, host, family)
+
+test('with no priority, nothing is shaped', async () => {
+  assert.doesNotMatch(await onRouter('tc qdisc'), /htb|tbf/)
+})
+
+test("the chosen device's packets take the fast class both ways, and everybody else's the slow one", async () => {
+  await prioritize(LAPTOP)
+  for (const family of [4, 6]) {
+    assert.deepEqual(await classesOf(LAPTOP, family), [CHOSEN, CHOSEN])
+    assert.deepEqual(await classesOf(TABLET, family), [OTHERS, OTHERS])
+  }
+  assert.deepEqual(await classesOf(TV), [OTHERS, OTHERS], 'a guest yields')
+})
+
+test("the router's own traffic, which is the speed check's, bypasses the shaper", async () => {
+  await prioritize(LAPTOP)
+  assert.deepEqual(await classesOf('point1'), ['', ''])
+})
+
+test('priority passes to one other device, also a guest', async () => {
+  await prioritize(TV)
+  assert.deepEqual(await classesOf(TV), [CHOSEN, CHOSEN])
+  assert.deepEqual(await classesOf(LAPTOP), [OTHERS, OTHERS])
+})
+
+test('against a busy device, the chosen one gets most of what arrives', async (t) => {
+  const { lab } = home
+  await prioritize(TABLET)
+  const taps = []
+  for (const name of [LAPTOP, TABLET]) {
+    taps.push(await tapDownloads(lab, name))
+    await background(t, lab, name, download(lab.internet.ipv4))
+    await taps.at(-1).flows()
+  }
+  const read = () => Promise.all(taps.map((one) => one.count()))
+  let before = await read()
+  await until(
+    async () => {
+      const now = await read()
+      const [other, chosen] = now.map((count, index) => count - before[index])
+      before = now
+      return other > 10 && chosen > 4 * other
+    },
+    { every: 1000 }
+  )
+})
+
+test("C1: packets waiting in the shaper's queue do not outlive a pause", async (t) => {
+  const { lab } = home
+  await prioritize(TABLET)
+  await background(t, lab, TABLET, download(lab.internet.ipv4))
+  await datagrams(t, lab, 'internet', 'serve', 9500)
+  await datagrams(t, lab, LAPTOP, 'subscribe', lab.internet.ipv4, 9500)
+  const arriving = await tapDownloads(lab, LAPTOP)
+  await until(async () =>
+    /parent 1:20.*\n.*\n backlog \w+ \d{3}p/.test(
+      await onRouter('tc -s qdisc show dev ifb-home')
+    )
+  )
+  await home.pause(t, LAPTOP)
+  await arriving.isStill(1500)
+})
+
+test('stopping priority removes the shaper', async () => {
+  await prioritize(TABLET)
+  await home.control('unprioritize', TABLET)
+  assert.doesNotMatch(await onRouter('tc qdisc'), /htb|tbf/)
+})

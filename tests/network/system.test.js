@@ -1,0 +1,141 @@
+// The system interface itself, with plans that no command can ask for.
+import assert from 'node:assert/strict'
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { setupPlan } from '../../agent/plan.js'
+import { until } from '../support/wait.js'
+import { CHOSEN, carryingClasses } from './support/classes.js'
+import { LAPTOP, TABLET, shareHome } from './support/home.js'
+import {
+  addressOf,
+  assertCutOff,
+  background,
+  fetches,
+  lookUp,
+  untilConnected
+} from './support/packets.js'
+
+const DRIVER = fileURLToPath(
+  new URL('support/drive-system.js', import.meta.url)
+)
+const SETUP = setupPlan('ABCDEFGHJKMN')
+const PRIMARY = { ...SETUP, mode: 'primary', role: 'primary', setup: null }
+
+const home = shareHome({ devices: 2 }, ({ lab }) => lab.off('agent'))
+
+const onRouter = (command) => home.lab.run('point1', command)
+const pauseOf = (name) => [{ mac: home.macOf(name), seconds: null }]
+const priorityOf = (name, seconds) => ({
+  mac: home.macOf(name),
+  seconds,
+  downMbps: 50,
+  upMbps: 10
+})
+
+async function startSystem(t) {
+  const command = [process.execPath, DRIVER, `${home.lab.dataDir()}.toml`]
+  const stdio = ['pipe', 'pipe', 'ignore']
+  const kill = await background(t, home.lab, 'point1', command, { stdio })
+  const lines = createInterface({ input: kill.child.stdout })
+  async function call(...request) {
+    kill.child.stdin.write(`${JSON.stringify(request)}\n`)
+    const { result, error } = JSON.parse(await once(lines, 'line'))
+    if (error) throw Object.assign(new Error(), error)
+    return result
+  }
+  await call('start')
+  return { call, kill, apply: (more) => call('apply', { ...PRIMARY, ...more }) }
+}
+
+test('priority ends in the kernel, with the agent dead', async (t) => {
+  const system = await startSystem(t)
+  await system.apply({ priority: priorityOf(TABLET, 3600) })
+  assert.deepEqual(await carryingClasses(home.lab, TABLET), [CHOSEN, CHOSEN])
+  await system.apply({ priority: priorityOf(TABLET, 2) })
+  await system.kill()
+  for (const name of [TABLET, LAPTOP])
+    await until(
+      async () => (await carryingClasses(home.lab, name)).join('') === ''
+    )
+
+  await (await startSystem(t)).apply()
+  assert.doesNotMatch(
+    await onRouter('tc qdisc'),
+    /htb/,
+    'the next agent tidies up'
+  )
+})
+
+test('a plan that cannot hold is refused with its cause, and the one before it is restored', async (t) => {
+  const system = await startSystem(t)
+  await system.apply({ paused: pauseOf(TABLET) })
+  await assert.rejects(
+    system.apply({
+      confirmed: false,
+      paused: [],
+      priority: { ...priorityOf(LAPTOP, 60), downMbps: 0 }
+    }),
+    { code: 'apply_failed', message: /tc failed/ }
+  )
+  await assertCutOff(home.lab, TABLET)
+  await untilConnected(home.lab, LAPTOP)
+  assert.doesNotMatch(await onRouter('tc qdisc'), /htb|tbf/)
+})
+
+test("the server's host is found, and is neither paused nor held", async (t) => {
+  const { lab } = home
+  const serverUrl = `http://${await addressOf(lab, LAPTOP)}:8470`
+  const serve = "require('http').createServer((q, s) => s.end()).listen(8470)"
+  await background(t, lab, LAPTOP, [process.execPath, '-e', serve])
+  const system = await startSystem(t)
+  await system.apply({ serverUrl, paused: pauseOf(LAPTOP), admitted: [] })
+  await untilConnected(lab, LAPTOP)
+  await until(async () => {
+    const { devices } = await system.call('observe')
+    return devices.find((one) => one.serverHost)?.mac === home.macOf(LAPTOP)
+  })
+  await assertCutOff(lab, TABLET)
+  await until(() => fetches(lab, TABLET, serverUrl))
+})
+
+test('a held device can look up a server that has a name, and reach it over both families', async (t) => {
+  const { lab } = home
+  const system = await startSystem(t)
+  await system.apply({ serverUrl: 'http://internet.example', admitted: [] })
+  for (const family of [4, 6])
+    await until(() =>
+      lab.run(
+        TABLET,
+        `curl -${family} -sS --noproxy '*' -m 5 http://internet.example/bytes/10`
+      )
+    )
+  assert.deepEqual(await lookUp(lab, TABLET, 'data.internet.example'), [])
+  await assertCutOff(lab, TABLET)
+})
+
+test("a paused device reaches a server on the provider's box's network, and nothing else there", async (t) => {
+  const { lab } = home
+  const serve =
+    "for (const port of [8470, 8471]) require('http').createServer((q, s) => s.end()).listen(port)"
+  await background(t, lab, 'isp', [process.execPath, '-e', serve])
+  await until(() => fetches(lab, 'point1', 'http://192.168.1.1:8471'))
+  const serverUrl = 'http://192.168.1.1:8470'
+  await (await startSystem(t)).apply({ serverUrl, paused: pauseOf(TABLET) })
+  assert.ok(await fetches(lab, TABLET, serverUrl))
+  assert.equal(await fetches(lab, TABLET, 'http://192.168.1.1:8471'), false)
+})
+
+test('a point that returns to setup mode stops routing, and removing it leaves nothing', async (t) => {
+  const system = await startSystem(t)
+  await system.apply()
+  await system.call('apply', SETUP)
+  assert.equal(await onRouter('cat /proc/sys/net/ipv4/ip_forward'), '0\n')
+  await assertCutOff(home.lab, LAPTOP)
+
+  await system.call('stop')
+  await system.call('remove')
+  assert.equal(await onRouter('nft list ruleset; ss -H -lntu'), '')
+  assert.doesNotMatch(await onRouter('ip link'), /br-|vx-|ifb-/)
+})
