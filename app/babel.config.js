@@ -7,6 +7,9 @@ module.exports = {
       'module-resolver',
       {
         root: [path.join(__dirname, 'src')],
+        // A module may exist only as twins. Its import is left with no ending.
+        extensions: ['.ios.js', '.js'],
+        stripExtensions: ['.ios.js', '.js'],
         alias: { '#protocol': path.join(__dirname, '../protocol') }
       }
     ],

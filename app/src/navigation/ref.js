@@ -16,7 +16,7 @@ export function leaveNetwork(networkId) {
   const state = navigationRef.isReady() && navigationRef.getRootState()
   if (!state) return false
   const routes = state.routes.filter(
-    ({ params }) => params?.networkId !== networkId
+    ({ params }, index) => index === 0 || params?.networkId !== networkId
   )
   if (routes.length === state.routes.length) return false
   const reset = CommonActions.reset({

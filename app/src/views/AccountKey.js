@@ -7,7 +7,8 @@ import { groupCode } from '#protocol/codes.js'
 import { accountKey } from '#protocol/fields.js'
 import { readLink } from '#protocol/links.js'
 import { Field, Form, SubmitButton } from 'components/Form'
-import { Text } from 'components/ui'
+import ScanBox from 'components/Share/ScanBox'
+import { Text, showError } from 'components/ui'
 import Screen from 'layouts/Screen'
 import { navigate } from 'navigation/ref'
 import useOpenedLink from 'navigation/useOpenedLink'
@@ -33,13 +34,19 @@ export default function AccountKey() {
   }
 
   async function submit({ server, accountKey }) {
-    if (await dispatch(signInWithKey(fixedServer ?? server, accountKey)))
+    if (await dispatch(signInWithKey(server, accountKey)))
       navigate('NetworkList')
   }
 
   return (
     <Screen title={t('signIn.key.title')} outage={false}>
       <Text tone="muted">{t('signIn.key.intro')}</Text>
+      <ScanBox
+        label={t('signIn.key.scan')}
+        onScan={(text) =>
+          takeLink(text) || showError({ message: t('signIn.key.notAKey') })
+        }
+      />
       <Form
         schema={schema}
         enableReinitialize

@@ -19,7 +19,6 @@ export default {
       'On a phone that is signed in, open Account and show the key. Then scan it or type it here.',
     label: 'Account key',
     scan: 'Scan the key',
-    server: 'Signs in at {{server}}',
     notAKey: 'That code is not an account key.',
     otherServer: 'That is for another server. Open {{server}} to use it.',
     replaceTitle: 'Replace the key on this device?',

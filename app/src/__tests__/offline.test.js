@@ -1,0 +1,184 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { AppState } from 'react-native'
+import { SECOND } from '#protocol/limits.js'
+import { configureClient } from 'api/client'
+import { sendCommand } from 'store/commands'
+import { resynced } from 'store/connection'
+import { CACHE_FORMAT } from 'store/storage'
+import {
+  SERVER,
+  happen,
+  press,
+  renderApp,
+  screen,
+  setPhoneOnline,
+  settle,
+  within
+} from 'test-utils'
+import { button, listed, pass, renderHome, row } from './support'
+
+const CACHE = `homewifi:cache:${SERVER}`
+const savedText = () => AsyncStorage.getItem(CACHE)
+
+async function closeApp() {
+  await pass(SECOND)
+  screen.unmount()
+}
+const coldStart = (world, route = 'NetworkHome') =>
+  renderApp(world, { route, keepStorage: true })
+
+/** Signs a manager in, in place of the owner. */
+function asManager(world) {
+  world.user = world.fake.addUser()
+  world.home.members.set(world.user.id, 'manager')
+}
+
+beforeEach(() => jest.useFakeTimers())
+
+test('Offline router: a banner, the last known data and no actions', async () => {
+  const { fake, home } = await renderHome()
+  await happen(() => fake.changeHome(home, { status: 'offline' }))
+  expect(screen.getByText('Router offline')).toBeOnTheScreen()
+  expect(listed()).toEqual(['Laptop', 'Tablet'])
+  expect(button('Pause Tablet')).toBeDisabled()
+  await happen(() => fake.changeHome(home, { status: 'online' }))
+  expect(screen.queryByText('Router offline')).toBeNull()
+  expect(button('Pause Tablet')).toBeEnabled()
+})
+
+test('a router with its uplink down reads "No internet", and still takes commands', async () => {
+  await renderHome({ prepare: ({ home }) => void (home.internet = false) })
+  expect(screen.getAllByText('No internet')).toHaveLength(2)
+  expect(button('Pause Tablet')).toBeEnabled()
+})
+
+test('an offline phone shows its cache after a cold start, and queues nothing', async () => {
+  const world = await renderHome()
+  await closeApp()
+  world.fake.setReachable(false)
+  const { store, fake, home, tablet } = await coldStart(world)
+  await setPhoneOnline(false)
+  expect(screen.getByText('You are offline')).toBeOnTheScreen()
+  expect(listed()).toEqual(['Laptop', 'Tablet'])
+  expect(button('Pause Tablet')).toBeDisabled()
+
+  await happen(() =>
+    store.dispatch(sendCommand(home.id, 'pause', { deviceId: tablet.id }))
+  )
+  fake.setReachable(true)
+  await setPhoneOnline(true)
+  await pass(10 * SECOND)
+  expect(home.commands).toEqual([])
+  expect(button('Pause Tablet')).toBeEnabled()
+})
+
+test('the cache holds no password, key or token', async () => {
+  const { fake, home, user, store } = await renderHome()
+  await happen(() =>
+    store.dispatch(
+      sendCommand(home.id, 'setWifi', {
+        ssid: 'HomeNet',
+        password: 'a new secret'
+      })
+    )
+  )
+  await press('Activity')
+  await screen.findByText('Change the Wi-Fi settings')
+  await press('Back')
+  await press('Share password')
+  await screen.findByText('a new secret')
+  await pass(SECOND)
+  const saved = await savedText()
+  expect(saved).toContain('setWifi')
+  for (const secret of ['a new secret', user.accountKey, ...fake.tokens.keys()])
+    expect(saved).not.toContain(secret)
+})
+
+test.each([
+  [
+    'of another format',
+    (text) => text.replace(`"format":${CACHE_FORMAT}`, '"format":99')
+  ],
+  ['that is cut short', (text) => text.slice(0, 100)]
+])('a cache %s is dropped, and the app still starts', async (_, damage) => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation()
+  const world = await renderHome()
+  await closeApp()
+  await AsyncStorage.setItem(CACHE, damage(await savedText()))
+  world.fake.setReachable(false)
+  await coldStart(world, 'NetworkList')
+  expect(screen.getByText("Couldn't load this")).toBeOnTheScreen()
+  await happen(() => world.fake.setReachable(true))
+  expect(screen.getByText('HomeNet')).toBeOnTheScreen()
+  warn.mockRestore()
+})
+
+test('C6: after a server restart the app rejoins its room and fetches again', async () => {
+  const { fake, home } = await renderHome()
+  await happen(() => fake.setReachable(false))
+  expect(screen.getByText("Can't reach the server")).toBeOnTheScreen()
+  fake.addDevice(home, { name: 'Missed' })
+  await happen(() => fake.setReachable(true))
+  await happen(() => fake.addDevice(home, { name: 'Later' }))
+  expect(listed()).toEqual(['Laptop', 'Later', 'Missed', 'Tablet'])
+  expect(screen.queryByText("Can't reach the server")).toBeNull()
+})
+
+test('C7: a socket that died in the background is replaced on return', async () => {
+  const { fake, home } = await renderHome()
+  fake.strandSockets()
+  await happen(() => fake.addDevice(home, { name: 'Missed' }))
+  expect(listed()).not.toContain('Missed')
+  const listeners = AppState.addEventListener.mock.calls.filter(
+    ([event]) => event === 'change'
+  )
+  await happen(() => listeners.at(-1)[1]('active'))
+  await happen(() => fake.addDevice(home, { name: 'Later' }))
+  expect(listed()).toEqual(['Laptop', 'Later', 'Missed', 'Tablet'])
+})
+
+test('a slow answer does not undo an event that overtook it', async () => {
+  const { fake, home, store, tablet } = await renderHome()
+  let release
+  const gate = new Promise((resolve) => (release = resolve))
+  configureClient({
+    adapter: (config) => fake.adapter(config).finally(() => gate)
+  })
+  await happen(() => store.dispatch(resynced()))
+  await happen(() => fake.changeDevice(home, tablet, { online: false }))
+  await happen(release)
+  expect(within(row('Tablet')).getByText(/^Offline/)).toBeOnTheScreen()
+})
+
+describe('a removed manager', () => {
+  test('leaves the network at once, and its cache is cleared', async () => {
+    const { fake, home, user } = await renderHome({
+      prepare: asManager,
+      route: 'DeviceDetail'
+    })
+    await screen.findByText('About')
+    await pass(SECOND)
+    expect(await savedText()).toContain('Tablet')
+    await happen(() => fake.removeMember(home, user.id))
+    expect(
+      screen.getByText('You no longer have access to HomeNet.')
+    ).toBeOnTheScreen()
+    expect(screen.getByText('No networks yet')).toBeOnTheScreen()
+    await pass(SECOND)
+    expect(await savedText()).not.toMatch(/Tablet|HomeNet/)
+  })
+
+  test.each(['NetworkList', 'NetworkHome'])(
+    'whose app was closed finds out on %s',
+    async (route) => {
+      const world = await renderHome({ prepare: asManager })
+      await closeApp()
+      world.fake.removeMember(world.home, world.user.id)
+      await coldStart(world, route)
+      await settle()
+      expect(screen.getByText('No networks yet')).toBeOnTheScreen()
+      await pass(SECOND)
+      expect(await savedText()).not.toMatch(/Tablet|HomeNet/)
+    }
+  )
+})

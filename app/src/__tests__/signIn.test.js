@@ -1,0 +1,176 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Linking } from 'react-native'
+import { groupCode } from '#protocol/codes.js'
+import { makeAppLink, makeLink } from '#protocol/links.js'
+import { readAccountKey, saveAccountKey } from 'platform/keychain'
+import { signOut } from 'store/account'
+import {
+  SERVER,
+  createWorld,
+  happen,
+  press,
+  renderApp,
+  screen,
+  type
+} from 'test-utils'
+
+const signedOut = (world = createWorld(), options) =>
+  renderApp({ ...world, user: null }, options)
+const openLink = (url) =>
+  happen(() =>
+    Linking.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener({ url })
+    )
+  )
+const signIns = (fake) =>
+  fake.requests.filter((line) => line === 'POST /auth/signin')
+
+beforeEach(() => Linking.addEventListener.mockClear())
+
+test('Empty start: one tap makes an account, and a later one resumes it', async () => {
+  const { fake, store } = await signedOut()
+  await press('Sign in')
+  expect(screen.getByText('No networks yet')).toBeOnTheScreen()
+  for (const name of [
+    'Set up a network',
+    'Accept an invite',
+    'Already have a network?'
+  ])
+    expect(screen.getByRole('button', { name })).toBeEnabled()
+
+  const { userId } = store.getState().session
+  await happen(() => store.dispatch(signOut()))
+  expect(await readAccountKey(SERVER)).toBe(fake.users.get(userId).accountKey)
+  await press('Sign in')
+  expect(store.getState().session.userId).toBe(userId)
+})
+
+test('a failed sign-in shows its reason and Retry', async () => {
+  const { fake } = await signedOut()
+  fake.setReachable(false)
+  await press('Sign in')
+  expect(screen.getByText(/Can't reach the server/)).toBeOnTheScreen()
+  fake.setReachable(true)
+  await press('Retry')
+  expect(screen.getByText('No networks yet')).toBeOnTheScreen()
+})
+
+test('a 401 returns to sign-in, clears the cache and keeps the key', async () => {
+  const { fake, user } = await renderApp()
+  fake.tokens.clear()
+  await press(/HomeNet/)
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen()
+  expect(await readAccountKey(SERVER)).toBe(user.accountKey)
+  expect(await AsyncStorage.getAllKeys()).toEqual(['homewifi:server'])
+})
+
+test('a key that the server does not know is erased only after a confirmation', async () => {
+  const lost = 'A'.repeat(28)
+  await saveAccountKey(SERVER, lost)
+  await signedOut()
+  await press('Sign in')
+  expect(
+    screen.getByText('No account on this server has that key.')
+  ).toBeOnTheScreen()
+  await press('Start a new account')
+  await press('Cancel')
+  expect(await readAccountKey(SERVER)).toBe(lost)
+
+  await press('Sign in')
+  await press('Start a new account')
+  await press('Erase key and start')
+  expect(screen.getByText('No networks yet')).toBeOnTheScreen()
+  expect(await readAccountKey(SERVER)).not.toBe(lost)
+})
+
+test('a key is read as people type it', async () => {
+  const world = createWorld()
+  await signedOut(world)
+  await press('Use an account key')
+  await type('Account key', 'abc')
+  await press('Sign in')
+  expect(
+    screen.getByText('An account key has 28 letters and digits.')
+  ).toBeOnTheScreen()
+  await type(
+    'Account key',
+    ` ${groupCode(world.user.accountKey).toLowerCase()}\n`
+  )
+  await press('Sign in')
+  expect(await screen.findByText('HomeNet')).toBeOnTheScreen()
+})
+
+test("another account's key replaces the stored one only after a confirmation", async () => {
+  const world = createWorld()
+  const newcomer = world.fake.addUser()
+  await renderApp({ ...world, user: newcomer })
+  await press('Already have a network?')
+  await type('Account key', makeLink('key', world.user.accountKey, SERVER))
+  await press('Sign in')
+  await press('Cancel')
+  expect(await readAccountKey(SERVER)).toBe(newcomer.accountKey)
+  await press('Sign in')
+  await press('Replace key')
+  expect(await screen.findByText('HomeNet')).toBeOnTheScreen()
+  expect(await readAccountKey(SERVER)).toBe(world.user.accountKey)
+})
+
+test("a key's link shows its server before anything is sent there", async () => {
+  const world = createWorld()
+  const other = 'https://other.example'
+  const { fake, store } = await signedOut(world)
+  await openLink(makeAppLink('key', world.user.accountKey, other))
+  expect(await screen.findByLabelText('Server address')).toHaveDisplayValue(
+    other
+  )
+  expect(signIns(fake)).toEqual([])
+  await press('Sign in')
+  expect(store.getState().session.server).toBe(other)
+  expect(await readAccountKey(other)).toBe(world.user.accountKey)
+  expect(await readAccountKey(SERVER)).toBeNull()
+})
+
+test("an invite for another server asks first, and that server gets none of this one's secrets", async () => {
+  const { store } = await renderApp()
+  const link = makeAppLink('invite', 'abc', 'https://other.example')
+  await openLink(link)
+  expect(
+    screen.getByText(/This link is for https:\/\/other.example\./)
+  ).toBeOnTheScreen()
+  await press('Cancel')
+  expect(store.getState().session).toMatchObject({ server: SERVER, link: null })
+
+  await openLink(link)
+  await press('Use this server')
+  expect(
+    await screen.findByText('Sign in to see your invite.')
+  ).toBeOnTheScreen()
+  expect(store.getState().session).toMatchObject({
+    server: 'https://other.example',
+    token: null
+  })
+})
+
+test('plain HTTP is refused for a public server, and allowed inside the home', async () => {
+  const { fake } = await signedOut()
+  await press(`Server: ${SERVER}`)
+  await type('Server address', 'http://wifi.example.com')
+  const before = fake.requests.length
+  await press('Use this server')
+  expect(
+    screen.getByText(/needs an address that starts with https/)
+  ).toBeOnTheScreen()
+  expect(fake.requests).toHaveLength(before)
+  await type('Server address', ' 192.168.1.5:8470/app/ ')
+  await press('Use this server')
+  expect(
+    await screen.findByText('Server: http://192.168.1.5:8470')
+  ).toBeOnTheScreen()
+})
+
+test('a simulated practice home says so', async () => {
+  const world = createWorld()
+  world.fake.practice = { simulated: true }
+  await renderApp(world)
+  expect(screen.getByText('Simulated practice home')).toBeOnTheScreen()
+})
