@@ -97,6 +97,13 @@ export function createLink({ url, auth, greet, onUp, onDown, log, times }) {
     stop: close,
     isUp: () => up && !muted,
 
+    /** Tries again now, unless there is a connection. */
+    hurry() {
+      if (muted || socket?.connected) return
+      close()
+      connect()
+    },
+
     /** Takes no more messages and makes no new connection. Acks still leave. */
     mute() {
       muted = true

@@ -21,6 +21,7 @@ export async function startMember({ point, home, frame, events, ...parts }) {
   const { serverUrl } = frame()
   let stopped = false
   let watched = false
+  let internet = system.observe().health.internet
   let alarm
 
   const link = createLink({
@@ -63,6 +64,13 @@ export async function startMember({ point, home, frame, events, ...parts }) {
     }
     // After the reply, when a command is the cause.
     setImmediate(reports.flush)
+  }
+
+  function observed() {
+    const before = internet
+    internet = system.observe().health.internet
+    if (internet && !before) link.hurry()
+    reports.flush()
   }
 
   async function greet() {
@@ -116,7 +124,7 @@ export async function startMember({ point, home, frame, events, ...parts }) {
     keeper.tick()
     keeper.keepSpare()
   }, times.heartbeat)
-  system.on('change', reports.flush)
+  system.on('change', observed)
   changed()
   link.start()
 
@@ -129,7 +137,7 @@ export async function startMember({ point, home, frame, events, ...parts }) {
       stopped = true
       clearInterval(heart)
       clearTimeout(alarm)
-      system.off('change', reports.flush)
+      system.off('change', observed)
       link.mute()
       await Promise.all([checks.stop(), meter?.stop(), keeper.stop()])
     },

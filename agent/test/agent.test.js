@@ -239,6 +239,19 @@ test('a server that stops answering loses the connection', async (t) => {
   await soon(() => rig.server.all('hello').length > hellos)
 })
 
+test('the link returns as soon as the uplink does', async (t) => {
+  const times = { firstRetry: DAY, longestRetry: DAY }
+  const rig = await startRig(t, { times })
+  await rig.setUp()
+  rig.observe({ health: { internet: false } })
+  await soon(() => rig.server.all('heartbeat').at(-1).health.internet === false)
+  rig.server.socket.disconnect()
+  await soon(() => {
+    for (const internet of [false, true]) rig.observe({ health: { internet } })
+    return rig.server.all('hello').length === 2
+  })
+})
+
 test('retries spread out, and never wait longer than the longest', () => {
   const bounds = (failures) =>
     [0, 1].map((random) => retryDelay(failures, AGENT_TIMES, () => random))
