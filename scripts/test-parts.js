@@ -24,6 +24,7 @@ export const PARTS = {
   acceptance: nodeTests('tests/acceptance'),
   network: nodeTests('tests/network'),
   faults: nodeTests('tests/faults'),
+  formats: nodeTests('tests/formats'),
   app: [
     {
       name: 'Jest',
