@@ -148,6 +148,7 @@ test('a flood fills no more than its share, and keeps out no device that matters
     tracker.join(mac, 'eth2')
     assert.ok(tracker.online().includes(mac))
   }
+  assert.equal(tracker.online().length, MOST_TRACKED)
 })
 
 test('a renewal that leaves out the host name does not erase it', () => {

@@ -142,19 +142,17 @@ test('a flood of made-up MACs is bounded, and displaces no real device', async (
   await untilRow(TABLET, (row) => !row.online)
   const since = performance.now()
   // With arp_notify, each change of MAC is announced in a frame from the new one.
-  await addMachine(
+  await lab.run(
     TV,
-    'vm2',
-    '6e:00:00:00:00:00',
-    `ip address add 192.168.76.21/32 dev vm2
-     echo 1 > /proc/sys/net/ipv4/conf/vm2/arp_notify
+    `echo 1 > /proc/sys/net/ipv4/conf/eth0/arp_notify
+     echo 1 > /proc/sys/net/ipv6/conf/eth0/disable_ipv6
      for high in $(seq 30); do for low in $(seq 99); do
-       echo link set dev vm2 address 6e:00:00:00:$high:$low
+       echo link set dev eth0 address 6e:00:00:00:$high:$low
      done; done | ip -batch -`
   )
   const learned = await lab.run('point1', 'bridge fdb show dynamic | wc -l')
   assert.ok(learned > 2 * LIMITS.devices, `the bridge learned ${learned}`)
-  await until(async () => (await home.devices()).length > 20)
+  await until(async () => (await home.devices()).length > 900)
 
   await lab.on(TABLET)
   await untilRow(TABLET, (row) => row.online)

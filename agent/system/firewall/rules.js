@@ -87,7 +87,7 @@ const routing = (wan) => `
     iifname ${BRIDGES} goto from_inside
     ct state established,related accept
     iifname "${wan}" meta nfproto ipv4 udp sport 67 udp dport 68 accept
-    iifname "${wan}" ip6 daddr fe80::/10 udp sport 547 udp dport 546 accept
+    iifname "${wan}" ip6 daddr fe80::/10 udp dport 546 accept
   }
 
   chain from_inside {

@@ -79,6 +79,15 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
     return all
   }
 
+  /** Past the limit, the latest of the MACs that have shown nothing but frames give way. */
+  function withinLimit(pairs) {
+    if (pairs.length <= LIMITS.devices) return pairs
+    return [
+      ...pairs.filter(([mac]) => matters(mac)),
+      ...pairs.filter(([mac]) => !matters(mac))
+    ].slice(0, LIMITS.devices)
+  }
+
   function describe(mac, bridge) {
     const { ipv4 = null, ipv6 = [], hints } = book.lookUp(mac) ?? {}
     return {
@@ -195,8 +204,7 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       [...learned.values()].some(({ since }) => now() - since < times.grace),
 
     devices: () =>
-      [...online()]
-        .filter(([mac]) => !isPoint(mac))
+      withinLimit([...online()].filter(([mac]) => !isPoint(mac)))
         .map(([mac, bridge]) => describe(mac, bridge))
         .sort(byMac),
 
