@@ -86,8 +86,13 @@ export async function startAgent({
     await leaveHome()
     home = null
     joining = false
-    await system.apply(setupPlan(label.setupCode))
-    await openEndpoint()
+    try {
+      await system.apply(setupPlan(label.setupCode))
+      await openEndpoint()
+    } catch (error) {
+      schedule(times.heartbeat, enterSetup)
+      throw error
+    }
     log.info('in setup mode')
   }
 

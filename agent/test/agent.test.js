@@ -220,6 +220,7 @@ test('a reset order, at once or at the next hello, erases the home', async (t) =
   await rig.setUp()
   assert.deepEqual(await rig.server.socket.emitWithAck('reset'), { ok: true })
   erased()
+  rig.system.failures.push(new Error('a radio that starts at the second try'))
   await rig.mode('setup')
 
   await soon(rig.agent.setupUrl)

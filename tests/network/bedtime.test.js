@@ -30,7 +30,7 @@ before(async () => {
 after(() => home?.stop())
 
 test('with the server stopped, a bedtime cuts a running download and lifts at its end', async (t) => {
-  const turn = Math.ceil((Date.now() + 15 * SECOND) / MINUTE) * MINUTE
+  const turn = Math.ceil((Date.now() + 30 * SECOND) / MINUTE) * MINUTE
   await setBedtime(sleeper, turn, turn + HOUR)
   await setBedtime(riser, turn - HOUR, turn)
   await home.server.stop()
