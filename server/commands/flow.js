@@ -18,6 +18,9 @@ import {
 
 const PRIMARY = { role: 'primary' }
 
+/** About the milliseconds that a command takes of the server, start to end. */
+const PILE_COST = 5
+
 export const syncMessage = ({ network, state, core }) => ({
   revision: network.revision,
   state,
@@ -104,7 +107,7 @@ async function earlierCommand(tx, { kind, requestId }) {
 }
 
 /** Accepts a command from a user, or with null from the server, and returns its row. */
-export async function submitCommand(tx, request, user) {
+export async function submitCommand(tx, request, user, paceKey) {
   const earlier = await earlierCommand(tx, request)
   if (earlier) return earlier
   const points = await pointsOf(tx.core, tx.db, tx.networkId)
@@ -121,6 +124,11 @@ export async function submitCommand(tx, request, user) {
     createdAt: tx.now,
     deadline: tx.now + tx.core.times.command
   }
-  await runQueue(tx, { incoming }, (queue) => queue.submit(incoming))
+  await runQueue(tx, { incoming }, (queue) => {
+    // Commands that come one after another are never slowed, only piles of them.
+    if (paceKey && queue.commands.length > 0)
+      tx.core.pacer.charge(paceKey, PILE_COST)
+    queue.submit(incoming)
+  })
   return commandRow({ ...incoming, status: 'queued' })
 }

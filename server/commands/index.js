@@ -24,7 +24,7 @@ export default function commands(core) {
 
   core.links.on(
     'reply',
-    { schema: AGENT_MESSAGES.reply, role: 'primary' },
+    { schema: AGENT_MESSAGES.reply, role: 'primary', paced: false },
     (link, reply) => run(link.networkId, (queue) => queue.reply(reply))
   )
 
@@ -64,11 +64,12 @@ export default function commands(core) {
     response: rows.commandRow,
     // The router saves what it applies, and the server adopts that if it must.
     durable: false,
+    lane: 'commands',
     async preValidation({ role, body }) {
       if (!maySend(role, body?.kind)) throw new Refusal('owner_only')
     },
-    handler: ({ params, body, user }) =>
-      core.write(params.id, (tx) => submitCommand(tx, body, user))
+    handler: ({ params, body, user, paceKey }) =>
+      core.write(params.id, (tx) => submitCommand(tx, body, user, paceKey))
   })
 
   core.route({

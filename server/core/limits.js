@@ -5,8 +5,6 @@ import { Refusal } from '#protocol/errors.js'
 export const RATES = {
   // By address
   signIn: { points: 120, duration: 60 },
-  // By token
-  tokenRequests: { points: 600, duration: 10 },
   // By account
   requests: { points: 1200, duration: 10 },
   commands: { points: 600, duration: 60 },

@@ -14,9 +14,11 @@ function bearerHash({ headers }) {
 
 async function user(core, request) {
   request.tokenHash = bearerHash(request)
-  // By token first, so that a flood is turned away without a query.
-  await core.limits.spend('tokenRequests', request.tokenHash)
   request.user = await userOfToken(core.db, request.tokenHash)
+  // A lane of its own keeps a route from waiting behind the account's others.
+  const { lane = '' } = request.routeOptions.config
+  request.paceKey = lane + request.user.id
+  await core.pacer.turn(request.paceKey, request.params.id)
   await core.limits.spend('requests', request.user.id)
 }
 
@@ -24,6 +26,7 @@ async function member(core, request) {
   await user(core, request)
   const { data: networkId } = fields.id.safeParse(request.params.id)
   request.role = await roleOf(core.db, networkId ?? '', request.user.id)
+  core.pacer.noteRequest(networkId)
 }
 
 async function owner(core, request) {

@@ -31,9 +31,14 @@ function requireExact(schema, answer) {
   deepStrictEqual(sent, JSON.parse(JSON.stringify(z.parse(schema, sent))))
 }
 
-/** Gives `core.route`, the one way in which features add to the API. */
+/**
+ * Gives `core.route`, the one way in which features add to the API. Beside its
+ * schemas, a route names its `access` and may name a rate as its `limit`. Unless
+ * it is a GET or says `durable: false`, its writes are on disk before it
+ * answers. One with a `lane` is paced apart, and charges its callers itself.
+ */
 export function installRoutes(core, app) {
-  for (const name of ['user', 'tokenHash', 'role', 'point'])
+  for (const name of ['user', 'tokenHash', 'role', 'point', 'paceKey'])
     app.decorateRequest(name, null)
 
   // This also catches a route that was added to Fastify directly.
@@ -41,8 +46,13 @@ export function installRoutes(core, app) {
     const { access, limit } = route.config ?? {}
     const guard = guardFor({ ...route, access })
     async function admit(request) {
-      await guard(core, request)
-      if (limit) await core.limits.spend(limit, callerOf(request))
+      try {
+        await guard(core, request)
+        if (limit) await core.limits.spend(limit, callerOf(request))
+      } catch (error) {
+        if (request.paceKey) core.pacer.chargeRefusal(request.paceKey)
+        throw error
+      }
     }
     route.onRequest = [admit, route.onRequest ?? []].flat()
   })
@@ -50,14 +60,18 @@ export function installRoutes(core, app) {
   core.routes = []
   core.route = (route, scope = app) => {
     const { method, url, access, limit, summary, handler, ...rest } = route
-    const { durable = method !== 'GET' && access !== 'agent', ...shape } = rest
+    const {
+      durable = method !== 'GET' && access !== 'agent',
+      lane,
+      ...shape
+    } = rest
     const { params = idParams(url), query, body, response, ...options } = shape
     core.routes.push({ method, url, access })
     scope.route({
       ...options,
       method,
       url,
-      config: { access, limit },
+      config: { access, limit, lane },
       schema: withoutUndefined({
         summary,
         description: access === 'owner' ? 'For the owner only.' : undefined,
@@ -71,7 +85,9 @@ export function installRoutes(core, app) {
         }
       }),
       async handler(request, reply) {
-        const answer = await handler(request, reply)
+        const answer = await (request.paceKey && !lane
+          ? core.pacer.timed(request.paceKey, () => handler(request, reply))
+          : handler(request, reply))
         if (durable) await core.flush()
         if (reply.sent) return reply
         if (answer === undefined) return reply.code(204).send()

@@ -40,7 +40,10 @@ export function createLinks(core, io, watchers) {
       throw new Refusal('invalid', 'Say hello first.')
     if (handler.role && handler.role !== link.role)
       throw new Refusal('invalid', `Only a ${handler.role} point sends that.`)
-    const answer = await handler.handle(link, parse(handler.schema, message))
+    const work = () => handler.handle(link, parse(handler.schema, message))
+    const paced = handler.paced && link.greeted
+    if (paced) await core.pacer.turn(link.pointId, link.networkId)
+    const answer = await (paced ? core.pacer.timed(link.pointId, work) : work())
     link.heardAt = core.now()
     ack(answer ?? { ok: true })
     if (link.greeted) link.release()
@@ -97,10 +100,11 @@ export function createLinks(core, io, watchers) {
 
     /**
      * Handles a message from agents, or with `role` from one kind of point.
-     * What `handle(link, message)` returns is the ack.
+     * What `handle(link, message)` returns is the ack. Only a message that is
+     * cheap and urgent should say `paced: false`.
      */
-    on(event, { schema, role }, handle) {
-      handlers.set(event, { schema, role, handle })
+    on(event, { schema, role, paced = true }, handle) {
+      handlers.set(event, { schema, role, paced, handle })
     }
   }
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MESSAGE_BYTES } from '#protocol/link.js'
 import { RATES } from '../core/limits.js'
+import { PACE, createPacer } from '../core/pacer.js'
 import { startTestServer, until } from './support/index.js'
 
 // Long enough that no test outlasts it.
@@ -97,6 +98,22 @@ test('a noisy agent is refused by weight, and stays refused on a new link', asyn
   noisy.agent.disconnect()
   assert.equal((await noisy.agent.connect()).error, 'rate_limited')
   assert.ok((await quiet.agent.heartbeat()).now)
+})
+
+test('a caller past its share waits only while another home wants the server', async () => {
+  const pacer = createPacer({ share: 1e-9, waiting: 2, wanted: 500 })
+  pacer.noteRequest('noisy home')
+  pacer.charge('noisy', PACE.burst + 1)
+  await pacer.turn('noisy', 'noisy home')
+
+  pacer.noteRequest('quiet home')
+  const order = []
+  const serve = (key) =>
+    pacer.turn(key, `${key} home`).then(() => order.push(key))
+  const held = [serve('noisy'), serve('noisy')]
+  await assert.rejects(serve('noisy'), { code: 'rate_limited' })
+  await Promise.all([...held, serve('quiet')])
+  assert.deepEqual(order, ['quiet', 'noisy', 'noisy'])
 })
 
 test('a message over the size limit closes the link', async (t) => {

@@ -17,7 +17,7 @@ export const TEST_KEY = '5e'.repeat(32)
 
 // A test that waits asks far more often than a phone does.
 const PLENTY = { points: 1e9, duration: 10 }
-const FOR_POLLING = { tokenRequests: PLENTY, requests: PLENTY }
+const FOR_POLLING = { requests: PLENTY }
 
 let postgres
 
@@ -43,6 +43,7 @@ export async function startTestServer(t, options = {}) {
       dataDir,
       checkAnswers: true,
       limits: FOR_POLLING,
+      pace: { burst: Infinity },
       log: createLog(process.env.HOMEWIFI_LOG ?? 'error'),
       ...('database' in options ? {} : await postgresOptions()),
       ...options,
