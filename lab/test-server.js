@@ -62,19 +62,23 @@ export function libreSpeedRoutes({ downMbps = Infinity, upMbps = Infinity }) {
 /**
  * Resolves `{url, close}`. `routes` replaces some of the three handlers, and
  * `pathOf` says where each is, so that tests can play other kinds of server.
- * With `unref`, it does not keep the process alive.
+ * `uploadLimit` is a proxy's, in bytes. With `unref`, it does not keep the process alive.
  */
 export async function startTestServer({
   host = '127.0.0.1',
   port = 0,
   unref = false,
+  uploadLimit = Infinity,
   routes = {},
   pathOf = (name) => `/backend/${name}.php`,
   ...speeds
 } = {}) {
   const handlers = Object.entries({ ...libreSpeedRoutes(speeds), ...routes })
   const byPath = new Map(handlers.map(([name, run]) => [pathOf(name), run]))
-  const server = createServer(async (request, response) => {
+  async function serve(request, response) {
+    if (request.headers['content-length'] > uploadLimit)
+      return response.writeHead(413, { connection: 'close' }).end()
+    if (request.headers.expect) response.writeContinue()
     const handle = byPath.get(request.url.split('?')[0])
     if (!handle) return response.writeHead(404).end('Not found')
     try {
@@ -83,14 +87,16 @@ export async function startTestServer({
       // A client ends each phase by hanging up in the middle of a request.
       response.destroy(error)
     }
-  })
+  }
+  const server = createServer(serve).on('checkContinue', serve)
   await once(server.listen(port, host), 'listening')
   if (unref) server.unref()
 
   return {
     url: `http://${host}:${server.address().port}`,
     async close() {
-      const closed = once(server.close(), 'close')
+      const closed = once(server, 'close')
+      server.close()
       server.closeAllConnections()
       await closed
     }

@@ -8,12 +8,18 @@ import { Readable } from 'node:stream'
 import { urlToHttpOptions } from 'node:url'
 import { Refusal } from '#protocol/errors.js'
 
+/** The status, and the `cause` of its Refusal. */
+export const TOO_LARGE = 413
+
 const MEBIBYTE = 1024 * 1024
 const DOWNLOAD_MEBIBYTES = 100
 const SHORT_ANSWER_BYTES = 4096
 
 // Random, so that nothing on the way can compress it.
 const noise = randomBytes(256 * 1024)
+
+// Downloads are only counted, so they are all read into one buffer.
+const scratch = Buffer.alloc(256 * 1024)
 
 export function* noiseOf(bytes) {
   for (let left = bytes; left > 0; left -= noise.length)
@@ -28,10 +34,11 @@ function refusalFor({ statusCode: status, headers }, host) {
       `${host} redirects to ${target}. Use the test server's final address.`
     )
   }
-  if (status === 413) {
+  if (status === TOO_LARGE) {
     return new Refusal(
       'test_server_refused',
-      `${host} refused the upload as too large (HTTP 413). Its web server must accept uploads of 8 MB.`
+      `${host} refused the upload as too large (HTTP 413). Its web server must accept uploads of 8 MB.`,
+      { cause: TOO_LARGE }
     )
   }
   if (status === 429) return new Refusal('test_server_busy')
@@ -65,6 +72,23 @@ function connectionRefusal(error, host) {
 }
 
 /**
+ * Request options for a connection of its own, whose bytes go to the HTTP parser
+ * only until `skim(count)` takes them. The parser copies every byte twice, which
+ * costs more than a small router has at a gigabit.
+ */
+const skimming = (skim, signal, socket) => ({
+  agent: false,
+  signal,
+  onread: {
+    buffer: scratch,
+    callback(count) {
+      if (!skim(count))
+        socket().emit('data', Buffer.from(scratch.subarray(0, count)))
+    }
+  }
+})
+
+/**
  * One connection to a far end, kept open until `signal` aborts. It goes to
  * `address`, which has been vetted, and never follows a redirect.
  *
@@ -78,7 +102,7 @@ export function connect({ url, address, pathOf, credential }, signal) {
   signal.addEventListener('abort', () => agent.destroy(), { once: true })
 
   /** Resolves, once the whole answer is in, to the time it took to begin. */
-  function exchange({ name, query = '', upload, read }) {
+  function exchange({ name, query = '', upload, withhold, read, skim }) {
     signal.throwIfAborted()
     return new Promise((resolve, reject) => {
       const fail = (error) => {
@@ -86,7 +110,7 @@ export function connect({ url, address, pathOf, credential }, signal) {
         request.destroy()
       }
       const request = transport.request({
-        agent,
+        ...(skim ? skimming(skim, signal, () => request.socket) : { agent }),
         host: address,
         port,
         servername: isIP(hostname) ? '' : hostname,
@@ -97,6 +121,7 @@ export function connect({ url, address, pathOf, credential }, signal) {
           'user-agent': 'homewifi',
           'accept-encoding': 'identity',
           ...(credential && { authorization: `Bearer ${credential}` }),
+          ...(withhold && { expect: '100-continue' }),
           ...(upload && {
             'content-type': 'application/octet-stream',
             'content-length': upload
@@ -108,6 +133,7 @@ export function connect({ url, address, pathOf, credential }, signal) {
       let sentAt = performance.now()
       const restart = () => (sentAt = performance.now())
       request.on('error', fail).on('socket', (socket) => {
+        if (skim) socket.prependListener('end', () => skim(0) && resolve())
         if (socket.connecting)
           socket.once('connect', restart).once('secureConnect', restart)
       })
@@ -121,7 +147,8 @@ export function connect({ url, address, pathOf, credential }, signal) {
           if (!read(chunk, response.headers)) fail(notLibreSpeed(host))
         })
       })
-      if (upload) Readable.from(noiseOf(upload)).pipe(request)
+      if (withhold) request.on('continue', resolve).flushHeaders()
+      else if (upload) Readable.from(noiseOf(upload)).pipe(request)
       else request.end()
     })
   }
@@ -136,6 +163,10 @@ export function connect({ url, address, pathOf, credential }, signal) {
     upload: (bytes) =>
       exchange({ name: 'empty', upload: bytes, read: isBlank }),
 
+    /** Asks whether an upload of this size would be taken, and sends none of it. */
+    announce: (bytes) =>
+      exchange({ name: 'empty', upload: bytes, withhold: true, read: isBlank }),
+
     /** Calls `onBytes` as the body of one long download arrives. */
     async download(onBytes) {
       let total = 0
@@ -147,6 +178,11 @@ export function connect({ url, address, pathOf, credential }, signal) {
           total += length
           onBytes(length)
           return true
+        },
+        // Past this much it is a real download, and it lasts until the server closes.
+        skim(count) {
+          if (total >= MEBIBYTE) onBytes(count)
+          return total >= MEBIBYTE
         }
       })
       if (total < MEBIBYTE) throw notLibreSpeed(host)

@@ -1,8 +1,9 @@
 // The internet part of a check, and the trial of a test server.
+import { UPLOAD_BYTES } from '#protocol/checks.js'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 import { pause, scoped } from './abort.js'
-import { connect } from './far-end.js'
+import { TOO_LARGE, connect } from './far-end.js'
 import { measureLatency } from './latency.js'
 import { answerLimit } from './locate.js'
 import { measureThroughput } from './throughput.js'
@@ -23,6 +24,17 @@ async function awaitTurn(locate, report, signal) {
       await pause(WAIT.gap, signal)
     }
   }
+}
+
+/**
+ * Throws if a proxy refuses full-sized uploads. Not every server answers the
+ * question, so only a 413 counts.
+ */
+async function requireLargeUploads(farEnd, parent) {
+  const announce = (signal) => connect(farEnd, signal).announce(UPLOAD_BYTES)
+  await scoped(parent, announce, answerLimit(farEnd.url, 1)).catch((error) => {
+    if (error.cause === TOO_LARGE || parent.aborted) throw error
+  })
 }
 
 const round = (value, digits) => Number(value.toFixed(digits))
@@ -46,7 +58,14 @@ export async function measureInternet({ locate, system, report }, signal) {
   }
   const down = await measure('down', 'download', { latencyMs })
   const downMbps = round(down.mbps, 2)
-  const up = await measure('up', 'upload', { downMbps })
+  const up = await measure('up', 'upload', { downMbps }).catch(
+    async (error) => {
+      // A proxy that hangs up on an upload can lose the answer that says why.
+      if (error.code === 'test_server_unreachable')
+        await requireLargeUploads(farEnd, signal)
+      throw error
+    }
+  )
   const upMbps = round(up.mbps, 2)
   report({ upMbps })
 
@@ -73,7 +92,8 @@ export async function tryFarEnd(farEnd, parent) {
       connect(farEnd, signal).download(count).catch(reject)
     })
   }
-  await scoped(parent, attempt, answerLimit(farEnd.url))
+  await requireLargeUploads(farEnd, parent)
+  await scoped(parent, attempt, answerLimit(farEnd.url, 10))
 }
 
 /** A failure as the link carries it. */

@@ -24,7 +24,7 @@ export function measureLatency(farEnd, parent) {
     const steps = trips.slice(1).map((trip, i) => Math.abs(trip - trips[i]))
     return { latencyMs: median(trips), jitterMs: median(steps) }
   }
-  return scoped(parent, measure, answerLimit(farEnd.url))
+  return scoped(parent, measure, answerLimit(farEnd.url, 10))
 }
 
 /** Pings until `signal` aborts. Returns a reader of the median since an instant. */

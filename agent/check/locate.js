@@ -1,6 +1,7 @@
 // Turns the address of a far end into a place that is known to be outside the
 // home and to speak LibreSpeed's protocol.
 import { lookup } from 'node:dns/promises'
+import { isIPv4, isIPv6 } from 'node:net'
 import { urlToHttpOptions } from 'node:url'
 import { FAR_END_PATH } from '#protocol/checks.js'
 import { Refusal } from '#protocol/errors.js'
@@ -8,21 +9,29 @@ import { SECOND } from '#protocol/limits.js'
 import { scoped } from './abort.js'
 import { connect } from './far-end.js'
 
-const ANSWER_TIME = 5 * SECOND
-
-/** The limit on a step that a working far end finishes at once. */
-export const answerLimit = ({ host }) => ({
-  ms: ANSWER_TIME,
+/** The limit on a step of a few round trips, which allows for a satellite's. */
+export const answerLimit = ({ host }, seconds = 5) => ({
+  ms: seconds * SECOND,
   reason: new Refusal(
     'test_server_slow',
-    `${host} did not answer within ${ANSWER_TIME / SECOND} seconds.`
+    `${host} did not answer within ${seconds} seconds.`
   )
 })
+
+const ask = (farEnd, request, parent) =>
+  scoped(
+    parent,
+    (signal) => connect(farEnd, signal)[request](),
+    answerLimit(farEnd.url)
+  )
+
+const isSilent = ({ code }) =>
+  code === 'test_server_unreachable' || code === 'test_server_slow'
 
 async function addressesOf(url) {
   try {
     const found = await lookup(urlToHttpOptions(url).hostname, { all: true })
-    return found.sort((a, b) => a.family - b.family).map((each) => each.address)
+    return found.map(({ address }) => address)
   } catch (cause) {
     throw new Refusal(
       'test_server_unreachable',
@@ -49,11 +58,10 @@ async function findLayout(place, layouts, signal) {
   for (const pathOf of layouts) {
     const farEnd = { ...place, pathOf }
     try {
-      await scoped(signal, (inner) => connect(farEnd, inner).ping())
+      await ask(farEnd, 'ping', signal)
       return farEnd
     } catch (error) {
-      if (signal.aborted || error.code === 'test_server_unreachable')
-        throw error
+      if (signal.aborted || isSilent(error)) throw error
       refusals.push(error)
     }
   }
@@ -66,7 +74,7 @@ async function findAddress(addresses, attempt) {
   try {
     return await attempt(address)
   } catch (error) {
-    if (others.length > 0 && error.code === 'test_server_unreachable')
+    if (others.length > 0 && isSilent(error))
       return findAddress(others, attempt)
     throw error
   }
@@ -74,7 +82,7 @@ async function findAddress(addresses, attempt) {
 
 async function loopsBack(farEnd, boundary, signal) {
   try {
-    const seen = await connect(farEnd, signal).seenAddress()
+    const seen = await ask(farEnd, 'seenAddress', signal)
     return seen !== null && boundary.loopsBack(farEnd.address, seen)
   } catch (error) {
     // Measuring does not need `getIP`, and some servers leave it out.
@@ -88,21 +96,28 @@ async function loopsBack(farEnd, boundary, signal) {
  * Resolves to a far end for `connect`. Only our own server, which is the one
  * given with a `credential`, ever receives it.
  */
-export function locateFarEnd({ url: text, credential }, boundary, parent) {
+export async function locateFarEnd(
+  { url: text, credential },
+  boundary,
+  signal
+) {
   const url = new URL(text)
   const inside = new Refusal(
     credential ? 'test_server_needed' : 'test_server_private'
   )
-  const layouts = credential ? [ownLayout] : layoutsOf(url)
+  const addresses = await scoped(
+    signal,
+    () => addressesOf(url),
+    answerLimit(url)
+  )
+  if (addresses.some(boundary.holds)) throw inside
 
-  async function locate(signal) {
-    const addresses = await addressesOf(url)
-    if (addresses.some(boundary.holds)) throw inside
-    const farEnd = await findAddress(addresses, (address) =>
-      findLayout({ url, address, credential }, layouts, signal)
-    )
-    if (await loopsBack(farEnd, boundary, signal)) throw inside
-    return farEnd
-  }
-  return scoped(parent, locate, answerLimit(url))
+  // One address of each kind, IPv4 first, so that a dead name fails promptly.
+  const choices = [isIPv4, isIPv6].flatMap((is) => addresses.find(is) ?? [])
+  const layouts = credential ? [ownLayout] : layoutsOf(url)
+  const farEnd = await findAddress(choices, (address) =>
+    findLayout({ url, address, credential }, layouts, signal)
+  )
+  if (await loopsBack(farEnd, boundary, signal)) throw inside
+  return farEnd
 }

@@ -101,12 +101,13 @@ describe('a far end that fails gives a reason', { concurrency: true }, () => {
   })
 
   test('S2: when a proxy answers uploads with 413', async (t) => {
-    const empty = onUploads((request, response) =>
-      request.headers['content-length'] > 40_000
-        ? response.writeHead(413).end()
-        : real.empty(request, response)
-    )
-    const { url } = await serve(t, { routes: { empty } })
+    const { url } = await serve(t, { uploadLimit: 40_000 })
+    await assertFails(t, url, 'test_server_refused', /too large \(HTTP 413\)/)
+  })
+
+  test('S2: when that proxy hangs up before its answer is read', async (t) => {
+    const empty = onUploads((request) => request.socket.resetAndDestroy())
+    const { url } = await serve(t, { uploadLimit: 1e6, routes: { empty } })
     await assertFails(t, url, 'test_server_refused', /too large \(HTTP 413\)/)
   })
 
@@ -148,6 +149,12 @@ describe('trying a test server', () => {
       assert.deepEqual(await tryTestServer({ url: url + typed }), { ok: true })
     })
   }
+
+  test("refuses one behind a proxy's upload limit", async (t) => {
+    const { url } = await serve(t, { uploadLimit: 1e6 })
+    const { message } = await startChecks(t).answers.tryTestServer({ url })
+    assert.match(message, /must accept uploads of 8 MB/)
+  })
 
   test('refuses one that takes no uploads', async (t) => {
     const { url } = await serve(t, {

@@ -43,6 +43,24 @@ describe('a check', { concurrency: true }, () => {
     assert.deepEqual([...seen.credentials], [undefined])
   })
 
+  test('goes on downloading when a server ends each answer early', async (t) => {
+    let answers = 0
+    const { garbage } = libreSpeedRoutes({ downMbps: 200 })
+    const short = (request, response) =>
+      garbage({ url: 'ckSize=3' }, response).then(() => answers++)
+    const server = await startTestServer({
+      ...LINE,
+      routes: { garbage: short }
+    })
+    t.after(server.close)
+    const { outcome } = await startChecks(t).run(server.url)
+    assert.ok(
+      outcome.downMbps > 0 && outcome.downMbps < 250,
+      JSON.stringify(outcome)
+    )
+    assert.ok(answers > 2)
+  })
+
   test('waits its turn at our own server, which gets the credential', async (t) => {
     let open = false
     const pathOf = (name) => `${FAR_END_PATH}/${name}`

@@ -5,7 +5,7 @@ import { SECOND } from '#protocol/limits.js'
 import { emitNetwork, networkDetailRow } from '../networks/rows.js'
 import { pointsOf, primaryOf } from '../points/records.js'
 
-const TRIAL = 15 * SECOND
+const TRIAL = 25 * SECOND
 
 /** Has the router try a test server. This server itself never calls it. */
 async function requireWorking(core, networkId, url) {

@@ -1,12 +1,6 @@
 import { belongsTo, flag, notNull, primaryKey } from '../columns.js'
 
 export async function up({ schema }) {
-  const index = (table, ...columns) =>
-    schema
-      .createIndex([table, ...columns].join('_'))
-      .on(table)
-      .columns(columns)
-
   // `details` holds the fields of the row that no query looks at.
   await schema
     .createTable('checks')
@@ -23,9 +17,22 @@ export async function up({ schema }) {
     .addColumn('upMbps', 'double precision')
     .addColumn('details', 'text', notNull)
     .execute()
-  await index('checks', 'networkId', 'startedAt').unique().execute()
-  await index('checks', 'networkId', 'status', 'startedAt').execute()
-  await index('checks', 'startedBy').execute()
+  await schema
+    .createIndex('checks_networkId_startedAt')
+    .on('checks')
+    .columns(['networkId', 'startedAt'])
+    .unique()
+    .execute()
+  await schema
+    .createIndex('checks_networkId_status_startedAt')
+    .on('checks')
+    .columns(['networkId', 'status', 'startedAt'])
+    .execute()
+  await schema
+    .createIndex('checks_startedBy')
+    .on('checks')
+    .columns(['startedBy'])
+    .execute()
 
   // The check that each home is running. It is a table of its own, so that its
   // key allows one at a time and sweeps never read the history.
@@ -43,5 +50,9 @@ export async function up({ schema }) {
     .execute()
 
   await schema.alterTable('networks').addColumn('nightlyAt', 'bigint').execute()
-  await index('networks', 'nightlyCheck', 'nightlyAt').execute()
+  await schema
+    .createIndex('networks_nightlyCheck_nightlyAt')
+    .on('networks')
+    .columns(['nightlyCheck', 'nightlyAt'])
+    .execute()
 }
