@@ -17,7 +17,7 @@ function Reminders() {
           icon={KeyRound}
           title={t('key')}
           subtitle={t('keyWhy')}
-          onPress={() => navigation.navigate('Account')}
+          onPress={() => navigation.navigate('SaveKey')}
         />
         <Row icon={WifiOff} title={t('provider')} subtitle={t('providerWhy')} />
       </Card>
