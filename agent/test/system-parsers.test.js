@@ -141,17 +141,16 @@ test("a mesh point's lease is taken only whole and well formed", () => {
 })
 
 test('U2: counts past 2^32 are read exactly, less the Ethernet header', () => {
-  const listing = `table netdev homewifi {
-	set downloads {
-		type ether_addr
-		size 4096
-		flags dynamic,timeout
-		counter
-		timeout 1d
-		elements = { ${MAC} counter packets 4000000 bytes 6056000000 expires 23h59m58s12ms,
-			     6a:3e:41:10:00:06 expires 1d counter packets 1 bytes 98 }
-	}
-}`
+  const element = (val, packets, bytes) => ({
+    elem: { val, expires: 86397, counter: { packets, bytes } }
+  })
+  const listing = {
+    elem: [
+      element(MAC, 4e6, 6_056_000_000),
+      element('6a:3e:41:10:00:06', 1, 98)
+    ]
+  }
+  assert.deepEqual(parseCounts({ name: 'downloads' }, 14), [])
   assert.deepEqual(parseCounts(listing, 14), [
     [MAC, 6_000_000_000],
     ['6a:3e:41:10:00:06', 84]

@@ -121,7 +121,7 @@ export async function openFirewall({ config, log, onDisturbed }) {
       [DOWNLOADS, 'down', ETHERNET_BYTES],
       [UPLOADS, 'up', 0]
     ]) {
-      const counts = parseCounts(await session.ask(`list set ${set}`), overhead)
+      const counts = parseCounts(await session.list('set', set), overhead)
       for (const [mac, bytes] of counts) {
         if (!devices.has(mac)) devices.set(mac, { down: 0, up: 0 })
         devices.get(mac)[direction] = bytes
@@ -158,10 +158,8 @@ export async function openFirewall({ config, log, onDisturbed }) {
       ),
 
     /** How many packets have come from the internet in answer to the home. */
-    async heard() {
-      const text = await session.ask(`list counter inet ${TABLE} heard`)
-      return Number(/packets (\d+)/.exec(text)[1])
-    },
+    heard: async () =>
+      (await session.list('counter', `inet ${TABLE} heard`)).packets,
 
     close() {
       monitor.stop()

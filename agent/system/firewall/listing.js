@@ -3,14 +3,11 @@ import { createHash } from 'node:crypto'
 import { run } from '../run.js'
 import { TABLE } from './rules.js'
 
-const COUNT =
-  /((?:[0-9a-f]{2}:){5}[0-9a-f]{2}) [^,}]*?packets (\d+) bytes (\d+)/g
-
 /** `[mac, bytes]` for each element of a counted set, less `overhead` bytes a packet. */
-export const parseCounts = (text, overhead = 0) =>
-  [...text.matchAll(COUNT)].map(([, mac, packets, bytes]) => [
-    mac,
-    Number(bytes) - overhead * Number(packets)
+export const parseCounts = (set, overhead) =>
+  (set.elem ?? []).map(({ elem: { val, counter } }) => [
+    val,
+    counter.bytes - overhead * counter.packets
   ])
 
 export const digestOf = (text) =>

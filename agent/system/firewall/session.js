@@ -28,8 +28,9 @@ export async function openSession({ runDir }) {
 
   function start() {
     // The shell puts errors into the same stream as output, and so in order.
-    // With no home, nft keeps no history file.
-    const script = 'HOME=/nonexistent exec "$0" --interactive 2>&1'
+    // With no home, nft keeps no history file. It writes text a word at a time,
+    // which costs seven times what JSON does.
+    const script = 'HOME=/nonexistent exec "$0" --json --interactive 2>&1'
     const own = spawnTied('sh', ['-c', script, program])
     const lose = (cause) => {
       if (child !== own) return
@@ -64,8 +65,12 @@ export async function openSession({ runDir }) {
   }
 
   return {
-    /** Runs a one-line command, and gives what it printed. */
-    ask: (line) => inTurn(() => exchange(line)),
+    /** Lists one object, such as `list('set', 'inet homewifi paused')`. */
+    async list(kind, name) {
+      const output = await inTurn(() => exchange(`list ${kind} ${name}`))
+      const { nftables } = JSON.parse(output.replace(END_LINE, ''))
+      return nftables.find((entry) => kind in entry)[kind]
+    },
 
     /** Runs a script as one transaction, and resolves once the kernel holds it. */
     commit: (script) =>
