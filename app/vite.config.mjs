@@ -32,7 +32,10 @@ export default defineConfig(({ mode }) => ({
   },
   server: {
     proxy: {
-      '^/(?!app/)': { target: process.env.HOMEWIFI_SERVER, ws: true }
+      '^/(?!app/)': {
+        target: process.env.HOMEWIFI_SERVER ?? 'http://127.0.0.1:8470',
+        ws: true
+      }
     }
   },
   build: {

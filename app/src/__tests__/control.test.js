@@ -21,6 +21,19 @@ const withSpeed = ({ home }) => void (home.lineSpeed = LINE)
 const applied = { status: 'applied' }
 const shows = (name, text) => within(row(name)).queryByText(text) !== null
 
+/** The next call reaches the server, and then the phone is cut off from it. */
+function loseNextReply(fake) {
+  fake.strandSockets()
+  configureClient({
+    async adapter(config) {
+      await fake.adapter(config)
+      fake.reachable = false
+      configureClient({ adapter: fake.adapter })
+      return fake.adapter(config)
+    }
+  })
+}
+
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-06T12:00:00Z') }))
 
 describe('pause', () => {
@@ -123,22 +136,25 @@ describe('pause', () => {
 
   test('Retry after a lost reply repeats the request id, so nothing is done twice', async () => {
     const { fake, home } = await renderHome()
-    fake.strandSockets()
-    configureClient({
-      async adapter(config) {
-        await fake.adapter(config)
-        fake.reachable = false
-        return fake.adapter(config)
-      }
-    })
+    loseNextReply(fake)
     await press('Pause Tablet')
     expect(screen.getByText("Couldn't pause Tablet")).toBeOnTheScreen()
     fake.reachable = true
-    configureClient({ adapter: fake.adapter })
     fireEvent.press(screen.getAllByRole('button', { name: 'Retry' }).at(-1))
     await settle()
     expect(home.commands).toHaveLength(1)
     expect(shows('Tablet', 'Paused')).toBe(true)
+  })
+
+  test('a command whose reply is lost is found again, and its banner withdrawn', async () => {
+    const { fake } = await renderHome()
+    loseNextReply(fake)
+    await press('Pause Tablet')
+    expect(screen.getByText("Couldn't pause Tablet")).toBeOnTheScreen()
+    fake.reachable = true
+    await pass(3 * SECOND)
+    expect(shows('Tablet', 'Paused')).toBe(true)
+    expect(screen.queryByText("Couldn't pause Tablet")).toBeNull()
   })
 
   test('with a dead socket, the outcome is found by asking', async () => {

@@ -13,6 +13,7 @@ import {
   screen,
   setPhoneOnline,
   settle,
+  type,
   within
 } from 'test-utils'
 import { button, listed, pass, renderHome, row } from './support'
@@ -148,6 +149,18 @@ test('a slow answer does not undo an event that overtook it', async () => {
   await happen(() => fake.changeDevice(home, tablet, { online: false }))
   await happen(release)
   expect(within(row('Tablet')).getByText(/^Offline/)).toBeOnTheScreen()
+})
+
+test('a deleted network closes even over unsaved text, which Back asks about', async () => {
+  const { fake, home } = await renderHome()
+  await press('Settings', 'tab')
+  await type('Wi-Fi name', 'Half typed')
+  await press('Back')
+  await press('Keep editing')
+  expect(screen.getByLabelText('Wi-Fi name')).toHaveDisplayValue('Half typed')
+  await happen(() => fake.removeHome(home))
+  expect(screen.getByText('HomeNet was deleted.')).toBeOnTheScreen()
+  expect(screen.getByText('No networks yet')).toBeOnTheScreen()
 })
 
 describe('a removed manager', () => {

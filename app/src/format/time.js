@@ -4,9 +4,7 @@ import { DAY, MINUTE } from '#protocol/limits.js'
 import { offsetAt } from '#protocol/time.js'
 import { serverNow } from 'store/clock'
 
-const { hour12 } = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric'
-}).resolvedOptions()
+const hour12 = !new Date(2000, 0, 1, 13).toLocaleTimeString().includes('13')
 const CLOCK = hour12 ? 'h:mm A' : 'H:mm'
 
 /** A moment on the phone's clock, or on the home's when given its time zone. */

@@ -32,10 +32,11 @@ const resume = (server) => async (dispatch) => {
 
 /** Picks up where the app was closed, with no call to the server. */
 export const restoreSession = () => async (dispatch) => {
-  const server =
+  let server =
     fixedServer ?? (await storage.readServer()) ?? (settings.server || null)
   if (__DEV__ && settings.fakeApi) {
     const { installDemo } = await import('api/fake/demo')
+    server ??= 'https://fake.example'
     await installDemo(server)
   }
   await dispatch(resume(server))

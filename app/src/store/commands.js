@@ -2,96 +2,20 @@ import { t } from 'i18next'
 import { nanoid } from 'nanoid'
 import { useCallback, useMemo } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { publicPayload } from '#protocol/commands.js'
-import { errorMessage } from '#protocol/errors.js'
-import { MINUTE, TIMES } from '#protocol/limits.js'
 import { hideBanner, showBanner } from 'components/ui/overlays'
 import { describeCommand } from 'format/commands'
 import { feel } from 'platform/haptics'
-import { resynced, selectOutage } from './connection'
+import { attemptCommand, failure } from './attempt'
 import { devicesResource } from './devices'
-import { followCommand } from './followCommand'
 import { networkResource, useNetworkId } from './networks'
-import { commandEnded, commandStarted, selectPending } from './pending'
-import { loadResource } from './resources'
+import { selectPending } from './pending'
 
-// How long a command with no known outcome is still listened for.
-const PATIENCE = 10 * MINUTE
-
-/** By what it asks, each command that is unconfirmed or whose outcome is unknown. */
-const open = new Map()
+/** The latest attempt at each thing that was asked, until it succeeds. */
+const attempts = new Map()
 
 export function abandonCommands() {
-  for (const { close } of [...open.values()]) close()
-}
-
-const failure = (code, message, command) => ({
-  ok: false,
-  error: { code, message },
-  command
-})
-
-const outcomeOf = (row) =>
-  row.status === 'applied'
-    ? { ok: true, command: row }
-    : failure(row.error, row.message ?? errorMessage(row.error), row)
-
-/** What our own timer can say: with no link to the server, the router is not to blame. */
-const overdue = (outage) =>
-  outage
-    ? failure(outage, t(`commands.unconfirmed.${outage}`))
-    : failure('timeout', errorMessage('timeout'))
-
-/** Calls `settle` at the first outcome, and again if a guess is corrected later. */
-const run = (key, command, outlast, settle) => (dispatch, getState) => {
-  const { networkId, requestId } = command
-  let timer
-
-  function close() {
-    clearTimeout(timer)
-    stop()
-    open.delete(key)
-  }
-
-  function guess(outcome) {
-    clearTimeout(timer)
-    timer = setTimeout(close, PATIENCE)
-    entry.guessed = true
-    settle(outcome)
-  }
-
-  const stop = followCommand(command, {
-    async onFinished(row, heard) {
-      clearTimeout(timer)
-      if (!heard && row.status === 'applied') {
-        dispatch(resynced())
-        const rows = [networkResource, devicesResource]
-        await Promise.all(
-          rows.map((each) => dispatch(loadResource(each, { networkId })))
-        )
-      }
-      close()
-      settle(outcomeOf(row))
-    },
-    onError({ code, message, status }) {
-      if (status) {
-        close()
-        return settle(failure(code, message))
-      }
-      // With no reply it may have arrived all the same, so a retry repeats its id.
-      entry.unanswered = requestId
-      guess(failure(code, message))
-    }
-  })
-
-  timer = setTimeout(() => {
-    const outage = selectOutage(getState())
-    if (!outage || !outlast) guess(overdue(outage))
-  }, TIMES.command)
-
-  const entry = { close }
-  open.set(key, entry)
-  return entry
+  attempts.forEach((attempt) => attempt.abandon())
+  attempts.clear()
 }
 
 /**
@@ -104,72 +28,63 @@ const run = (key, command, outlast, settle) => (dispatch, getState) => {
  *   Wi-Fi password, and read the outcome on reconnect
  */
 export const sendCommand =
-  (networkId, kind, payload = {}, options = {}) =>
-  (dispatch, getState) => {
+  (networkId, kind, payload = {}, { quiet = [], outlast } = {}) =>
+  async (dispatch, getState) => {
     const key = JSON.stringify([networkId, kind, payload])
-    const earlier = open.get(key)
-    if (earlier && !earlier.guessed) return earlier.outcome
-    earlier?.close()
+    const earlier = attempts.get(key)
+    if (earlier?.pending) return earlier.outcome
 
-    const shown = { networkId, kind, payload: publicPayload(payload) }
-    const bannerId = JSON.stringify([
-      networkId,
-      payload.deviceId ?? payload.groupId ?? kind
-    ])
-    const title = describeCommand('failed', shown, {
-      network: networkResource.select(getState(), { networkId }),
-      devices: devicesResource.select(getState(), { networkId })
-    })
+    // A newer command for the same thing takes an older one's banner away.
+    const id = `${networkId} ${payload.deviceId ?? payload.groupId ?? kind}`
+    const title = describeCommand(
+      'failed',
+      { kind, payload },
+      {
+        network: networkResource.select(getState(), { networkId }),
+        devices: devicesResource.select(getState(), { networkId })
+      }
+    )
+    const retry = {
+      label: t('common.retry'),
+      onPress: () =>
+        dispatch(sendCommand(networkId, kind, payload, { outlast }))
+    }
 
     function report(outcome) {
-      const { quiet = [] } = options
-      feel(outcome.ok ? 'success' : 'failure')
-      if (outcome.ok) hideBanner(bannerId)
-      else if (quiet !== true && !quiet.includes(outcome.error.code)) {
-        const retry = () =>
-          dispatch(
-            sendCommand(networkId, kind, payload, { outlast: options.outlast })
-          )
-        const action = { label: t('common.retry'), onPress: retry }
+      const { ok, error } = outcome
+      feel(ok ? 'success' : 'failure')
+      if (ok) {
+        attempts.delete(key)
+        hideBanner(id)
+      } else if (quiet !== true && !quiet.includes(error.code)) {
         showBanner({
-          id: bannerId,
+          id,
           tone: 'danger',
           title,
-          message: outcome.error.message,
-          action
+          message: error.message,
+          action: retry
         })
       }
       return outcome
     }
 
     if (!getState().connection.phoneOnline)
-      return Promise.resolve(
-        report(failure('phone_offline', t('errors.phone_offline')))
+      return report(
+        failure({ code: 'phone_offline', message: t('errors.phone_offline') })
       )
 
-    const requestId = earlier?.unanswered ?? nanoid()
     feel('tap')
-    hideBanner(bannerId)
-    dispatch(commandStarted({ ...shown, requestId }))
-    let entry
-    const outcome = new Promise((resolve) => {
-      let first = true
-      entry = dispatch(
-        run(
-          key,
-          { networkId, kind, payload, requestId },
-          options.outlast,
-          (result) => {
-            dispatch(commandEnded(requestId))
-            // A late failure only repeats what the guess has already said.
-            if (first || result.ok) resolve(report(result))
-            first = false
-          }
-        )
-      )
-    })
-    entry.outcome = outcome
-    return outcome
+    hideBanner(id)
+    const command = {
+      networkId,
+      kind,
+      payload,
+      requestId: earlier?.retryId ?? nanoid()
+    }
+    earlier?.abandon()
+    const attempt = dispatch(attemptCommand(command, { outlast, report }))
+    attempts.set(key, attempt)
+    return attempt.outcome
   }
 
 /**

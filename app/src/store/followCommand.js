@@ -11,37 +11,61 @@ const POLL = 3 * SECOND
  * event, the reply to the post, or asking again. Returns a function that stops.
  *
  * @param onFinished `(row, heard)`; `heard` is false if its events were missed
- * @param onError `(error)`: the post failed, and nothing shows that it arrived
+ * @param onRefused `(error)`: the server does not have it
+ * @param onUnanswered `(error)`: the post got no reply, so it may have arrived
  */
 export function followCommand(
   { networkId, ...command },
-  { onFinished, onError }
+  { onFinished, onRefused, onUnanswered }
 ) {
   let known = null
+  let unanswered = null
   let stopped = false
 
-  function see(row, heard) {
+  const isOurs = (row) =>
+    row.requestId === command.requestId || row.id === known?.id
+
+  function end(report) {
     if (stopped) return
-    known = row
-    if (!isFinished(row)) return
     stop()
-    onFinished(row, heard)
+    report()
   }
 
-  // A look that fails shows as the offline banner, and the next one follows.
-  const look = () =>
-    known &&
-    api.commands
-      .get(networkId, known.id)
-      .then((row) => see(row, false), noteFailure)
+  function see(row, heard) {
+    known = row
+    if (isFinished(row)) end(() => onFinished(row, heard))
+  }
+
+  async function post() {
+    try {
+      see(await api.commands.send(networkId, command), false)
+    } catch (error) {
+      if (stopped || known) return
+      if (error.status !== 0) return end(() => onRefused(error))
+      unanswered = error
+      onUnanswered(error)
+    }
+  }
+
+  async function look() {
+    if (!known && !unanswered) return
+    try {
+      const row = known
+        ? await api.commands.get(networkId, known.id)
+        : (await api.commands.list(networkId)).find(isOurs)
+      if (row) see(row, false)
+      else end(() => onRefused(unanswered))
+    } catch (error) {
+      if (error.status === 404) end(() => onRefused(error))
+      else noteFailure(error)
+    }
+  }
 
   const timer = setInterval(look, POLL)
   const unwatch = live.watch(networkId)
   const unlisten = live.onAny((event, row) => {
     if (event === 'live:synced') look()
-    if (event !== 'command:update') return
-    if (row.requestId === command.requestId || row.id === known?.id)
-      see(row, true)
+    if (event === 'command:update' && isOurs(row)) see(row, true)
   })
 
   function stop() {
@@ -52,9 +76,6 @@ export function followCommand(
     unwatch()
   }
 
-  api.commands.send(networkId, command).then(
-    (row) => see(row, false),
-    (error) => stopped || known || onError(error)
-  )
+  post()
   return stop
 }

@@ -1,10 +1,10 @@
 import History from 'lucide-react-native/icons/history'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useTranslation } from 'react-i18next'
-import { Platform, useWindowDimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { TabView } from 'react-native-tab-view'
 import HomeTabBar from 'components/Home/HomeTabBar'
-import TabScene from 'components/Home/TabScene'
+import TabScene, { CAN_SWIPE } from 'components/Home/TabScene'
 import { IconButton, Loaded } from 'components/ui'
 import lazyView from 'components/ui/lazyView'
 import Page from 'layouts/Page'
@@ -72,7 +72,7 @@ export default function NetworkHome({ navigation, route }) {
     >
       <TabView
         lazy
-        swipeEnabled={Platform.OS !== 'web'}
+        swipeEnabled={CAN_SWIPE}
         initialLayout={{ width }}
         navigationState={{ index, routes }}
         onIndexChange={(next) =>

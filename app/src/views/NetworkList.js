@@ -1,4 +1,5 @@
 import CircleUser from 'lucide-react-native/icons/circle-user'
+import MailOpen from 'lucide-react-native/icons/mail-open'
 import Plus from 'lucide-react-native/icons/plus'
 import Router from 'lucide-react-native/icons/router'
 import { useTranslation } from 'react-i18next'
@@ -11,8 +12,9 @@ import {
   EmptyState,
   IconButton,
   Loaded,
-  Skeleton,
-  VStack
+  Row,
+  Section,
+  Skeleton
 } from 'components/ui'
 import Screen from 'layouts/Screen'
 import { networkListResource, useNetwork } from 'store/networks'
@@ -24,23 +26,15 @@ export default function NetworkList({ navigation }) {
   const disabled = useNetwork().outage !== null
   const open = (name, params) => () => navigation.navigate(name, params)
 
-  const ways = (variant) => (
-    <>
-      <Button
-        variant={variant}
-        icon={Plus}
-        label={t('setUp')}
-        disabled={disabled}
-        onPress={open('Setup')}
-      />
-      <Button
-        variant="outline"
-        label={t('acceptInvite')}
-        disabled={disabled}
-        onPress={open('AcceptInvite')}
-      />
-    </>
-  )
+  const ways = [
+    { icon: Plus, label: t('setUp'), disabled, onPress: open('Setup') },
+    {
+      icon: MailOpen,
+      label: t('acceptInvite'),
+      disabled,
+      onPress: open('AcceptInvite')
+    }
+  ]
 
   return (
     <Screen
@@ -63,7 +57,8 @@ export default function NetworkList({ navigation }) {
               title={t('empty')}
               message={t('emptyHint')}
             >
-              {ways('primary')}
+              <Button {...ways[0]} />
+              <Button {...ways[1]} variant="outline" />
               <Button
                 variant="link"
                 label={t('haveOne')}
@@ -81,7 +76,13 @@ export default function NetworkList({ navigation }) {
                   />
                 ))}
               </Card>
-              <VStack space="sm">{ways('outline')}</VStack>
+              <Section title={t('add')}>
+                <Card list>
+                  {ways.map(({ label, ...way }) => (
+                    <Row key={label} title={label} tone="accent" {...way} />
+                  ))}
+                </Card>
+              </Section>
             </>
           )
         }

@@ -1,6 +1,6 @@
+import { t } from 'i18next'
 import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button, Icon, Spinner, Touchable } from 'components/ui'
 import { RADII, makeStyles } from 'theme'
@@ -27,7 +27,6 @@ const useStyles = makeStyles((colors) => ({
 
 /** The round button on a row: Pause, Resume or Let in, in one tap. */
 export default function PauseButton({ device, busy, disabled, onPress }) {
-  const { t } = useTranslation()
   const styles = useStyles()
   const [resting, press] = useRestingPress(onPress)
   const action = pauseAction(device)

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Badge, Card, Row, Section } from 'components/ui'
 import { formatDateTime } from 'format/time'
@@ -11,6 +12,7 @@ function signalQuality(dbm) {
 /** Addresses and history. What is not known is left out. */
 export default function DeviceFacts({ device, network }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'devices.detail' })
+  const navigation = useNavigation()
   const { signal, online } = device
   const groups = network.groups.filter(({ deviceIds }) =>
     deviceIds.includes(device.id)
@@ -29,7 +31,8 @@ export default function DeviceFacts({ device, network }) {
     },
     {
       title: t('group', { count: groups.length }),
-      value: groups.map(({ name }) => name).join(', ')
+      value: groups.map(({ name }) => name).join(', '),
+      onPress: () => navigation.navigate('Groups', { networkId: network.id })
     },
     { title: t('maker'), value: device.maker },
     { title: t('hostname'), value: device.hostname },

@@ -1,10 +1,10 @@
+import { t } from 'i18next'
 import Cpu from 'lucide-react-native/icons/cpu'
 import Gamepad from 'lucide-react-native/icons/gamepad-2'
 import Laptop from 'lucide-react-native/icons/laptop'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import Tablet from 'lucide-react-native/icons/tablet'
 import Tv from 'lucide-react-native/icons/tv'
-import { useTranslation } from 'react-i18next'
 import { IconCircle } from 'components/ui'
 
 export const DEVICE_ICONS = {
@@ -17,7 +17,6 @@ export const DEVICE_ICONS = {
 }
 
 export default function DeviceIcon({ device: { type, online }, tone, size }) {
-  const { t } = useTranslation()
   return (
     <IconCircle
       role="img"

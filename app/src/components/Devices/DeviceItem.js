@@ -6,6 +6,7 @@ import { Badge, Text, Touchable } from 'components/ui'
 import { GUTTER, RADII, makeStyles } from 'theme'
 import DeviceIcon from './DeviceIcon'
 import DeviceRate from './DeviceRate'
+import SecondLine from './SecondLine'
 import { describePlace, tagsOf } from './describe'
 
 const useStyles = makeStyles((colors) => ({
@@ -48,19 +49,20 @@ const useStyles = makeStyles((colors) => ({
   },
   name: { minWidth: 48 },
   wraps: { flexWrap: 'wrap' },
-  notes: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
-  // It takes what room the reason for a pause leaves.
-  place: { flexGrow: 1, width: 0 },
   spacer: { width: 52 }
 }))
 
-/** `framed`, `first` and `last` shape a run of rows into a card, on a wide screen. */
+/**
+ * `framed`, `first` and `last` shape a run of rows into a card, on a wide
+ * screen. `cramped` moves the rate under the name, for large text.
+ */
 export default memo(function DeviceItem({
   device,
   change,
   network,
   isSelf,
   canAct,
+  cramped,
   framed,
   first,
   last,
@@ -70,6 +72,9 @@ export default memo(function DeviceItem({
   const styles = useStyles()
   const control = describeControl(device, change, network)
   const tags = tagsOf(device, isSelf)
+  const rate = device.online && !device.paused && (
+    <DeviceRate networkId={device.networkId} id={device.id} inline={cramped} />
+  )
   const place = describePlace(device, network)
 
   return (
@@ -107,26 +112,11 @@ export default memo(function DeviceItem({
           </View>
           <View style={[styles.line, styles.wraps]}>
             {control && <Badge label={control.label} tone={control.tone} />}
-            <View style={styles.notes}>
-              {control?.note ? (
-                <Text variant="small" tone="muted">
-                  {control.note}
-                </Text>
-              ) : null}
-              <Text
-                variant="small"
-                tone="muted"
-                numberOfLines={1}
-                style={styles.place}
-              >
-                {control?.note ? `\u00a0· ${place}` : place}
-              </Text>
-            </View>
+            <SecondLine note={control?.note} place={place} />
           </View>
+          {cramped && rate}
         </View>
-        {device.online && !device.paused && (
-          <DeviceRate networkId={device.networkId} id={device.id} />
-        )}
+        {!cramped && rate}
       </Touchable>
       {device.protected ? (
         <View style={styles.spacer} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
-import { FlatList, useWindowDimensions } from 'react-native'
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
+import { FlatList, View, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePause } from 'components/Control/usePause'
 import { Loaded, Skeleton } from 'components/ui'
@@ -13,6 +13,7 @@ import NoDevices from './NoDevices'
 import useSteadyOrder from './useSteadyOrder'
 
 const NONE = []
+const SCREENFUL = 14
 // The toolbar is the first item, so that it can stick once the header has gone.
 const TOOLBAR = { id: 'toolbar' }
 
@@ -24,19 +25,28 @@ export default function DeviceList({ network, canAct, header, style }) {
   const [view, setView] = useState({ filter: 'all', search: '', sort: 'name' })
   const { rows, handlers } = useSteadyOrder(devices ?? NONE, network, view)
   const { toggle } = usePause(network, selfId)
-  const framed = useWindowDimensions().width > WIDTHS.column
+  const { width, fontScale } = useWindowDimensions()
   const networkId = network.id
 
-  const changeView = useCallback(
-    (change) => setView((last) => ({ ...last, ...change })),
-    []
-  )
+  const list = useRef(null)
+  const scroll = useRef({ offset: 0, firstRow: 0 })
+  const changeView = useCallback((change) => {
+    const { offset, firstRow } = scroll.current
+    if (offset > firstRow)
+      list.current.scrollToOffset({ offset: firstRow, animated: false })
+    setView((last) => ({ ...last, ...change }))
+  }, [])
   const open = useCallback(
     ({ id }) =>
       navigation.navigate('DeviceDetail', { networkId, deviceId: id }),
     [navigation, networkId]
   )
-  const items = useMemo(() => [TOOLBAR, ...rows], [rows])
+  // A new view paints one screenful at once, and the rest a moment later.
+  const settled = useDeferredValue(view) === view
+  const items = useMemo(
+    () => [TOOLBAR, ...(settled ? rows : rows.slice(0, SCREENFUL))],
+    [rows, settled]
+  )
 
   const renderItem = ({ item, index }) =>
     item === TOOLBAR ? (
@@ -48,7 +58,8 @@ export default function DeviceList({ network, canAct, header, style }) {
         network={network}
         isSelf={item.id === selfId}
         canAct={canAct}
-        framed={framed}
+        cramped={width / fontScale < 300}
+        framed={width > WIDTHS.column}
         first={index === 1}
         last={index === rows.length}
         onOpen={open}
@@ -76,11 +87,22 @@ export default function DeviceList({ network, canAct, header, style }) {
       testID="devices"
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={header}
+      ref={list}
+      ListHeaderComponent={
+        header && (
+          <View
+            onLayout={({ nativeEvent }) =>
+              (scroll.current.firstRow = nativeEvent.layout.height)
+            }
+          >
+            {header}
+          </View>
+        )
+      }
       ListFooterComponent={footer}
       stickyHeaderIndices={[header ? 1 : 0]}
-      initialNumToRender={14}
-      windowSize={5}
+      initialNumToRender={SCREENFUL}
+      windowSize={4}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       style={style}
@@ -89,6 +111,10 @@ export default function DeviceList({ network, canAct, header, style }) {
         { paddingBottom: GUTTER + useSafeAreaInsets().bottom }
       ]}
       {...handlers}
+      onScroll={({ nativeEvent }) => {
+        scroll.current.offset = nativeEvent.contentOffset.y
+        handlers.onScroll()
+      }}
     />
   )
 }

@@ -1,5 +1,5 @@
+import { t } from 'i18next'
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 import { Text } from 'components/ui'
@@ -11,6 +11,7 @@ const IDLE_BPS = 1000
 
 const styles = StyleSheet.create({
   rate: { alignItems: 'flex-end' },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   figure: { fontVariant: ['tabular-nums'] }
 })
 
@@ -22,8 +23,7 @@ function selectFigures(state, networkId, id) {
 }
 
 /** A row's live figures: the only part of it that a rate tick redraws. */
-export default memo(function DeviceRate({ networkId, id }) {
-  const { t } = useTranslation()
+export default memo(function DeviceRate({ networkId, id, inline }) {
   const figures = useSelector(
     (state) => selectFigures(state, networkId, id),
     shallowEqual
@@ -31,7 +31,7 @@ export default memo(function DeviceRate({ networkId, id }) {
   if (!figures) return null
   const [down, up] = figures
   return (
-    <View style={styles.rate}>
+    <View style={inline ? styles.inline : styles.rate}>
       {down && (
         <Text
           variant="tag"

@@ -23,6 +23,13 @@ const useStyles = makeStyles((colors) => ({
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary }
 }))
 
+// On the web, only a button answers the space bar by itself.
+function onSpace(event, pick) {
+  if (event.key !== ' ') return
+  event.preventDefault()
+  pick()
+}
+
 /**
  * A choice among `options`, each `{value, label, icon?, count?, name?}`, where
  * `name` is a fuller label for screen readers. An array as `value` allows several.
@@ -50,6 +57,8 @@ export default function Chips({
         const chosen = several
           ? value.includes(option.value)
           : value === option.value
+        const pick = () =>
+          onChange(several ? toggled(option.value) : option.value)
         const tone = chosen ? 'onFill' : 'neutral'
         return (
           <Touchable
@@ -59,9 +68,8 @@ export default function Chips({
             aria-label={option.name}
             filled
             disabled={disabled}
-            onPress={() =>
-              onChange(several ? toggled(option.value) : option.value)
-            }
+            onPress={pick}
+            onKeyDown={(event) => disabled || onSpace(event, pick)}
             style={styles.target}
           >
             <View

@@ -6,7 +6,11 @@ export default function Figure({ value, unit, size = 'figure', ...props }) {
     <Text variant={size} {...props}>
       {value}
       {unit ? (
-        <Text variant={size === 'display' ? 'small' : 'caption'} tone="muted">
+        <Text
+          variant={size === 'display' ? 'small' : 'caption'}
+          tone="muted"
+          maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? 2}
+        >
           {` ${unit}`}
         </Text>
       ) : null}

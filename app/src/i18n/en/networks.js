@@ -4,6 +4,7 @@ export default {
   empty: 'No networks yet',
   emptyHint:
     'Set up your router, or join a network that someone shares with you.',
+  add: 'Add a network',
   setUp: 'Set up a network',
   acceptInvite: 'Accept an invite',
   haveOne: 'Already have a network?',

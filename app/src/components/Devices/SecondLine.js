@@ -1,0 +1,33 @@
+import { PixelRatio, StyleSheet, View } from 'react-native'
+import { Text } from 'components/ui'
+import { TYPE } from 'theme'
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexGrow: 1, flexShrink: 1 },
+  rest: { flexGrow: 1, width: 0 },
+  // What does not fit whole wraps below the strut, where it is cut off.
+  wholeOrNot: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  strut: { width: 1, height: '100%' }
+})
+
+const MUTED = { variant: 'small', tone: 'muted' }
+
+/** Where a device is. The reason for a pause goes first, and may leave no room for it. */
+export default function SecondLine({ note, place }) {
+  if (!note)
+    return (
+      <Text {...MUTED} numberOfLines={1} style={styles.rest}>
+        {place}
+      </Text>
+    )
+  const height = TYPE.small.lineHeight * Math.min(PixelRatio.getFontScale(), 2)
+  return (
+    <View style={styles.line}>
+      <Text {...MUTED}>{note}</Text>
+      <View style={[styles.rest, styles.wholeOrNot, { height }]}>
+        <View style={styles.strut} />
+        <Text {...MUTED} numberOfLines={1}>{`\u00a0· ${place}`}</Text>
+      </View>
+    </View>
+  )
+}
