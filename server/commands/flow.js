@@ -74,8 +74,11 @@ async function carryOut(tx, queue, first) {
  *
  * Only the node that holds the primary's link sends, since only it knows that a
  * hello stands. Any other wakes that node.
+ *
+ * @param options `linked` where the caller is the hello itself, `woken` where it
+ *   answers such a call, `first` for a new home, and `incoming`, a new command
  */
-export async function runQueue(tx, { linked, first, incoming }, act) {
+export async function runQueue(tx, { linked, woken, first, incoming }, act) {
   const { core, networkId, network, state } = tx
   const commands = await unfinishedCommands(tx)
   const unsent = [...commands, incoming].filter(
@@ -91,7 +94,7 @@ export async function runQueue(tx, { linked, first, incoming }, act) {
     core.links.here(networkId, PRIMARY).some((link) => link.greeted)
   )
     queue.advance()
-  else if (!queue.inFlight && queue.commands.length > 0)
+  else if (!woken && !queue.inFlight && queue.commands.length > 0)
     tx.share('commands:waiting', networkId)
   await carryOut(tx, queue, Boolean(first))
   return queue

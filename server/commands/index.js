@@ -28,8 +28,10 @@ export default function commands(core) {
     (link, reply) => run(link.networkId, (queue) => queue.reply(reply))
   )
 
-  core.onShared('commands:waiting', (networkId) => {
-    return primaryLinks(networkId).length > 0 && run(networkId)
+  // A link that is not yet greeted counts: its hello may be committing.
+  core.onShared('commands:waiting', async (networkId) => {
+    if (primaryLinks(networkId).length > 0)
+      await core.write(networkId, (tx) => runQueue(tx, { woken: true }))
   })
 
   // A link loses nothing, and a radio that fails should not be made to twice.

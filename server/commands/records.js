@@ -1,6 +1,6 @@
 import { publicPayload } from '#protocol/commands.js'
 import { iso } from '../core/times.js'
-import { prepared } from '../database/prepared.js'
+import { inserter, prepared, updater } from '../database/prepared.js'
 
 const RECENT = 100
 
@@ -71,29 +71,25 @@ const progressOf = ({ core }, { payload, state, ...command }) => ({
   sealed: command.finishedAt ? null : core.secrets.seal({ payload, state })
 })
 
+const insertRow = inserter('commands')
+const updateRow = updater('commands')
+
 export const insertCommand = (tx, command) =>
-  tx.db
-    .insertInto('commands')
-    .values({
-      id: command.id,
-      networkId: command.networkId,
-      position: tx.network.writes,
-      kind: command.kind,
-      payload: JSON.stringify(publicPayload(command.payload)),
-      requestId: command.requestId,
-      createdBy: command.createdBy,
-      createdAt: command.createdAt,
-      deadline: command.deadline,
-      ...progressOf(tx, command)
-    })
-    .execute()
+  insertRow(tx.db, {
+    id: command.id,
+    networkId: command.networkId,
+    position: tx.network.writes,
+    kind: command.kind,
+    payload: JSON.stringify(publicPayload(command.payload)),
+    requestId: command.requestId,
+    createdBy: command.createdBy,
+    createdAt: command.createdAt,
+    deadline: command.deadline,
+    ...progressOf(tx, command)
+  })
 
 export const updateCommand = (tx, command) =>
-  tx.db
-    .updateTable('commands')
-    .set(progressOf(tx, command))
-    .where('id', '=', command.id)
-    .execute()
+  updateRow(tx.db, progressOf(tx, command), command.id)
 
 export const networksWithOverdueCommands = (db, now) =>
   db

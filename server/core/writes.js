@@ -1,6 +1,8 @@
 import { Refusal } from '#protocol/errors.js'
-import { prepared } from '../database/prepared.js'
+import { prepared, updater } from '../database/prepared.js'
 import { stateOf } from '../networks/records.js'
+
+const updateNetwork = updater('networks')
 
 /** A database transaction, and the messages that go out if it commits. */
 class Transaction {
@@ -55,11 +57,7 @@ class NetworkWrite extends Transaction {
   }
 
   async update(fields) {
-    await this.db
-      .updateTable('networks')
-      .set(fields)
-      .where('id', '=', this.networkId)
-      .execute()
+    await updateNetwork(this.db, fields, this.networkId)
     this.network = { ...this.network, ...fields }
   }
 

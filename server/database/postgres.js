@@ -1,6 +1,6 @@
 import { PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
-import { SECOND } from '#protocol/limits.js'
+import { MINUTE, SECOND } from '#protocol/limits.js'
 
 const SCHEMA_LOCK = 0x77696669
 const { INT8, NUMERIC } = pg.types.builtins
@@ -25,6 +25,7 @@ export function connectPostgres(url, log) {
   const pool = new pg.Pool({
     ...clientOptions(url),
     max: 16,
+    idleTimeoutMillis: 10 * MINUTE,
     // A node that hangs must not keep a home locked.
     idle_in_transaction_session_timeout: 20 * SECOND
   })

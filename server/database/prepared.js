@@ -12,9 +12,9 @@ class Argument {
  * @param build `(db, ...values) => query`, which may only pass its values on
  * @returns `(db, ...values) => rows`
  */
-export function prepared(build) {
+export function prepared(build, count = build.length - 1) {
   const placeholders = Array.from(
-    { length: build.length - 1 },
+    { length: count },
     (_, index) => new Argument(index)
   )
   const byDialect = new WeakMap()
@@ -31,3 +31,29 @@ export function prepared(build) {
     return rows
   }
 }
+
+/** As `prepared`, for `(db, fields, id)`: built once for each set of field names. */
+function preparedWrite(build) {
+  const byNames = new Map()
+  return (db, fields, id) => {
+    const names = Object.keys(fields)
+    const key = names.join()
+    if (!byNames.has(key)) {
+      const named = (values) =>
+        Object.fromEntries(names.map((name, index) => [name, values[index]]))
+      const query = (on, at, ...values) => build(on, named(values), at)
+      byNames.set(key, prepared(query, names.length + 1))
+    }
+    return byNames.get(key)(db, id, ...Object.values(fields))
+  }
+}
+
+/** Gives `(db, fields)`, which adds a row to this table. */
+export const inserter = (table) =>
+  preparedWrite((db, fields) => db.insertInto(table).values(fields))
+
+/** Gives `(db, fields, id)`, which changes a row of this table. */
+export const updater = (table) =>
+  preparedWrite((db, fields, id) =>
+    db.updateTable(table).set(fields).where('id', '=', id)
+  )

@@ -36,6 +36,7 @@ export function createLinks(core, io, watchers) {
   async function handle(link, event, message, ack) {
     const handler = handlers.get(event)
     if (!handler) throw new Refusal('invalid', 'That message is not known.')
+    if (link.revoked && event !== 'hello') throw new Refusal('not_found')
     if (!link.greeted && event !== 'hello')
       throw new Refusal('invalid', 'Say hello first.')
     if (handler.role && handler.role !== link.role)
@@ -87,6 +88,11 @@ export function createLinks(core, io, watchers) {
   core.onShared('link:greeted', ({ networkId, pointId, linkId }) => {
     for (const link of here(networkId, { pointId }))
       if (link.id !== linkId && link.greeted) link.close()
+  })
+
+  core.onShared('links:revoked', ({ networkId, pointIds }) => {
+    for (const link of here(networkId))
+      if (pointIds.includes(link.pointId)) link.revoke(3 * core.times.reset)
   })
 
   watchers.onChange((networkId, watched) => {

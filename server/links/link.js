@@ -6,6 +6,7 @@ export class Link {
   /** Whether the server has taken in its hello. */
   greeted = false
   heardAt = 0
+  revoked = false
 
   #socket
   #held = []
@@ -17,6 +18,7 @@ export class Link {
 
   /** Nothing reaches an agent before the answer to its hello. */
   send(event, payload) {
+    if (this.revoked) return
     if (this.#held) this.#held = [...this.#held.slice(-15), [event, payload]]
     else this.#socket.emit(event, payload)
   }
@@ -30,6 +32,12 @@ export class Link {
   ask(event, payload, timeout) {
     const parts = payload == null ? [] : [payload]
     return this.#socket.timeout(timeout).emitWithAck(event, ...parts)
+  }
+
+  /** A removed point hears only its reset. If it stays, a new hello orders that. */
+  revoke(grace) {
+    this.revoked = true
+    setTimeout(() => this.close(), grace).unref()
   }
 
   /** The agent connects again by itself, and says a new hello. */

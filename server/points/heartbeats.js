@@ -13,9 +13,7 @@ async function takeIn(tx, link, { revision, health }) {
   const current = revision === tx.network.revision
   await notePresence(tx, point, health, current ? { outdated: 0 } : {})
   if (link.role === 'primary') {
-    const queue = await runQueue(tx, { linked: link.greeted }, (each) =>
-      each.report(revision)
-    )
+    const queue = await runQueue(tx, {}, (each) => each.report(revision))
     if (queue.needsHello) link.close()
   } else if (!current) {
     tx.toAgents('sync', syncMessage(tx), { pointId: link.pointId })

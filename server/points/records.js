@@ -1,6 +1,6 @@
 import { Refusal } from '#protocol/errors.js'
 import { iso } from '../core/times.js'
-import { prepared } from '../database/prepared.js'
+import { prepared, updater } from '../database/prepared.js'
 
 function readPoint(core, record) {
   // What this node has heard is fresher than what has been stored.
@@ -40,16 +40,20 @@ export async function pointsOf(core, db, networkId) {
 export const primaryOf = (points) =>
   points.find(({ role }) => role === 'primary')
 
-export const findPoint = ({ db, networkId }, id) =>
+const selectPoint = prepared((db, networkId, id) =>
   db
     .selectFrom('points')
     .selectAll()
     .where('id', '=', id)
     .where('networkId', '=', networkId)
-    .executeTakeFirst()
+)
 
-export const updatePoint = ({ db }, id, fields) =>
-  db.updateTable('points').set(fields).where('id', '=', id).execute()
+export const findPoint = async ({ db, networkId }, id) =>
+  (await selectPoint(db, networkId, id))[0]
+
+const updateRow = updater('points')
+
+export const updatePoint = ({ db }, id, fields) => updateRow(db, fields, id)
 
 export const pointRow = (point) => ({
   id: point.id,

@@ -3,27 +3,26 @@ import { emitNetwork } from '../networks/rows.js'
 import { sendPeers } from './records.js'
 
 /** Keeps each point's credential hash, so that it gets its reset on return. */
-export async function buryPoints({ db }, points) {
+export async function buryPoints(tx, points) {
   if (points.length === 0) return
   const tombstones = points.map(({ credentialHash, role }) => ({
     credentialHash,
     resetsLast: Number(role === 'primary' && points.length > 1)
   }))
-  await db.insertInto('tombstones').values(tombstones).execute()
+  await tx.db.insertInto('tombstones').values(tombstones).execute()
+  const pointIds = points.map(({ id }) => id)
+  tx.share('links:revoked', { networkId: tx.networkId, pointIds })
 }
 
 /** Orders a removed point to reset, and resolves to whether it acknowledged. */
 export async function resetPoint(core, { id, networkId, online }) {
-  const to = { pointId: id }
-  const acknowledged =
-    online &&
-    (await core.links.ask(networkId, to, 'reset', null, core.times.reset).then(
-      () => true,
+  const acknowledged = core.links
+    .ask(networkId, { pointId: id }, 'reset', null, core.times.reset)
+    .then(
+      (answer) => !answer?.error,
       () => false
-    ))
-  // If it is there after all, its next hello meets the tombstone.
-  if (!acknowledged) core.share('link:greeted', { networkId, pointId: id })
-  return acknowledged
+    )
+  return online && acknowledged
 }
 
 /** The answer to a removed point's hello. */

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { DAY, HOUR, MINUTE, SECOND, TIMES } from '#protocol/limits.js'
+import { AGENT_NAMESPACE } from '#protocol/link.js'
 import { MOST_UNFINISHED } from '../commands/queue.js'
 import { startTestServer, until } from './support/index.js'
+import { connected, newSocket } from './support/sockets.js'
 
 let server
 before(async () => {
@@ -89,6 +91,22 @@ test('a command waits for a silent router, and is sent after its hello', async (
   )
   await home.agent.connect()
   assert.equal((await home.finished(command)).status, 'applied')
+})
+
+test('nothing is sent to a router that has connected and not yet said hello', async (t) => {
+  const home = await homeOf()
+  home.agent.disconnect()
+  await until(() => server.core.links.here(home.id).length === 0)
+  const { credential } = home.agent
+  const socket = newSocket(server.url + AGENT_NAMESPACE, { credential })
+  t.after(() => socket.close())
+  await connected(socket)
+  await home.post('pause', home.a)
+  await server.advance(SECOND)
+  assert.equal(
+    (await home.owner.get(`${home.path}/commands`))[0].status,
+    'queued'
+  )
 })
 
 test('a heartbeat with the revision in flight stands in for a lost reply', async () => {

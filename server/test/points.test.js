@@ -91,6 +91,16 @@ test('a removed point is reset, and the primary cannot be removed', async () => 
   assert.equal((await mesh.heartbeat()).error, 'invalid')
 })
 
+test('a removed point that stays connected learns no new password', async () => {
+  const home = await server.setUpHome()
+  const mesh = await home.addPoint()
+  await home.command('removePoint', { pointId: mesh.pointId })
+  await mesh.next('reset')
+  await home.command('setWifi', { ssid: 'NewNet', password: 'new password' })
+  assert.equal((await mesh.heartbeat()).error, 'not_found')
+  assert.ok(!JSON.stringify(mesh.events).includes('new password'))
+})
+
 test('a point that was reset by hand and added again is listed once', async () => {
   const home = await server.setUpHome()
   const old = await home.addPoint()
