@@ -50,6 +50,7 @@ export default function GuestPanel({
     <Form
       schema={wifiSchema(mainName)}
       enableReinitialize
+      guard
       initialValues={{
         ssid: guest.ssid || suggestName(mainName),
         password: guest.password || firstPassword

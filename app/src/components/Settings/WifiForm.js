@@ -51,7 +51,7 @@ export default function WifiForm({ wifi: { ssid, password, guest }, reload }) {
             readOnly={!isOwner || !canAct}
             passwordHint={isOwner ? undefined : t('settings.wifi.ownerOnly')}
           />
-          {waiting && (
+          {dirty && waiting && (
             <Banner
               title={t('settings.wifi.waiting')}
               message={t('settings.wifi.rejoin', sent)}

@@ -1,0 +1,108 @@
+import Clipboard from '@react-native-clipboard/clipboard'
+import Share from 'react-native-share'
+import { suggestName } from 'components/Guest/suggestions'
+import {
+  createWorld,
+  fireEvent,
+  happen,
+  press,
+  renderApp,
+  screen,
+  type
+} from 'test-utils'
+
+const openGuest = (world = createWorld()) =>
+  renderApp(world, { route: 'NetworkHome', params: { tab: 'guest' } })
+
+async function setSwitch(value) {
+  await screen.findByText(/^Guest name$|^Wi-Fi name$/)
+  await happen(() =>
+    fireEvent(screen.getByLabelText('Guest network'), 'valueChange', value)
+  )
+}
+
+const joinCode = () => screen.queryByLabelText(/^QR code/)
+
+beforeEach(() => jest.clearAllMocks())
+
+test('W3: the share sheet and the clipboard get the password as it is', async () => {
+  await openGuest()
+  await type('Guest password', 'lamp;post\\1')
+  await setSwitch(true)
+  await press('Share')
+  expect(Share.open.mock.calls[0][0].message).toBe(
+    'Wi-Fi name: HomeNet-Guest\nPassword: lamp;post\\1'
+  )
+  await press('Copy Password')
+  expect(Clipboard.setString).toHaveBeenCalledWith('lamp;post\\1')
+})
+
+test('W7: a guest network that fails to start shows why, and offers no join code', async () => {
+  const { fake, home } = await openGuest()
+  fake.silence()
+  await setSwitch(true)
+  expect(screen.getByText('Turning on…')).toBeTruthy()
+  expect(joinCode()).toBeNull()
+
+  await happen(() =>
+    fake.reply(home, { status: 'failed', error: 'guest_unsupported' })
+  )
+  expect(screen.getByText(/cannot run a second network/)).toBeTruthy()
+  expect(screen.getByText('Off')).toBeTruthy()
+  expect(joinCode()).toBeNull()
+})
+
+test('W7: the join code is withdrawn while a point reports the guest network down', async () => {
+  const { fake, home } = await openGuest()
+  await setSwitch(true)
+  expect(joinCode()).toBeTruthy()
+  const problems = [{ code: 'guest_failed', message: 'The radio is busy.' }]
+  await happen(() =>
+    fake.emit(home, 'point:update', { ...home.points[0], problems })
+  )
+  expect(screen.getByText('Living room: The radio is busy.')).toBeTruthy()
+  expect(joinCode()).toBeNull()
+})
+
+test('the guest name must differ from the main name', async () => {
+  const { home } = await openGuest()
+  await type('Guest name', 'HomeNet')
+  await setSwitch(true)
+  expect(screen.getByText(/must differ from the main name/)).toBeTruthy()
+  expect(home.commands).toEqual([])
+})
+
+test('a new password is saved, and outlasts switching off', async () => {
+  const { home } = await openGuest()
+  await setSwitch(true)
+  const first = home.state.guest.password
+  await press('Change name or password')
+  await press('Make a new password')
+  await press('Save')
+  const { password } = home.state.guest
+  expect(password).not.toBe(first)
+  expect(screen.getByText(password)).toBeTruthy()
+
+  await setSwitch(false)
+  expect(home.state.guest).toMatchObject({ enabled: false, password })
+  expect(joinCode()).toBeNull()
+})
+
+test('a manager can share the guest network, and not change it', async () => {
+  const world = createWorld()
+  const user = world.fake.addUser()
+  world.home.members.set(user.id, 'manager')
+  world.home.state.guest = {
+    enabled: true,
+    ssid: 'Visitors',
+    password: 'welcome in'
+  }
+  await openGuest({ ...world, user })
+  expect(await screen.findByText('welcome in')).toBeTruthy()
+  expect(screen.getByLabelText('Guest network').props.disabled).toBe(true)
+  expect(screen.queryByText('Change name or password')).toBeNull()
+})
+
+test('the suggested name fits in 32 bytes, and splits no character', () => {
+  expect(suggestName('📶'.repeat(8))).toBe(`${'📶'.repeat(6)}-Guest`)
+})

@@ -1,0 +1,93 @@
+import { renderHook } from '@testing-library/react-native'
+import QRCode from 'qrcode'
+import Share from 'react-native-share'
+import WifiManager from 'react-native-wifi-reborn'
+import * as android from 'platform/setupNetwork.android'
+import { shareFile, shareText } from 'platform/share'
+import { useCodeReader } from 'platform/useCodeReader.android'
+import { loopbackUrl } from 'setup/label'
+import { act, waitFor } from 'test-utils'
+
+const bind = WifiManager.forceWifiUsageWithOptions
+const bindings = () => bind.mock.calls.map(([toWifi]) => toWifi)
+
+beforeEach(() => jest.clearAllMocks())
+afterEach(() => jest.useRealTimers())
+
+test('P1: Android binds to Wi-Fi that has no internet, and unbinds', async () => {
+  await android.join()
+  expect(bind).toHaveBeenCalledWith(true, { noInternet: true })
+  await android.leave()
+  expect(bindings()).toEqual([true, false])
+})
+
+test('P1: a binding that arrives after leaving is undone', async () => {
+  jest.useFakeTimers()
+  bind.mockReturnValueOnce(
+    new Promise((resolve) => setTimeout(resolve, 60_000))
+  )
+  const joined = expect(android.join()).rejects.toThrow('Wi-Fi is off.')
+  await jest.advanceTimersByTimeAsync(10_000)
+  await joined
+  await android.leave()
+  await jest.advanceTimersByTimeAsync(60_000)
+  expect(bindings()).toEqual([true, false, false])
+})
+
+/** A nitro-image that shows a QR code, in RGBA as Android's are. */
+function snapshotOf(text) {
+  const { modules } = QRCode.create(text)
+  const resizeAsync = async (width, height) => {
+    const data = new Uint8Array(width * height * 4).fill(255)
+    for (let pixel = 0; pixel < width * height; pixel++) {
+      const [row, column] = [Math.floor(pixel / width), pixel % width].map(
+        (at) => Math.floor(at / 8) - 6
+      )
+      const inside = [row, column].every((at) => at >= 0 && at < modules.size)
+      if (inside && modules.get(row, column))
+        data.fill(0, pixel * 4, pixel * 4 + 3)
+    }
+    return {
+      toRawPixelDataAsync: async () => ({ buffer: data.buffer, width, height }),
+      dispose() {}
+    }
+  }
+  return { width: 1080, height: 810, resizeAsync, dispose() {} }
+}
+
+test('Android reads a QR code from snapshots of the preview', async () => {
+  const text = 'homewifi://#setup=ACDEFGHJKMNP'
+  const camera = { current: { takeSnapshot: async () => snapshotOf(text) } }
+  const onScan = jest.fn()
+  const { result } = renderHook(() => useCodeReader(camera, onScan))
+  act(() => result.current.onPreviewStarted())
+  await waitFor(() => expect(onScan).toHaveBeenCalledWith(text))
+})
+
+test('closing the share sheet is no failure', async () => {
+  Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true })
+  expect(await shareText({ title: 'Join', text: 'words' })).toBe('dismissed')
+  expect(Share.open.mock.calls[0][0].failOnCancel).toBe(false)
+})
+
+test('a shared file keeps its name and its UTF-8 text', async () => {
+  await shareFile({ name: 'checks.csv', type: 'text/csv', text: 'Café 📶' })
+  const [{ urls, filenames }] = Share.open.mock.calls[0]
+  expect(filenames).toEqual(['checks.csv'])
+  expect(urls).toEqual([
+    `data:text/csv;base64,${Buffer.from('Café 📶').toString('base64')}`
+  ])
+})
+
+test("a link can point the setup request only at the user's own machine", () => {
+  expect(loopbackUrl('http://127.0.0.1:4000/setup')).toBe(
+    'http://127.0.0.1:4000/setup'
+  )
+  for (const url of [
+    null,
+    'http://192.168.1.9/setup',
+    'http://127.0.0.1.example.com',
+    'http://localhost@example.com'
+  ])
+    expect(loopbackUrl(url)).toBeNull()
+})
