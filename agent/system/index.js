@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events'
 import { mkdir, readFile } from 'node:fs/promises'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND, TIMES } from '#protocol/limits.js'
+import { createChores } from './chores.js'
 import { openClock } from './clock.js'
 import { ETHERNET_BYTES, openFirewall } from './firewall/index.js'
 import { follow } from './follow.js'
@@ -13,24 +14,20 @@ import { openMemory } from './memory.js'
 import { GUEST, LAN, TUNNEL } from './names.js'
 import { isCutOff, restricts, withDeadlines } from './plans.js'
 import { startPresence } from './presence/index.js'
-import { PRESENCE_TIMES } from './presence/tracker.js'
 import { problemsOf } from './problems.js'
 import { createRadios } from './radio/index.js'
 import { openRouter, runAll } from './router.js'
-import { coalesce, createQueue } from './serial.js'
+import { createQueue } from './serial.js'
 import { createServerPlace } from './server-place.js'
 import { createUplink } from './uplink/index.js'
 
-export const SYSTEM_TIMES = {
-  ...PRESENCE_TIMES,
+const PERIODS = {
   /** The uplink is judged, and what failed is tried again. */
   health: 4 * SECOND,
   /** Everything is compared with the plan, in case a change went unheard. */
   audit: 30 * SECOND,
   checkpoint: TIMES.checkpoint
 }
-
-const GATHER_MS = 20
 
 const asRefusal = (error) =>
   error instanceof Refusal
@@ -44,7 +41,6 @@ const asRefusal = (error) =>
 class LinuxSystem extends EventEmitter {
   #config
   #log
-  #times
   #radios
   #uplink
   #memory
@@ -54,7 +50,7 @@ class LinuxSystem extends EventEmitter {
   #router
   #presence
   #checkInternet
-  #stoppers = []
+  #chores
 
   /** The plan that holds, or is being made to. */
   #plan = null
@@ -64,27 +60,31 @@ class LinuxSystem extends EventEmitter {
   #applyInTurn = createQueue()
   #convergeInTurn = createQueue()
 
-  constructor({ config, log, times }) {
+  constructor({ config, log }) {
     super()
     this.#config = config
     this.#log = log
-    this.#times = { ...SYSTEM_TIMES, ...times }
+    this.#chores = createChores(log)
     this.#radios = createRadios({ config, log })
     this.#uplink = createUplink({ config, log })
   }
 
   async start() {
-    const [config, log, times] = [this.#config, this.#log, this.#times]
+    const [config, log] = [this.#config, this.#log]
     await mkdir(config.runDir, { recursive: true })
     const memory = (this.#memory = await openMemory({ ...config, log }))
-    const rearrange = this.#task('arrange the network', () => this.#rearrange())
-    const parts = { config, log, times, memory, onChange: rearrange }
+    const rearrange = this.#chores.onRequest('arrange the network', () =>
+      this.#rearrange()
+    )
+    const parts = { config, log, memory, onChange: rearrange }
 
     this.#clock = await openClock()
     this.#server = createServerPlace(parts)
     this.#firewall = await openFirewall({
       ...parts,
-      onDisturbed: this.#task('repair the firewall', () => this.#repair())
+      onDisturbed: this.#chores.onRequest('repair the firewall', () =>
+        this.#repair()
+      )
     })
     this.#checkInternet = createInternetCheck(this.#firewall)
     await Promise.all([this.#radios.start(), this.#uplink.start()])
@@ -158,7 +158,7 @@ class LinuxSystem extends EventEmitter {
   }
 
   async stop() {
-    for (const stop of this.#stoppers.splice(0)) stop()
+    this.#chores.stop()
     await this.#applyInTurn(() =>
       this.#convergeInTurn(() => (this.#plan = null))
     )
@@ -174,52 +174,34 @@ class LinuxSystem extends EventEmitter {
     )
   }
 
-  /** Returns a function that asks for background work, which ends with the system. */
-  #task(what, work) {
-    const onError = (err) => this.#log.error({ err }, `cannot ${what}`)
-    const request = coalesce(GATHER_MS, onError, work)
-    this.#stoppers.push(request.cancel)
-    return request
-  }
-
-  #every(period, request) {
-    const timer = setInterval(request, period)
-    this.#stoppers.push(() => clearInterval(timer))
-  }
-
   #watch(rearrange) {
-    const times = this.#times
+    const chores = this.#chores
     const monitor = follow('ip', ['-oneline', 'monitor', 'link', 'address'], {
       log: this.#log,
       onLine: rearrange,
       onRestart: rearrange
     })
-    this.#stoppers.push(monitor.stop)
+    chores.atStop(monitor.stop)
     this.#uplink.on('change', rearrange)
     const takeStations = () =>
       this.#presence.setStations(this.#radios.observe().stations)
     this.#radios.on('change', takeStations)
     takeStations()
 
-    this.#every(
-      times.health,
-      this.#task('check the uplink', async () => {
-        if (this.#failure) rearrange()
-        if (this.#server.isUnresolved()) this.#server.refresh()
-        await this.#judgeUplink()
-      })
-    )
-    this.#every(
-      times.audit,
-      this.#task('audit the network', async () => {
-        this.#firewall.distrust()
-        rearrange()
-        await Promise.all([this.#clock.refresh(), this.#server.refresh()])
-      })
-    )
-    this.#every(
-      times.checkpoint,
-      this.#task('save the leases', () => this.#router.dhcpServer.checkpoint())
+    chores.every(PERIODS.health, 'check the uplink', async () => {
+      if (this.#failure) rearrange()
+      if (this.#server.isUnresolved()) this.#server.refresh()
+      await this.#judgeUplink()
+    })
+    chores.every(PERIODS.audit, 'audit the network', async () => {
+      this.#firewall.distrust()
+      rearrange()
+      await Promise.all([this.#clock.refresh(), this.#server.refresh()])
+    })
+    chores.every(
+      PERIODS.checkpoint,
+      'save the leases',
+      this.#router.dhcpServer.checkpoint
     )
   }
 
@@ -329,5 +311,4 @@ class LinuxSystem extends EventEmitter {
   }
 }
 
-/** `times` shortens the periods of SYSTEM_TIMES, for tests. */
 export const createSystem = (options) => new LinuxSystem(options)

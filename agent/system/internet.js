@@ -16,8 +16,8 @@ export const hasDefaultRoute = (ipv4Table, ipv6Table) =>
 async function resolverAnswers(servers) {
   if (servers.length === 0) return true
   const resolver = new Resolver({ timeout: 2000, tries: 1 })
-  resolver.setServers(servers)
   try {
+    resolver.setServers(servers)
     await resolver.resolve4(`${randomBytes(6).toString('hex')}.arpa`)
     return true
   } catch (error) {

@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util'
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
 import { openStore, readOrNull } from '../store.js'
+import { createQueue } from './serial.js'
 
 const NAME = 'network'
 
@@ -17,6 +18,7 @@ const facts = z.object({
 
 export async function openMemory({ dataDir, log }) {
   const store = await openStore(dataDir)
+  const inTurn = createQueue()
   let known = await readOrNull(store, NAME, facts, log)
 
   const memory = {
@@ -27,9 +29,9 @@ export async function openMemory({ dataDir, log }) {
       const next = facts.parse({ ...known, ...changes })
       if (isDeepStrictEqual(next, known)) return
       known = next
-      await store
-        .write(NAME, next)
-        .catch((err) => log.error({ err }, 'cannot save the network settings'))
+      await inTurn(() => store.write(NAME, next)).catch((err) =>
+        log.error({ err }, 'cannot save the network settings')
+      )
     }
   }
   if (!known) await memory.keep({ seed: randomBytes(16).toString('hex') })

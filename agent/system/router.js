@@ -12,6 +12,7 @@ import {
   setTunnelEnds
 } from './links.js'
 import { BRIDGES } from './names.js'
+import { PRESENCE_TIMES } from './presence/tracker.js'
 import { createShaper } from './shaper.js'
 import { chooseSubnets, networkOf } from './subnets.js'
 import { setForwarding, writeSettings } from './sysctl.js'
@@ -32,7 +33,7 @@ export async function runAll(steps) {
 }
 
 export async function openRouter(parts) {
-  const { config, memory, firewall, uplink, server, times } = parts
+  const { config, memory, firewall, uplink, server } = parts
   const dhcpServer = await openDhcpServer(parts)
   const dhcpClient = openDhcpClient(parts)
   const shaper = createShaper(config)
@@ -46,7 +47,10 @@ export async function openRouter(parts) {
   async function makeDevices() {
     links = await readLinks()
     const { seed } = memory.recall()
-    const commands = deviceCommands(links, { seed, silenceMs: times.silence })
+    const commands = deviceCommands(links, {
+      seed,
+      silenceMs: PRESENCE_TIMES.silence
+    })
     if (commands.length === 0) return false
     await runBatch('ip', commands)
     links = await readLinks()

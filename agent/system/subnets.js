@@ -4,7 +4,7 @@ import { SETUP_ADDRESS } from '#protocol/setup.js'
 
 export const SETUP_CIDR = `${SETUP_ADDRESS}/24`
 
-// A /22 holds the 1,000 devices that a home may have.
+// Each /22 has over 900 addresses to lease.
 const LAN_CHOICES = ['192.168.76.0/22', '172.22.76.0/22', '10.76.76.0/22']
 const GUEST_CHOICES = ['192.168.80.0/22', '172.22.80.0/22', '10.76.80.0/22']
 

@@ -98,6 +98,20 @@ test('D2: a device that a radio or a mesh point stops naming is doubted, unless 
   assert.deepEqual(tracker.setRoster(POINT_ADDRESS, NOBODY), [PHONE])
 })
 
+test('a radio that still lists a device which has roamed no longer claims it, until it returns', () => {
+  const tracker = withMeshPoint()
+  const stations = [{ mac: PHONE, signal: -80 }]
+  tracker.setStations(stations)
+  tracker.join(PHONE, 'wlan0')
+  tracker.setRoster(POINT_ADDRESS, { ...NOBODY, wireless: [PHONE] })
+  tracker.join(PHONE, 'eth1')
+  tracker.setStations(stations)
+  assert.deepEqual(tracker.own(), [])
+  assert.deepEqual(tracker.setRoster(POINT_ADDRESS, NOBODY), [PHONE])
+  tracker.join(PHONE, 'wlan0')
+  assert.deepEqual(tracker.own(), [PHONE])
+})
+
 test('the roster of a mesh point that has fallen silent keeps nobody online', () => {
   const tracker = withMeshPoint()
   tracker.setRoster(POINT_ADDRESS, { ...NOBODY, wireless: [PHONE] })
@@ -112,7 +126,7 @@ test("behind a shared port, the primary's clients are those that no mesh point n
   tracker.join(madeUp(2), 'mesh0')
   assert.deepEqual(tracker.own(), [])
   tracker.setRoster(POINT_ADDRESS, { ...NOBODY, wired: [PHONE] })
-  tracker.pass(TIMES.grace)
+  tracker.pass(TIMES.roster + 1)
   assert.deepEqual(tracker.own(), [madeUp(1)])
 })
 

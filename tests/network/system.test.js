@@ -133,6 +133,10 @@ test('a point that returns to setup mode stops routing, and removing it leaves n
   await system.call('apply', SETUP)
   assert.equal(await onRouter('cat /proc/sys/net/ipv4/ip_forward'), '0\n')
   await assertCutOff(home.lab, LAPTOP)
+  assert.equal(
+    await onRouter('cat /run/homewifi/leases; ls /run/homewifi/lease-notes'),
+    ''
+  )
 
   await system.call('stop')
   await system.call('remove')

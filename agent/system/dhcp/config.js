@@ -15,7 +15,7 @@ const [ROUTER_NAME, ...DOMAIN_LABELS] = LOCAL_SERVER_NAME.split('.')
 const DOMAIN = DOMAIN_LABELS.join('.')
 
 const LEASE_TIMES = { [LAN]: '12h', [GUEST]: '2h', [SETUP]: '10m' }
-export const MOST_LEASES = 2500
+const MOST_LEASES = 2500
 
 const common = (bridges, asRoot) => [
   'keep-in-foreground',
@@ -87,15 +87,13 @@ export function openConfig(layout, { dnsServers, leaseFile, hook, asRoot }) {
  * server's, and has nobody to ask, so no query carries data out of the home.
  */
 export function closedConfig(layout, { server, asRoot }) {
-  const named = server.name && server.name !== LOCAL_SERVER_NAME
+  const addresses = server.name ? server.addresses : []
   return [
     ...common([LAN, GUEST], asRoot),
     `port=${CLOSED_DNS_PORT}`,
     `host-record=${LOCAL_SERVER_NAME},${layout.address}`,
-    ...(named ? [`local=/${server.name}/`] : []),
-    ...(named ? server.addresses : []).map(
-      (address) => `host-record=${server.name},${address}`
-    ),
+    ...(addresses.length > 0 ? [`local=/${server.name}/`] : []),
+    ...addresses.map((address) => `host-record=${server.name},${address}`),
     ''
   ].join('\n')
 }

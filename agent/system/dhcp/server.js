@@ -1,5 +1,5 @@
 // Runs dnsmasq twice: for the home, and for the devices that are cut off from it.
-import { writeFile } from 'node:fs/promises'
+import { readdir, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { HOUR } from '#protocol/limits.js'
 import { writeAtomically } from '../../store.js'
@@ -73,8 +73,22 @@ export async function openDhcpServer({ config, log }) {
     await writeFile(leaseFile, saved)
   await installScript(hook, leaseHook(notesFolder(config)))
 
+  let role = null
+
+  /** A point that is reset keeps nothing about the devices of its last home. */
+  async function forgetLeases() {
+    await open.set(null)
+    const folder = notesFolder(config)
+    const notes = (await readdir(folder)).map((name) => join(folder, name))
+    for (const file of [leaseFile, savedFile, ...notes])
+      await rm(file, { force: true })
+    saved = ''
+  }
+
   return {
     async set(layout, { dnsServers, server }) {
+      if (role && !layout.role) await forgetLeases()
+      role = layout.role
       await Promise.all([
         open.set(
           layout.served.length > 0

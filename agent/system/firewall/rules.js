@@ -117,7 +117,6 @@ const routing = (wan) => `
     tcp flags & (syn | rst) == syn tcp option maxseg size set rt mtu
     iifname "${wan}" oifname ${HOME} goto inbound
     iifname ${HOME} oifname "${wan}" goto outbound
-    iifname "${LAN}" oifname "${LAN}" accept
     iifname ${BRIDGES} goto refuse
   }
 

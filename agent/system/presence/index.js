@@ -1,17 +1,19 @@
 // Feeds the tracker from the kernel, and asks after devices that have gone quiet.
+import { createChores } from '../chores.js'
 import { watchNotes } from '../dhcp/leases.js'
 import { notesFolder } from '../dhcp/server.js'
 import { follow } from '../follow.js'
 import { runBatch } from '../links.js'
 import { GUEST, LAN } from '../names.js'
 import { run } from '../run.js'
-import { coalesce } from '../serial.js'
+import { createQueue } from '../serial.js'
 import { parseEntry } from './parse.js'
 import { encodeRoster, openRosterSocket } from './roster.js'
-import { createTracker } from './tracker.js'
+import { PRESENCE_TIMES, createTracker } from './tracker.js'
 
 /** Changes within this time make one, such as a join and the lease that follows it. */
 const GATHER_MS = 40
+const SETTLE_MS = PRESENCE_TIMES.grace / 4
 const RESYNC_MS = 500
 
 const isOurs = (entry) => entry?.bridge === LAN || entry?.bridge === GUEST
@@ -19,9 +21,10 @@ const isOurs = (entry) => entry?.bridge === LAN || entry?.bridge === GUEST
 const listEntries = async (command, args) =>
   (await run(command, args)).split('\n').map(parseEntry).filter(isOurs)
 
-export async function startPresence({ config, log, times, onChange }) {
-  const tracker = createTracker({ times, now: () => performance.now() })
-  const logged = (what) => (err) => log.warn({ err }, `cannot ${what}`)
+export async function startPresence({ config, log, onChange }) {
+  const tracker = createTracker({ now: () => performance.now() })
+  const chores = createChores(log)
+  const sweepInTurn = createQueue()
   let snapshot = { devices: [], clients: [] }
   let contextKey = null
   /** The primary's address, on a mesh point. */
@@ -39,14 +42,19 @@ export async function startPresence({ config, log, times, onChange }) {
     toldRoster = text
   }
 
-  const publish = coalesce(GATHER_MS, logged('list the devices'), () => {
+  function takeSnapshot() {
     tracker.expireRosters()
     snapshot = { devices: tracker.devices(), clients: tracker.clients() }
+  }
+
+  function announce() {
+    takeSnapshot()
     tellPrimary()
     if (tracker.isSettling()) settle()
     onChange()
-  })
-  const settle = coalesce(times.grace / 4, logged('list the devices'), publish)
+  }
+  const publish = chores.onRequest('list the devices', announce, GATHER_MS)
+  const settle = chores.onRequest('list the devices', publish, SETTLE_MS)
 
   function probeCommands(mac, bridge) {
     const { ipv4, ipv6 = [] } = tracker.book.lookUp(mac) ?? {}
@@ -55,21 +63,20 @@ export async function startPresence({ config, log, times, onChange }) {
       .map((to) => `neigh replace ${to} lladdr ${mac} dev ${bridge} nud probe`)
   }
 
-  // A port or an entry can vanish first, and then there is nothing left to do.
-  const act = coalesce(
-    0,
-    (error) => log.debug(error.message),
-    async () => {
-      const forget = [...toForget]
-        .map((mac) => [mac, tracker.learned().get(mac)?.port])
-        .filter(([, port]) => port)
-        .map(([mac, port]) => `fdb delete ${mac} dev ${port} master`)
-      const probes = [...toProbe].flatMap((pair) => probeCommands(...pair))
-      toForget.clear()
-      toProbe.clear()
-      await Promise.all([runBatch('bridge', forget), runBatch('ip', probes)])
-    }
-  )
+  const act = chores.onRequest('probe the devices', async () => {
+    const forget = [...toForget]
+      .map((mac) => [mac, tracker.learned().get(mac)?.port])
+      .filter(([, port]) => port)
+      .map(([mac, port]) => `fdb delete ${mac} dev ${port} master`)
+    const probes = [...toProbe].flatMap((pair) => probeCommands(...pair))
+    toForget.clear()
+    toProbe.clear()
+    // A port or an entry can vanish first, and then there is nothing left to do.
+    await Promise.all([
+      runBatch('bridge', forget),
+      runBatch('ip', probes)
+    ]).catch((error) => log.debug(error.message))
+  })
 
   /** Any answer, even from a sleeping phone's network chip, renews the bridge's entry. */
   function probe({ mac, bridge }) {
@@ -120,7 +127,7 @@ export async function startPresence({ config, log, times, onChange }) {
       for (const entry of latest.values()) {
         if (fresher.has(entry.mac)) continue
         take(entry)
-        const silent = entry.silentSeconds * 1000 >= times.probeAfter
+        const silent = entry.silentSeconds * 1000 >= PRESENCE_TIMES.probeAfter
         if (silent && tracker.learned().has(entry.mac)) probe(entry)
       }
     } finally {
@@ -128,7 +135,11 @@ export async function startPresence({ config, log, times, onChange }) {
     }
     publish()
   }
-  const resync = coalesce(RESYNC_MS, logged("read the bridges' tables"), sweep)
+  const resync = chores.onRequest(
+    "read the bridges' tables",
+    () => sweepInTurn(sweep),
+    RESYNC_MS
+  )
 
   async function readAddresses() {
     for (const entry of await listEntries('ip', ['neigh', 'show'])) take(entry)
@@ -152,7 +163,7 @@ export async function startPresence({ config, log, times, onChange }) {
     follow('ip', ['monitor', 'neigh'], {
       log,
       onLine,
-      onRestart: () => readAddresses().catch(logged('read the neighbours'))
+      onRestart: chores.onRequest('read the neighbours', readAddresses)
     })
   ]
   const notes = await watchNotes(notesFolder(config), {
@@ -165,14 +176,14 @@ export async function startPresence({ config, log, times, onChange }) {
       publish()
     }
   })
-  await sweep()
+  await sweepInTurn(sweep)
   await readAddresses()
   // The first report after a restart must not call everybody offline.
-  snapshot = { devices: tracker.devices(), clients: tracker.clients() }
-  const timers = [
-    setInterval(resync, times.sweep),
-    setInterval(() => tellPrimary({ repeat: true }), times.roster)
-  ]
+  takeSnapshot()
+  chores.every(PRESENCE_TIMES.sweep, "read the bridges' tables", resync)
+  chores.every(PRESENCE_TIMES.roster, 'send the roster', () =>
+    tellPrimary({ repeat: true })
+  )
 
   return {
     observe: () => snapshot,
@@ -192,7 +203,7 @@ export async function startPresence({ config, log, times, onChange }) {
       contextKey = key
       gateway = layout.gateway
       toldRoster = null
-      snapshot = { devices: tracker.devices(), clients: tracker.clients() }
+      takeSnapshot()
       publish()
     },
 
@@ -202,8 +213,7 @@ export async function startPresence({ config, log, times, onChange }) {
     },
 
     stop() {
-      timers.forEach(clearInterval)
-      for (const task of [publish, settle, act, resync]) task.cancel()
+      chores.stop()
       for (const monitor of monitors) monitor.stop()
       notes.close()
       rosters.close()

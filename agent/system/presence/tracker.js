@@ -27,7 +27,10 @@ export const PRESENCE_TIMES = {
 /** Past this many MACs, one that has shown nothing but frames is not tracked. */
 export const MOST_TRACKED = LIMITS.devices
 
-export function createTracker({ times = PRESENCE_TIMES, now }) {
+const byMac = (a, b) => (a.mac < b.mac ? -1 : 1)
+
+export function createTracker({ now }) {
+  const startedAt = now()
   const book = createAddressBook(4 * LIMITS.devices)
   /** MAC to `{port, bridge, since, firstAt}`, as the bridges have learned them. */
   const learned = new Map()
@@ -35,6 +38,9 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
   const leaving = new Map()
   /** A mesh point's address to its `{wireless, wired, at}`. */
   const rosters = new Map()
+  /** What the radios list, and which of those have since been heard through another point. */
+  let listed = []
+  const roamed = new Set()
   let stations = new Map()
   let context = { points: new Set(), controlled: new Set(), backhaulPort: null }
 
@@ -53,7 +59,7 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
   const isPoint = (mac) =>
     context.points.has(mac) ||
     (mac.startsWith(POINT_MAC_PREFIX) &&
-      now() - (learned.get(mac)?.firstAt ?? now()) < times.claim)
+      now() - (learned.get(mac)?.firstAt ?? now()) < PRESENCE_TIMES.claim)
 
   const isBackhaul = (port) =>
     port === TUNNEL || port === context.backhaulPort || isWirelessBackhaul(port)
@@ -62,8 +68,29 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       [...learned].filter(([mac]) => isPoint(mac)).map(([, { port }]) => port)
     )
 
+  function leadsAway(port, shared = portsToPoints()) {
+    return isBackhaul(port) || shared.has(port)
+  }
+
+  // A device that roams need not tell the radio that it leaves, which goes on listing it.
+  function takeStations(list) {
+    listed = list
+    const macs = new Set(list.map(({ mac }) => mac))
+    for (const mac of roamed) if (!macs.has(mac)) roamed.delete(mac)
+    stations = new Map(
+      list.filter(({ mac }) => !roamed.has(mac)).map((one) => [one.mac, one])
+    )
+  }
+
+  function followRoaming(mac, port) {
+    if (!stations.has(mac) && !roamed.has(mac)) return
+    if (leadsAway(port)) roamed.add(mac)
+    else roamed.delete(mac)
+    takeStations(listed)
+  }
+
   const startLeaving = (mac, bridge) =>
-    leaving.set(mac, { bridge, until: now() + times.grace })
+    leaving.set(mac, { bridge, until: now() + PRESENCE_TIMES.grace })
 
   /** MAC to bridge, for everything that counts as online. */
   function online() {
@@ -112,7 +139,8 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
     const isUnclaimed = (mac, since) =>
       !context.backhaulPort &&
       !isOnMeshPoint(mac) &&
-      now() - since >= times.grace
+      now() - since >= PRESENCE_TIMES.grace &&
+      now() - startedAt > PRESENCE_TIMES.roster
     return [...learned]
       .filter(([mac]) => !stations.has(mac) && !isPoint(mac))
       .filter(([, { port }]) => !isBackhaul(port))
@@ -141,6 +169,7 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       const firstAt = known?.firstAt ?? now()
       learned.set(mac, { port, bridge, since: now(), firstAt })
       leaving.delete(mac)
+      followRoaming(mac, port)
       return true
     },
 
@@ -154,7 +183,7 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
     /** Takes the radios' stations, and returns the MACs that have left them for nowhere known. */
     setStations(list) {
       const before = [...stations.keys()]
-      stations = new Map(list.map((station) => [station.mac, station]))
+      takeStations(list)
       return before.filter((mac) => !stations.has(mac) && !isOnMeshPoint(mac))
     },
 
@@ -171,17 +200,19 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       })
       if (!before) return []
       const shared = portsToPoints()
-      const seemsAway = (port) => port && (isBackhaul(port) || shared.has(port))
       return [...before.wireless.keys(), ...before.wired]
         .filter((mac) => !stations.has(mac) && !isOnMeshPoint(mac))
-        .filter((mac) => seemsAway(learned.get(mac)?.port))
+        .filter(
+          (mac) => learned.has(mac) && leadsAway(learned.get(mac).port, shared)
+        )
     },
 
     /** Drops the rosters of mesh points that have fallen silent, or whose cable is out. */
     expireRosters() {
       for (const [address, { at }] of rosters) {
         const cabled = learned.has(book.macAt(address))
-        if (!cabled || now() - at > 3 * times.roster) rosters.delete(address)
+        if (!cabled || now() - at > 3 * PRESENCE_TIMES.roster)
+          rosters.delete(address)
       }
     },
 
@@ -201,7 +232,9 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
     /** Whether the passing of `grace` will change what is observed. */
     isSettling: () =>
       leaving.size > 0 ||
-      [...learned.values()].some(({ since }) => now() - since < times.grace),
+      [...learned.values()].some(
+        ({ since }) => now() - since < PRESENCE_TIMES.grace
+      ),
 
     devices: () =>
       withinLimit([...online()].filter(([mac]) => !isPoint(mac)))
@@ -215,5 +248,3 @@ export function createTracker({ times = PRESENCE_TIMES, now }) {
       ].sort(byMac)
   }
 }
-
-const byMac = (a, b) => (a.mac < b.mac ? -1 : 1)
