@@ -18,6 +18,7 @@ export default function Chart({ height = 180, label, ...props }) {
   const [width, setWidth] = useState(0)
   return (
     <View
+      accessible
       role="img"
       aria-label={label}
       style={{ height }}

@@ -44,7 +44,7 @@ export default memo(function DeviceToolbar({ devices, view, onChange }) {
     <View style={styles.bar}>
       <View style={styles.line}>
         <Chips
-          snug={width < 380}
+          snug={width < 380 || devices?.length >= 100}
           label={t('filter')}
           options={filters}
           value={view.filter}

@@ -1,4 +1,4 @@
-import { VStack } from '@gluestack-ui/themed'
+import { VStack } from './gluestack'
 import IconCircle from './IconCircle'
 import Text from './Text'
 

@@ -1,4 +1,4 @@
-import { HStack, VStack } from '@gluestack-ui/themed'
+import { HStack, VStack } from './gluestack'
 import Text from './Text'
 
 /** A titled part of a screen. `action` sits beside the title, and `note` below. */

@@ -1,4 +1,4 @@
-import { Switch } from '@gluestack-ui/themed'
+import { Switch } from './gluestack'
 import { useColors } from 'theme'
 import Row from './Row'
 import Spinner from './Spinner'

@@ -1,4 +1,4 @@
-import { Input, InputField } from '@gluestack-ui/themed'
+import { Input, InputField } from './gluestack'
 import { useState } from 'react'
 import { RADII, TYPE, makeStyles, useColors } from 'theme'
 
