@@ -4,6 +4,7 @@ import { groupCode } from '#protocol/codes.js'
 import { makeAppLink, makeLink } from '#protocol/links.js'
 import { readAccountKey, saveAccountKey } from 'platform/keychain'
 import { signOut } from 'store/account'
+import { saveServer } from 'store/storage'
 import {
   SERVER,
   createWorld,
@@ -166,6 +167,16 @@ test('plain HTTP is refused for a public server, and allowed inside the home', a
   expect(
     await screen.findByText('Server: http://192.168.1.5:8470')
   ).toBeOnTheScreen()
+})
+
+test('no key is sent to a public plain-HTTP server, however it was chosen', async () => {
+  await saveServer('http://wifi.example.com')
+  const { fake } = await signedOut(createWorld(), { keepStorage: true })
+  await press('Sign in')
+  expect(
+    screen.getByText(/needs an address that starts with https/)
+  ).toBeOnTheScreen()
+  expect(signIns(fake)).toEqual([])
 })
 
 test('a simulated practice home says so', async () => {

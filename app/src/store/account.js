@@ -1,3 +1,5 @@
+import { isSafeServer } from '#protocol/addresses.js'
+import { Refusal } from '#protocol/errors.js'
 import * as api from 'api'
 import { configureClient } from 'api/client'
 import { readAccountKey, saveAccountKey } from 'platform/keychain'
@@ -18,6 +20,11 @@ export const healthResource = defineResource({
   fetch: ({ server }) => api.account.health(server),
   complete: true
 })
+
+/** Keys and tokens never cross the internet as plain HTTP. */
+export function requireSafe(server) {
+  if (!isSafeServer(server)) throw new Refusal('insecure_server')
+}
 
 const enter = (session) => (dispatch) => {
   configureClient({ server: session.server, token: session.token ?? null })
@@ -57,6 +64,7 @@ export const signIn =
   ({ server: chosen, accountKey } = {}) =>
   async (dispatch, getState) => {
     const server = chosen ?? getState().session.server
+    requireSafe(server)
     const key =
       accountKey === undefined ? await readAccountKey(server) : accountKey
     const { token, user, ...answer } = await api.account.signIn(server, key)

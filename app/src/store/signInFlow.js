@@ -1,19 +1,16 @@
 // The steps of signing in that need the user's consent.
 import { t } from 'i18next'
-import { isSafeServer } from '#protocol/addresses.js'
-import { Refusal } from '#protocol/errors.js'
 import * as api from 'api'
 import { confirm } from 'components/ui/overlays'
 import { readAccountKey } from 'platform/keychain'
 import { fixedServer } from 'platform/launch'
-import { signIn, switchServer } from './account'
+import { requireSafe, signIn, switchServer } from './account'
 
 /** Throws unless keys and tokens may be sent to this server. */
 export async function checkServer(server) {
   if (fixedServer && server !== fixedServer)
     throw new Error(t('signIn.key.otherServer', { server }))
-  if (!fixedServer && !isSafeServer(server))
-    throw new Refusal('insecure_server')
+  requireSafe(server)
   const health = await api.account.health(server).catch((error) => {
     if (error.status >= 400 && error.status < 500) return null
     throw error
