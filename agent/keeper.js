@@ -46,6 +46,8 @@ async function load(store, log) {
   return { state: newState(), peers: [], clock: null, ...spare, revision: 0 }
 }
 
+const radiosOf = ({ state }) => [state.wifi, state.guest, state.backhaul]
+
 const applyRefusal = (error) =>
   error instanceof Refusal ? error : new Refusal('apply_failed')
 
@@ -125,14 +127,21 @@ export async function startKeeper({
     failures.sync = null
   }
 
-  /** The system and the disk work side by side, and the disk commits second. */
+  /**
+   * The system and the disk work side by side. New radio settings commit only
+   * once they run, so that no power cut leaves a point with untried ones.
+   */
   async function carryOut(next) {
     const applying = enforce(next, false)
+    const tried = isDeepStrictEqual(radiosOf(next), radiosOf(held))
     const [applied, stored] = await Promise.allSettled([
       applying,
-      save(next, applying)
+      save(next, tried ? null : applying)
     ])
-    if (applied.reason) throw applied.reason
+    if (applied.reason) {
+      if (!stored.reason) await saveHeld()
+      throw applied.reason
+    }
     if (!stored.reason) return adopt(next)
 
     log.error({ err: stored.reason }, 'save failed')

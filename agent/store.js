@@ -1,19 +1,24 @@
 // What the agent keeps between runs: small JSON documents, each in its own file.
-import { mkdir, open, rename, rm } from 'node:fs/promises'
+import { closeSync, fsync, openSync, renameSync, writeFileSync } from 'node:fs'
+import { mkdir, rm } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
+import { promisify } from 'node:util'
 import { parse } from '#protocol/errors.js'
 import { readIfPresent } from './system/files.js'
 
 /** Raised when a document changes in a way that an older release would misread. */
 export const FORMAT = 1
 
+const reachDisk = promisify(fsync)
+
+// A command waits on this, so only the slow step goes to the thread pool.
 async function flush(path, flags, text) {
-  const file = await open(path, flags, 0o600)
+  const file = openSync(path, flags, 0o600)
   try {
-    if (text !== undefined) await file.writeFile(text)
-    await file.sync()
+    if (text !== undefined) writeFileSync(file, text)
+    await reachDisk(file)
   } finally {
-    await file.close()
+    closeSync(file)
   }
 }
 
@@ -29,7 +34,7 @@ export async function writeAtomically(path, text, after) {
   try {
     await flush(draft, 'w', text)
     await after
-    await rename(draft, path)
+    renameSync(draft, path)
   } catch (error) {
     await rm(draft, { force: true })
     throw error

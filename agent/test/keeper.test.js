@@ -99,6 +99,17 @@ test("a refused plan fails with the system's cause, and is not saved", async () 
   assert.equal(rig.revision(), 1)
 })
 
+test('a power cut while the radio tries new settings brings back the old ones', async () => {
+  const rig = await startRig()
+  const { apply } = rig.system
+  rig.system.apply = () => new Promise(() => {})
+  rig.command(2, stateWith({ wifi: { ...WIFI, ssid: 'Untried' } }))
+  await new Promise(setImmediate)
+  rig.system.apply = apply
+  await rig.reboot()
+  assert.deepEqual([rig.revision(), rig.system.plan.wifi], [1, WIFI])
+})
+
 test('W1: a Wi-Fi name over 32 bytes is refused by the agent too', async () => {
   const rig = await startRig()
   const named = (count) => ({
