@@ -104,6 +104,12 @@ export function createLinks(core, io, watchers) {
     count: () => agents.sockets.size,
     ask: createQuestions(core, here),
 
+    greet(link) {
+      const { networkId, pointId, id: linkId } = link
+      link.greeted = true
+      core.share('link:greeted', { networkId, pointId, linkId })
+    },
+
     /**
      * Handles a message from agents, or with `role` from one kind of point.
      * What `handle(link, message)` returns is the ack. Only a message that is

@@ -75,8 +75,7 @@ async function greet(tx, link, hello) {
     point: points.find(({ id }) => id === pointId),
     first
   })
-  tx.share('link:greeted', { networkId, pointId, linkId: link.id })
-  tx.after(() => Object.assign(link, { greeted: true }))
+  tx.after(() => tx.core.links.greet(link))
   return { networkId, pointId, role, peers: peersOf(points) }
 }
 
