@@ -11,7 +11,7 @@ export function isSynchronized(adjtimex) {
   return status !== null && (status[1] & UNSYNCHRONIZED) === 0
 }
 
-export async function openClock() {
+export async function openClock({ log }) {
   const bootId = await readFile('/proc/sys/kernel/random/boot_id', 'utf8')
   const sinceBoot = () => Math.round(uptime() * 1000)
   /** When the machine booted, by its clock as it stood when last known right. */
@@ -19,8 +19,11 @@ export async function openClock() {
 
   return {
     async refresh() {
-      const right = isSynchronized(await run('busybox', ['adjtimex']))
-      bootedAt = right ? Date.now() - sinceBoot() : null
+      const status = await run('busybox', ['adjtimex']).catch((error) => {
+        log.warn(`cannot tell whether the clock is right: ${error.message}`)
+        return ''
+      })
+      bootedAt = isSynchronized(status) ? Date.now() - sinceBoot() : null
     },
 
     read() {

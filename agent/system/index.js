@@ -78,7 +78,7 @@ class LinuxSystem extends EventEmitter {
     )
     const parts = { config, log, memory, onChange: rearrange }
 
-    this.#clock = await openClock()
+    this.#clock = await openClock({ log })
     this.#server = createServerPlace(parts)
     this.#firewall = await openFirewall({
       ...parts,
@@ -113,6 +113,8 @@ class LinuxSystem extends EventEmitter {
         await this.#hold(plan)
       } catch (error) {
         if (tentative && this.#plan !== before) await this.#restore(before)
+        // The health check tries again whatever is left undone.
+        if (!this.#router.isArranged()) this.#failure = asRefusal(error)
         throw asRefusal(error)
       }
     })
@@ -229,7 +231,7 @@ class LinuxSystem extends EventEmitter {
     this.#plan = plan
     this.#server.follow(plan.serverUrl)
     await runAll([
-      () => this.#converge(),
+      () => this.#converge(this.#router.hold),
       // Neither the uplink nor a radio may open before there is a firewall.
       () => this.#firewall.isLoaded() && this.#uplink.apply(plan),
       () => this.#firewall.isLoaded() && this.#radios.apply(plan)
@@ -242,22 +244,30 @@ class LinuxSystem extends EventEmitter {
     )
   }
 
-  #converge() {
+  /** Runs one of the router's two ways to a plan, on the plan that is current by then. */
+  #converge(step) {
     return this.#convergeInTurn(async () => {
       const plan = this.#plan
       if (!plan) return
-      const first = this.#router.layout()?.role !== plan.role
-      await this.#router.converge(plan)
-      this.#failure = null
-      this.#presence.setContext({
-        points: [...this.#ownMacs(), ...plan.peers.flatMap(({ macs }) => macs)],
-        controlled: [...plan.paused, plan.priority ?? []]
-          .flat()
-          .map(({ mac }) => mac),
-        serverHost: this.#server.hostMac(),
-        layout: this.#router.layout()
-      })
-      if (first) this.#internet = await this.#isConnected()
+      const roleBefore = this.#router.layout()?.role
+      try {
+        await step(plan)
+      } finally {
+        this.#tellPresence(plan)
+      }
+      if (this.#router.isArranged()) this.#failure = null
+      if (roleBefore !== plan.role) this.#internet = await this.#isConnected()
+    })
+  }
+
+  #tellPresence({ peers, paused, priority }) {
+    const layout = this.#router.layout()
+    if (!layout) return
+    this.#presence.setContext({
+      points: [...this.#ownMacs(), ...peers.flatMap(({ macs }) => macs)],
+      controlled: [...paused, priority ?? []].flat().map(({ mac }) => mac),
+      serverHost: this.#server.hostMac(),
+      layout
     })
   }
 
@@ -273,9 +283,8 @@ class LinuxSystem extends EventEmitter {
   }
 
   #rearrange() {
-    this.#router.invalidate()
     return this.#inBackground(async () => {
-      await this.#converge()
+      await this.#converge(this.#router.converge)
       if (!(await this.#isConnected())) this.#internet = false
     })
   }

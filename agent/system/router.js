@@ -19,6 +19,10 @@ import { setForwarding, writeSettings } from './sysctl.js'
 
 const NO_CONTROLS = { paused: [], priority: null, admitted: null }
 
+/** The parts of a plan that shape the network, as against its controls. */
+const keyOf = ({ mode, role, guest, peers, serverUrl }) =>
+  JSON.stringify([mode, role, guest?.enabled, peers, serverUrl])
+
 /** Runs every step, even past one that fails, and then throws the first failure. */
 export async function runAll(steps) {
   const failures = []
@@ -38,11 +42,11 @@ export async function openRouter(parts) {
   const dhcpClient = openDhcpClient(parts)
   const shaper = createShaper(config)
   let links = await readLinks()
-  let linksAreOld = true
   let layout = null
   let surroundings = null
-  /** What the network was last arranged for. Null means that it must be looked at. */
-  let arranged = null
+  /** The key of the plan that `layout` and `surroundings` are for. */
+  let surveyed = null
+  let isArranged = false
 
   async function makeDevices() {
     links = await readLinks()
@@ -130,34 +134,37 @@ export async function openRouter(parts) {
     return shaper.set(active ? priority : null, links)
   }
 
+  async function converge(plan) {
+    isArranged = false
+    if (keyOf(plan) !== surveyed) surveyed = null
+    // Rules name devices by index, so a new device needs them loaded again.
+    if (await makeDevices()) firewall.distrust()
+    await survey(plan)
+    await setPolicy(plan)
+    surveyed = keyOf(plan)
+    await runAll([arrange, () => shape(plan)])
+    isArranged = true
+  }
+
   return {
     links: () => links,
     layout: () => layout,
     surroundings: () => surroundings,
     dhcpServer,
 
-    /** Says that something outside the plan has changed: a link, a lease, the uplink. */
-    invalidate() {
-      linksAreOld = true
-    },
+    /** Compares everything with the plan: links, leases and the uplink may have changed. */
+    converge,
 
     /** Makes a plan hold. When only its controls are new, that is one nft transaction. */
-    async converge(plan) {
-      const { mode, role, guest, peers, serverUrl } = plan
-      const key = JSON.stringify([mode, role, guest?.enabled, peers, serverUrl])
-      if (!linksAreOld && key === arranged) {
-        await setPolicy(plan)
-        return shape(plan)
-      }
-      linksAreOld = false
-      arranged = null
-      // Rules name devices by index, so a new device needs them loaded again.
-      if (await makeDevices()) firewall.distrust()
-      await survey(plan)
+    async hold(plan) {
+      // A pause need not fail because, say, DHCP is down.
+      const isEnough = isArranged || !plan.confirmed
+      if (!isEnough || keyOf(plan) !== surveyed) return converge(plan)
       await setPolicy(plan)
-      await runAll([arrange, () => shape(plan)])
-      arranged = key
+      await shape(plan)
     },
+
+    isArranged: () => isArranged,
 
     release() {
       dhcpServer.release()

@@ -22,7 +22,8 @@ import {
   lookUp,
   tap,
   tapDownloads,
-  untilConnected
+  untilConnected,
+  serveHttp
 } from './support/packets.js'
 
 const GUESTS = {
@@ -141,8 +142,7 @@ for (const [guest, where] of [
 
 test('a guest has DNS from the router and no other service, and the home cannot reach it', async (t) => {
   const { lab } = home
-  const serve = "require('http').createServer((q, s) => s.end()).listen(8000)"
-  await background(t, lab, 'point1', [process.execPath, '-e', serve])
+  await serveHttp(t, lab, 'point1', 8000)
   await until(() => fetches(lab, TABLET, `http://${ROUTER}:8000/`))
   for (const address of [GUEST_ROUTER, ROUTER])
     assert.equal(await fetches(lab, TV, `http://${address}:8000/`), false)

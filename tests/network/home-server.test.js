@@ -3,7 +3,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { until } from '../support/wait.js'
 import { LAPTOP, TABLET, shareHome } from './support/home.js'
-import { ROUTER, assertCutOff, background, fetches } from './support/packets.js'
+import { ROUTER, assertCutOff, fetches, serveHttp } from './support/packets.js'
 
 const SERVER = 'http://homewifi.home.arpa:8470/health'
 
@@ -16,8 +16,7 @@ const untilInternet = (internet) =>
 
 test('a paused device reaches the server by its name, and nothing else on the router', async (t) => {
   const { lab } = home
-  const serve = "require('http').createServer((q, s) => s.end()).listen(8000)"
-  await background(t, lab, 'point1', [process.execPath, '-e', serve])
+  await serveHttp(t, lab, 'point1', 8000)
   await until(() => fetches(lab, LAPTOP, `http://${ROUTER}:8000/`))
   await home.pause(t, LAPTOP)
   assert.ok(await fetches(lab, LAPTOP, SERVER))

@@ -131,7 +131,7 @@ test('a pause set on an absent device meets it on whichever point it joins', asy
 
 test('a timed pause ends in the kernel, with the agent dead', async () => {
   const { lab } = home
-  await home.control('pause', TABLET, { minutes: 0.15 })
+  await home.control('pause', TABLET, { minutes: 0.25 })
   await lab.off('agent')
   await assertCutOff(lab, TABLET)
   await untilConnected(lab, TABLET)

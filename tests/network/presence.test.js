@@ -10,20 +10,24 @@ import {
   TV,
   shareHome
 } from './support/home.js'
-import { ROUTER, untilConnected } from './support/packets.js'
+import { ROUTER, tap, untilConnected } from './support/packets.js'
 
-const SILENCE = (device) =>
-  `table netdev silence { chain every { type filter hook egress device ${device} priority 0; policy drop; }; }`
+const SILENCE =
+  'table netdev silence { chain every { type filter hook egress device eth0 priority 0; policy drop; }; }'
 
 let phone
 let silentSince
+let silence
 
 // The console falls silent now, and the other tests run while its minute passes.
 const home = shareHome({ points: 2, devices: 5 }, async () => {
   await home.untilRow(home.macOf(CONSOLE), (row) => row.ipv6.length > 0)
   phone = await home.owner.watch(home.networkId)
-  await home.lab.run(CONSOLE, ['nft', SILENCE('eth0')])
+  await home.lab.run(CONSOLE, ['nft', SILENCE])
   silentSince = performance.now()
+  silence = sleep(60_000).then(() =>
+    home.lab.run(CONSOLE, 'nft delete table netdev silence')
+  )
 })
 
 const untilRow = (name, test) => home.untilRow(home.macOf(name), test)
@@ -162,8 +166,7 @@ test('a flood of made-up MACs is bounded, and displaces no real device', async (
 })
 
 test('D1: a device that is silent for a minute stays online, with no event', async () => {
-  await sleep(silentSince + 60_000 - performance.now())
-  await home.lab.run(CONSOLE, 'nft delete table netdev silence')
+  await silence
   await untilConnected(home.lab, CONSOLE)
   assert.equal((await home.device(CONSOLE)).online, true)
   assert.equal(wentOffline(CONSOLE, silentSince), false)
@@ -175,8 +178,11 @@ test('when two minutes of silence are up, a device that answers a probe stays an
     await lab.run('point1', 'cat /sys/class/net/br-lan/bridge/ageing_time'),
     '12000\n'
   )
-  await lab.run(CONSOLE, ['nft', SILENCE('eth0')])
+  await lab.run(CONSOLE, ['nft', SILENCE])
   await lab.run('point1', 'ip link set br-lan type bridge ageing_time 300')
   await untilRow(CONSOLE, (row) => !row.online)
+  const probes = await tap(lab, TABLET, 'icmpv6 type nd-neighbor-solicit')
+  await probes.flows()
+  await probes.flows()
   await untilRow(TABLET, (row) => row.online)
 })

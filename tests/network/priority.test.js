@@ -75,7 +75,7 @@ test("C1: packets waiting in the shaper's queue do not outlive a pause", async (
   await prioritize(TABLET)
   await background(t, lab, TABLET, download(lab.internet.ipv4))
   await datagrams(t, lab, 'internet', 'serve', 9500)
-  await datagrams(t, lab, LAPTOP, 'subscribe', lab.internet.ipv4, 9500)
+  await datagrams(t, lab, LAPTOP, 'time', lab.internet.ipv4, 9500)
   const arriving = await tapDownloads(lab, LAPTOP)
   await until(async () =>
     /parent 1:20.*\n.*\n backlog \w+ \d{3}p/.test(

@@ -1,20 +1,24 @@
 // The system interface itself, with plans that no command can ask for.
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
+import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { setupPlan } from '../../agent/plan.js'
+import { tempDir } from '../support/process.js'
 import { until } from '../support/wait.js'
 import { CHOSEN, carryingClasses } from './support/classes.js'
 import { LAPTOP, TABLET, shareHome } from './support/home.js'
 import {
+  ROUTER,
   addressOf,
   assertCutOff,
   background,
   fetches,
   lookUp,
-  untilConnected
+  untilConnected,
+  serveHttp
 } from './support/packets.js'
 
 const DRIVER = fileURLToPath(
@@ -23,7 +27,9 @@ const DRIVER = fileURLToPath(
 const SETUP = setupPlan('ABCDEFGHJKMN')
 const PRIMARY = { ...SETUP, mode: 'primary', role: 'primary', setup: null }
 
-const home = shareHome({ devices: 2 }, ({ lab }) => lab.off('agent'))
+// The folder's name ends up in dnsmasq's config and in a shell script.
+const data = join(tempDir('lab'), `Sam's "home", #2`)
+const home = shareHome({ devices: 2, data }, ({ lab }) => lab.off('agent'))
 
 const onRouter = (command) => home.lab.run('point1', command)
 const pauseOf = (name) => [{ mac: home.macOf(name), seconds: null }]
@@ -84,11 +90,35 @@ test('a plan that cannot hold is refused with its cause, and the one before it i
   assert.doesNotMatch(await onRouter('tc qdisc'), /htb|tbf/)
 })
 
+test('a pause holds while DHCP will not start, which is tried again until it does', async (t) => {
+  const { lab } = home
+  await onRouter('kill $(cut -d " " -f 1 /run/homewifi/dnsmasq.process)')
+  const squat = ['socat', '-u', `UDP4-RECV:53,bind=${ROUTER}`, '/dev/null']
+  await until(async () => !(await onRouter('ss -H -lnu sport = 53')))
+  const release = await background(t, lab, 'point1', squat)
+  await until(() => onRouter('ss -H -lnu sport = 53'))
+  const system = await startSystem(t)
+  await assert.rejects(system.apply(), /dnsmasq did not start.*in use/)
+
+  await system.apply({ confirmed: false, paused: pauseOf(TABLET) })
+  await assertCutOff(lab, TABLET)
+  await untilConnected(lab, LAPTOP)
+  await release()
+  await until(
+    async () => (await lookUp(lab, LAPTOP, 'internet.example')).length
+  )
+  const { devices, health } = await system.call('observe')
+  assert.deepEqual(health.problems, [])
+  assert.deepEqual(devices.map(({ hostname }) => hostname).sort(), [
+    TABLET,
+    LAPTOP
+  ])
+})
+
 test("the server's host is found, and is neither paused nor held", async (t) => {
   const { lab } = home
   const serverUrl = `http://${await addressOf(lab, LAPTOP)}:8470`
-  const serve = "require('http').createServer((q, s) => s.end()).listen(8470)"
-  await background(t, lab, LAPTOP, [process.execPath, '-e', serve])
+  await serveHttp(t, lab, LAPTOP, 8470)
   const system = await startSystem(t)
   await system.apply({ serverUrl, paused: pauseOf(LAPTOP), admitted: [] })
   await untilConnected(lab, LAPTOP)
@@ -117,9 +147,7 @@ test('a held device can look up a server that has a name, and reach it over both
 
 test("a paused device reaches a server on the provider's box's network, and nothing else there", async (t) => {
   const { lab } = home
-  const serve =
-    "for (const port of [8470, 8471]) require('http').createServer((q, s) => s.end()).listen(port)"
-  await background(t, lab, 'isp', [process.execPath, '-e', serve])
+  for (const port of [8470, 8471]) await serveHttp(t, lab, 'isp', port)
   await until(() => fetches(lab, 'point1', 'http://192.168.1.1:8471'))
   const serverUrl = 'http://192.168.1.1:8470'
   await (await startSystem(t)).apply({ serverUrl, paused: pauseOf(TABLET) })

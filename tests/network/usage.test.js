@@ -4,11 +4,11 @@ import { until } from '../support/wait.js'
 import { LAPTOP, TABLET, TV, shareHome } from './support/home.js'
 import {
   addressOf,
-  background,
   download,
   fetches,
   inUrl,
-  tap
+  tap,
+  serveHttp
 } from './support/packets.js'
 
 const home = shareHome({ points: 2, devices: 3, down: 200, up: 200 }, () =>
@@ -53,9 +53,7 @@ test('usage is the IP bytes that crossed the uplink, and none that stayed at hom
     [LAPTOP, lab.internet.ipv6]
   ]
   const checks = await Promise.all(cases.map((pair) => witness(...pair)))
-  const serve =
-    "require('http').createServer((q, s) => s.end(Buffer.alloc(3e6))).listen(80)"
-  await background(t, lab, LAPTOP, [process.execPath, '-e', serve])
+  await serveHttp(t, lab, LAPTOP, 80, 3e6)
   await until(async () =>
     fetches(lab, TABLET, `http://${await addressOf(lab, LAPTOP)}/`)
   )

@@ -17,6 +17,8 @@ const DOMAIN = DOMAIN_LABELS.join('.')
 const LEASE_TIMES = { [LAN]: '12h', [GUEST]: '2h', [SETUP]: '10m' }
 const MOST_LEASES = 2500
 
+const quote = (path) => `"${path.replace(/["\\]/g, '\\$&')}"`
+
 const common = (bridges, asRoot) => [
   'keep-in-foreground',
   'log-facility=-',
@@ -67,8 +69,8 @@ export function openConfig(layout, { dnsServers, leaseFile, hook, asRoot }) {
     'quiet-dhcp',
     'quiet-ra',
     `dhcp-lease-max=${MOST_LEASES}`,
-    `dhcp-leasefile=${leaseFile}`,
-    `dhcp-script=${hook}`,
+    `dhcp-leasefile=${quote(leaseFile)}`,
+    `dhcp-script=${quote(hook)}`,
     `dhcp-option=tag:${GUEST},option:mtu,${GUEST_MTU}`,
     // A short lease brings a mesh point along soon when the subnet changes.
     `dhcp-host=${POINT_MAC_PREFIX}:*:*:*,2m`,

@@ -6,6 +6,9 @@ import { sleep, until } from '../../support/wait.js'
 
 export const DATAGRAMS = fileURLToPath(new URL('datagrams.js', import.meta.url))
 
+export const ROUTER = '192.168.76.1'
+export const GUEST_ROUTER = '192.168.80.1'
+
 let tables = 0
 
 export const inUrl = (address) =>
@@ -68,13 +71,15 @@ export async function background(t, lab, host, command, options) {
   return Object.assign(stop, { child })
 }
 
-/** Starts datagrams.js, and waits until it is at work. */
-export async function datagrams(t, lab, host, ...words) {
-  const command = [process.execPath, DATAGRAMS, ...words]
+/** Runs a command in the background, and waits for its first output. */
+async function started(t, lab, host, command) {
   const stdio = ['ignore', 'pipe', 'ignore']
   const { child } = await background(t, lab, host, command, { stdio })
   await once(child.stdout, 'data')
 }
+
+export const datagrams = (t, lab, host, ...words) =>
+  started(t, lab, host, [process.execPath, DATAGRAMS, ...words])
 
 const curl = (url) => ['curl', '-sS', '--noproxy', '*', '-o', '/dev/null', url]
 
@@ -135,5 +140,10 @@ export async function changeMac(lab, host, mac) {
   )
 }
 
-export const ROUTER = '192.168.76.1'
-export const GUEST_ROUTER = '192.168.80.1'
+/** Answers HTTP on a host with so many bytes, until the test ends. */
+export async function serveHttp(t, lab, host, port, bytes = 0) {
+  const script = `require('http')
+    .createServer((request, response) => response.end(Buffer.alloc(${bytes})))
+    .listen(${port}, () => console.log('up'))`
+  await started(t, lab, host, [process.execPath, '-e', script])
+}
