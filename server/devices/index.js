@@ -36,7 +36,7 @@ function hearReports(core, feed) {
 
 function followPoints(core, feed) {
   const claimedBy = async (tx, point) =>
-    Object.keys(await claimsOf(tx.db, point.id))
+    Object.keys(await claimsOf(tx.db, tx.networkId, point.id))
 
   core.on('point:hello', async (tx, { point }) => {
     // The primary sees a new mesh point before anyone knows that it is one.

@@ -1,6 +1,6 @@
 // When a new device is announced, and as what.
 import { controlsAt, deviceControls } from '#protocol/controls.js'
-import { findByHostname, findDevices, saveDevices } from './records.js'
+import { findDevices, findNamesakes, saveDevices } from './records.js'
 import { findLookAlike } from './resemblance.js'
 import { cameWithSetup, identityOf } from './rows.js'
 
@@ -17,6 +17,21 @@ function standingIn({ state, now }) {
       controlled: (paused && !held) || grouped.has(device.mac)
     }
   }
+}
+
+/** The known device, or null, that each host name points to, by its lower case. */
+async function findLookAlikes(tx, hostnames) {
+  const standingOf = standingIn(tx)
+  const found = await findNamesakes(tx.db, tx.networkId, hostnames)
+  return new Map(
+    [...found].map(([hostname, namesakes]) => [
+      hostname,
+      findLookAlike(
+        hostname,
+        namesakes.map((each) => ({ ...each, ...standingOf(each) }))
+      )
+    ])
+  )
 }
 
 const isAddingPoint = async ({ db, networkId }) =>
@@ -43,19 +58,12 @@ export async function introduce(tx, changes) {
   )
   if (strangers.length === 0) return
 
-  const standingOf = standingIn(tx)
-  const lookAlikes = new Map([[null, null]])
-  for (const { device } of strangers) {
-    if (lookAlikes.has(device.hostname)) continue
-    const namesakes = await findByHostname(tx.db, tx.networkId, device.hostname)
-    const known = namesakes.map((each) => ({ ...each, ...standingOf(each) }))
-    lookAlikes.set(device.hostname, findLookAlike(device.hostname, known))
-  }
-
+  const hostnames = strangers.flatMap(({ device }) => device.hostname ?? [])
+  const lookAlikes = await findLookAlikes(tx, hostnames)
   // A point that is being added looks like any device until it says hello.
   const addingPoint = await isAddingPoint(tx)
   for (const { before, device } of strangers) {
-    const lookAlike = lookAlikes.get(device.hostname)
+    const lookAlike = lookAlikes.get(device.hostname?.toLowerCase())
     device.resemblesId = lookAlike?.id ?? null
     if (lookAlike?.controlled) device.announceAt = tx.now
     else if (before?.announceAt === null) continue

@@ -4,8 +4,8 @@ import { findPoint } from '../points/records.js'
 import { nextClaims } from './claims.js'
 import { findClaims, findDevices, saveClaims } from './records.js'
 
-export const claimsOf = async (db, pointId) =>
-  (await findClaims(db, [pointId])).get(pointId) ?? {}
+export const claimsOf = async (db, networkId, pointId) =>
+  (await findClaims(db, networkId)).get(pointId) ?? {}
 
 /** Emits the rows of the devices among these that have a place to show. */
 export async function emitPlaces(tx, feed, macs) {
@@ -21,7 +21,7 @@ export async function takeClients(core, feed, link, { clients }) {
   const telling = clients.filter(
     ({ signal }) => link.role === 'mesh' || signal !== null
   )
-  const before = await claimsOf(core.db, link.pointId)
+  const before = await claimsOf(core.db, link.networkId, link.pointId)
   const after = nextClaims(before, telling, core.now())
   const moved = Object.keys({ ...before, ...after }).filter(
     (mac) => !isDeepStrictEqual(before[mac], after[mac])

@@ -2,21 +2,37 @@ import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 import { Refusal } from '#protocol/errors.js'
 import { BATCH_ROWS, inBatches } from '../database/batches.js'
+import { prepared } from '../database/prepared.js'
 import { makerOf } from './makers.js'
 
 const devicesOf = (db, networkId) =>
   db.selectFrom('devices').where('networkId', '=', networkId)
 
+const selectAll = prepared((db, networkId) =>
+  devicesOf(db, networkId).selectAll()
+)
+
+const selectOneBy = (column) =>
+  prepared((db, networkId, value) =>
+    devicesOf(db, networkId).selectAll().where(column, '=', value)
+  )
+const SELECT_ONE = { id: selectOneBy('id'), mac: selectOneBy('mac') }
+
 /** A network's device records: all of them, or those with these `ids` or `macs`. */
 export async function findDevices(db, networkId, { ids, macs } = {}) {
   const [column, wanted] = ids ? ['id', ids] : ['mac', macs]
-  const all = devicesOf(db, networkId).selectAll()
-  if (!wanted) return all.execute()
+  if (!wanted) return selectAll(db, networkId)
   if (wanted.length === 0) return []
+  if (wanted.length === 1) return SELECT_ONE[column](db, networkId, wanted[0])
   if (wanted.length <= BATCH_ROWS)
-    return all.where(column, 'in', wanted).execute()
+    return devicesOf(db, networkId)
+      .selectAll()
+      .where(column, 'in', wanted)
+      .execute()
   const set = new Set(wanted)
-  return (await all.execute()).filter((device) => set.has(device[column]))
+  return (await selectAll(db, networkId)).filter((device) =>
+    set.has(device[column])
+  )
 }
 
 export async function findDevice(db, networkId, id) {
@@ -25,11 +41,23 @@ export async function findDevice(db, networkId, id) {
   return device
 }
 
-export const findByHostname = (db, networkId, hostname) =>
+const selectByHostname = prepared((db, networkId, hostname) =>
   devicesOf(db, networkId)
     .selectAll()
     .where(sql`lower(hostname)`, '=', sql`lower(${hostname})`)
-    .execute()
+)
+
+/** The devices with any of these host names, by each name in lower case. */
+export async function findNamesakes(db, networkId, hostnames) {
+  const namesakes = new Map(hostnames.map((name) => [name.toLowerCase(), []]))
+  if (namesakes.size === 0) return namesakes
+  const devices = await (namesakes.size === 1
+    ? selectByHostname(db, networkId, hostnames[0])
+    : selectAll(db, networkId))
+  for (const device of devices)
+    namesakes.get(device.hostname?.toLowerCase())?.push(device)
+  return namesakes
+}
 
 export const findResembling = (db, networkId) =>
   devicesOf(db, networkId)
@@ -37,8 +65,12 @@ export const findResembling = (db, networkId) =>
     .where('resemblesId', 'is not', null)
     .execute()
 
+const selectIds = prepared((db, networkId) =>
+  devicesOf(db, networkId).select(['id', 'mac'])
+)
+
 export async function idsByMac(db, networkId) {
-  const devices = await devicesOf(db, networkId).select(['id', 'mac']).execute()
+  const devices = await selectIds(db, networkId)
   return new Map(devices.map(({ mac, id }) => [mac, id]))
 }
 
@@ -108,14 +140,17 @@ export function saveDevices({ db }, devices) {
 export const deleteDevices = ({ db }, ids) =>
   inBatches(ids, (batch) => db.deleteFrom('devices').where('id', 'in', batch))
 
-/** Each point's claims, by its id. */
-export async function findClaims(db, pointIds) {
-  if (pointIds.length === 0) return new Map()
-  const found = await db
-    .selectFrom('claims')
-    .selectAll()
-    .where('pointId', 'in', pointIds)
-    .execute()
+const selectClaims = prepared((db, networkId) =>
+  db
+    .selectFrom('points')
+    .innerJoin('claims', 'claims.pointId', 'points.id')
+    .selectAll('claims')
+    .where('points.networkId', '=', networkId)
+)
+
+/** The claims of each of a network's points, by its id. */
+export async function findClaims(db, networkId) {
+  const found = await selectClaims(db, networkId)
   return new Map(found.map((row) => [row.pointId, JSON.parse(row.clients)]))
 }
 

@@ -33,10 +33,7 @@ export async function deviceRows(home, devices) {
   if (devices.length === 0) return []
   const { core, db, network, state, now } = home
   const found = await pointsOf(core, db, network.id)
-  const claims = await findClaims(
-    db,
-    found.map(({ id }) => id)
-  )
+  const claims = await findClaims(db, network.id)
   const points = found.map((point) => ({
     ...point,
     claims: claims.get(point.id) ?? {}

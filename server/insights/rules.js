@@ -1,8 +1,8 @@
 // What is worth telling a home. Each rule lists the causes that hold right now,
 // as `{kind, subjectId, text}`, and each text ends with what to do.
+import { WEAK_QUALITY } from '#protocol/checks.js'
 import { DAY } from '#protocol/limits.js'
 
-const WEAK_QUALITY = 50
 const SLOW_SHARE = 0.5
 const HEAVY_SHARE = 0.4
 const HEAVY_LEAST_BYTES = 100_000_000
@@ -10,6 +10,7 @@ const HEAVY_LEAST_BYTES = 100_000_000
 // One of only two devices always has half, which says nothing.
 const HEAVY_SHARE_OF_TWO = 0.8
 
+const percent = (value) => `${value}\u00a0%`
 const mbps = (value) =>
   `${value < 10 ? Number(value.toFixed(1)) : Math.round(value)} Mbps`
 
@@ -20,7 +21,7 @@ function weakMesh({ check, points }) {
     return {
       kind: 'weakMesh',
       subjectId: pointId,
-      text: `The ${point.room} point has a weak mesh link (${quality} %). Move it closer to the primary point or connect it by cable, then run a check.`
+      text: `The ${point.room} point is at ${percent(quality)}. Move it closer to the primary or use a cable, then run a check.`
     }
   })
 }
@@ -31,7 +32,7 @@ function slowSpeed({ check }) {
   return {
     kind: 'slowSpeed',
     subjectId: null,
-    text: `The last check measured ${mbps(downMbps)}, under half of your usual ${mbps(medianDownMbps)}. Restart your provider's box and check again. If it stays slow, send them the history.`
+    text: `The last check got ${mbps(downMbps)}, under half of your usual ${mbps(medianDownMbps)}. Restart your provider's box, then run a check.`
   }
 }
 
@@ -44,7 +45,7 @@ function heavyDevice({ today: { bytesDown, deviceCount, top } }) {
     .map(({ deviceId, name }) => ({
       kind: 'heavyDevice',
       subjectId: deviceId,
-      text: `${name} has used over ${HEAVY_SHARE * 100} % of today's download. If others feel slow, pause it or prioritize the device that needs the speed.`
+      text: `${name} has over ${percent(HEAVY_SHARE * 100)} of today's download. If others lag, pause it or prioritize one of them.`
     }))
 }
 

@@ -50,7 +50,7 @@ test('a dismissed weak point stays dismissed while it is weak, and goes with its
     runCheck(home, { mesh: [{ pointId, mbps, loss: 0 }] })
   await measure(8)
   const [weak] = await insights(home)
-  assert.match(weak.text, /Attic point has a weak mesh link \(20 %\)/)
+  assert.match(weak.text, /Attic point is at 20\s%/)
   assert.equal((await dismiss(home, weak)).dismissed, true)
   await measure(9)
   assert.deepEqual(await insights(home), [])
@@ -75,7 +75,7 @@ test('a heavy device is found at a read, follows its name, and ends with the day
 
   const [heavy] = await insights(home)
   assert.equal(heavy.subjectId, home.devices[0].id)
-  assert.match(heavy.text, /^Big TV has used over 40 %/)
+  assert.match(heavy.text, /^Big TV has over 40\s%/)
   await server.advance(DAY)
   assert.deepEqual(await insights(home), [])
 })
