@@ -7,7 +7,17 @@ import { installSystemPackages } from './system-packages.js'
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url))
 
-const APP_SOURCES = ['app/src', 'app/public', 'protocol', 'package-lock.json']
+const APP_SOURCES = [
+  'app/src',
+  'app/public',
+  'app/web',
+  'app/index.html',
+  'app/index.web.js',
+  'app/app.json',
+  'app/vite.config.mjs',
+  'protocol',
+  'package-lock.json'
+]
 
 /** When a file, or the newest file under a folder, last changed. Zero for none. */
 function changedAt(path) {

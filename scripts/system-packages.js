@@ -14,6 +14,7 @@ const NEEDS = {
     ...LAB_PROGRAMS,
     chromium: 'chromium',
     git: 'git',
+    openssl: 'openssl',
     '/usr/lib/postgresql': 'postgresql',
     socat: 'socat',
     depmod: 'kmod',
