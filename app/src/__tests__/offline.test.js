@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { AppState } from 'react-native'
+import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 import { configureClient } from 'api/client'
 import { sendCommand } from 'store/commands'
@@ -136,6 +137,20 @@ test('C7: a socket that died in the background is replaced on return', async () 
   await happen(() => listeners.at(-1)[1]('active'))
   await happen(() => fake.addDevice(home, { name: 'Later' }))
   expect(listed()).toEqual(['Laptop', 'Later', 'Missed', 'Tablet'])
+})
+
+test('a server error keeps the rows, and shows its reason with Retry', async () => {
+  const { fake, store } = await renderHome()
+  const response = { status: 503, data: new Refusal('unavailable').toJSON() }
+  configureClient({
+    adapter: () => Promise.reject({ isAxiosError: true, response })
+  })
+  await happen(() => store.dispatch(resynced()))
+  expect(screen.getByText(response.data.message)).toBeOnTheScreen()
+  expect(listed()).toEqual(['Laptop', 'Tablet'])
+  configureClient({ adapter: fake.adapter })
+  await press('Retry')
+  expect(screen.queryByText(response.data.message)).toBeNull()
 })
 
 test('a slow answer does not undo an event that overtook it', async () => {

@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 import { FlatList, View, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { usePause } from 'components/Control/usePause'
-import { Loaded, Skeleton } from 'components/ui'
+import { Loaded, Skeleton, StaleBanner } from 'components/ui'
 import { useColumn } from 'layouts/column'
 import { useDevices } from 'store/useDevices'
 import { GUTTER, WIDTHS } from 'theme'
@@ -13,6 +13,7 @@ import NoDevices from './NoDevices'
 import useSteadyOrder from './useSteadyOrder'
 
 const NONE = []
+const SQUARE = { borderRadius: 0 }
 const SCREENFUL = 14
 // The toolbar is the first item, so that it can stick once the header has gone.
 const TOOLBAR = { id: 'toolbar' }
@@ -50,7 +51,10 @@ export default function DeviceList({ network, canAct, header, style }) {
 
   const renderItem = ({ item, index }) =>
     item === TOOLBAR ? (
-      <DeviceToolbar devices={devices} view={view} onChange={changeView} />
+      <>
+        <DeviceToolbar devices={devices} view={view} onChange={changeView} />
+        <StaleBanner query={query} style={SQUARE} />
+      </>
     ) : (
       <DeviceItem
         device={item}
@@ -67,19 +71,17 @@ export default function DeviceList({ network, canAct, header, style }) {
       />
     )
 
-  const footer = (
-    <Loaded query={query} skeleton={<Skeleton rows={8} />}>
-      {() =>
-        rows.length === 0 && (
-          <NoDevices
-            view={view}
-            network={network}
-            onShowAll={() => changeView({ filter: 'all', search: '' })}
-            onShare={() => navigation.navigate('SharePassword', { networkId })}
-          />
-        )
-      }
-    </Loaded>
+  const footer = devices ? (
+    rows.length === 0 && (
+      <NoDevices
+        view={view}
+        network={network}
+        onShowAll={() => changeView({ filter: 'all', search: '' })}
+        onShare={() => navigation.navigate('SharePassword', { networkId })}
+      />
+    )
+  ) : (
+    <Loaded query={query} skeleton={<Skeleton rows={8} />} />
   )
 
   return (

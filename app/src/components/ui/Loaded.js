@@ -22,25 +22,30 @@ export function ErrorState({ title, error, onRetry }) {
   )
 }
 
-/** Shows a result of `useResource`: a skeleton, the reason with Retry, or `children(data)`. */
-export default function Loaded({
-  query: { data, error, reload },
-  skeleton = <Skeleton />,
-  children
-}) {
+/** Says that the data on screen could not be refreshed. */
+export function StaleBanner({ query: { data, error, reload }, style }) {
   const { t } = useTranslation()
+  // With no answer at all, the screen's own banner already says so.
+  if (data === undefined || !error?.status) return null
+  const action = { label: t('common.retry'), onPress: reload }
+  return (
+    <Banner
+      tone="danger"
+      message={error.message}
+      action={action}
+      style={style}
+    />
+  )
+}
+
+/** Shows a result of `useResource`: a skeleton, the reason with Retry, or `children(data)`. */
+export default function Loaded({ query, skeleton = <Skeleton />, children }) {
+  const { data, error, reload } = query
   if (data === undefined)
     return error ? <ErrorState error={error} onRetry={reload} /> : skeleton
-  // With no answer at all, the screen's own banner already says so.
   return (
     <>
-      {error?.status > 0 && (
-        <Banner
-          tone="danger"
-          message={error.message}
-          action={{ label: t('common.retry'), onPress: reload }}
-        />
-      )}
+      <StaleBanner query={query} />
       {children(data)}
     </>
   )
