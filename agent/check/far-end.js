@@ -101,7 +101,7 @@ export function connect({ url, address, pathOf, credential }, signal) {
   const agent = new transport.Agent({ keepAlive: true, maxSockets: 1 })
   signal.addEventListener('abort', () => agent.destroy(), { once: true })
 
-  /** Resolves, once the whole answer is in, to the time it took to begin. */
+  /** Resolves at the answer's end: the `ms` until it began, and the bytes `sent`. */
   function exchange({ name, query = '', upload, withhold, read, skim }) {
     signal.throwIfAborted()
     return new Promise((resolve, reject) => {
@@ -131,15 +131,18 @@ export function connect({ url, address, pathOf, credential }, signal) {
 
       // A server may close after each answer, and a handshake is not latency.
       let sentAt = performance.now()
+      let sentBefore
       const restart = () => (sentAt = performance.now())
       request.on('error', fail).on('socket', (socket) => {
+        sentBefore = socket.bytesWritten
         if (skim) socket.prependListener('end', () => skim(0) && resolve())
         if (socket.connecting)
           socket.once('connect', restart).once('secureConnect', restart)
       })
       request.on('response', (response) => {
-        const waited = performance.now() - sentAt
-        response.on('error', fail).on('end', () => resolve(waited))
+        const ms = performance.now() - sentAt
+        const sent = response.socket.bytesWritten - sentBefore
+        response.on('error', fail).on('end', () => resolve({ ms, sent }))
         if (response.statusCode !== 200) return fail(refusalFor(response, host))
         // An answer before the upload has left confirms nothing.
         if (!request.writableEnded) return fail(notLibreSpeed(host))
@@ -157,9 +160,9 @@ export function connect({ url, address, pathOf, credential }, signal) {
 
   return {
     /** Resolves to one round trip, in milliseconds. */
-    ping: () => exchange({ name: 'empty', read: isBlank }),
+    ping: async () => (await exchange({ name: 'empty', read: isBlank })).ms,
 
-    /** Resolves once the far end has confirmed all of these bytes. */
+    /** Resolves `{ms, sent}` once the far end has confirmed the whole request. */
     upload: (bytes) =>
       exchange({ name: 'empty', upload: bytes, read: isBlank }),
 

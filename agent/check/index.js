@@ -8,7 +8,7 @@ import { isLineQuiet } from './household.js'
 import { networkInstruments } from './instruments.js'
 import { failureOf, measureInternet, tryFarEnd } from './internet.js'
 
-const PROGRESS_MS = 200
+const PROGRESS_MS = 250
 
 /**
  * @param send sends a message to the server, and resolves to its ack

@@ -9,6 +9,7 @@ import { answerLimit } from './locate.js'
 import { measureThroughput } from './throughput.js'
 
 const WAIT = { most: 45 * SECOND, gap: SECOND / 2 }
+const BUSY_SHARE = 0.03
 const TRIAL_BYTES = 32_000
 
 /** Our server measures a few homes at a time, and has the others ask again. */
@@ -47,18 +48,19 @@ export async function measureInternet({ locate, system, report }, signal) {
   const idle = await measureLatency(farEnd, signal)
   const latencyMs = Math.round(idle.latencyMs)
 
-  function measure(direction, phase, known) {
+  function measure(direction, phase, known, busy = false) {
     report({ phase, fraction: 0, mbps: null, ...known })
     const onProgress = ({ mbps, fraction }) =>
       report({ mbps: round(mbps, 2), fraction: round(fraction, 2) })
     return measureThroughput(
-      { farEnd, direction, latencyMs, system, onProgress },
+      { farEnd, direction, latencyMs, busy, system, onProgress },
       signal
     )
   }
   const down = await measure('down', 'download', { latencyMs })
   const downMbps = round(down.mbps, 2)
-  const up = await measure('up', 'upload', { downMbps }).catch(
+  const busy = down.householdMbps > BUSY_SHARE * down.mbps
+  const up = await measure('up', 'upload', { downMbps }, busy).catch(
     async (error) => {
       // A proxy that hangs up on an upload can lose the answer that says why.
       if (error.code === 'test_server_unreachable')

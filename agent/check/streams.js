@@ -24,10 +24,10 @@ export const STREAMS = {
     for (;;) {
       // Streams that waited for their answers in step would leave the line idle.
       const size = Math.round(bytes * (0.5 + Math.random() / 2))
-      const took = await connection.upload(size)
-      tally.add(size)
+      const { ms, sent } = await connection.upload(size)
+      tally.add(sent)
       const aim = within(REQUEST_MS, REQUEST_TRIPS * roundTrip())
-      bytes = within(REQUEST_BYTES, size * Math.min(MOST_GROWTH, aim / took))
+      bytes = within(REQUEST_BYTES, size * Math.min(MOST_GROWTH, aim / ms))
     }
   }
 }

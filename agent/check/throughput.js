@@ -47,10 +47,11 @@ const tooSlow = ({ url }, what) =>
 
 /**
  * Resolves to `{mbps, householdMbps, loadedMs, bytes}`, and calls `onProgress`
- * with `{mbps, fraction}` on the way. `direction` is `down` or `up`.
+ * with `{mbps, fraction}` on the way. `direction` is `down` or `up`. A line
+ * that is `busy` the other way delays each answer, as a long one does.
  */
 export function measureThroughput(options, parent) {
-  const { farEnd, direction, latencyMs, system, onProgress } = options
+  const { farEnd, direction, latencyMs, busy, system, onProgress } = options
 
   return scoped(parent, async (signal, fail) => {
     const start = performance.now()
@@ -89,7 +90,8 @@ export function measureThroughput(options, parent) {
       return { ...speed, loadedMs: loadedSince(from), bytes }
     }
 
-    widen(FIRST_STREAMS[direction][latencyMs < FAR_MS ? 'near' : 'far'])
+    const far = busy || latencyMs >= FAR_MS
+    widen(FIRST_STREAMS[direction][far ? 'far' : 'near'])
     for (let timing = timingFor(0, latencyMs); ;) {
       await pause(TICK_MS, signal)
       const to = countedUntil(timing.lag)
