@@ -7,7 +7,8 @@ const MACHINE_CHECKS = [
   findings.otherManagers,
   findings.flowOffload,
   findings.otherFirewalls,
-  findings.stoppedService
+  findings.stoppedService,
+  findings.unconfirmedInit
 ]
 const CONFIG_CHECKS = [findings.missingInterfaces, findings.radioBlocks]
 

@@ -6,6 +6,7 @@ import { findRadios } from '../system/radio/hardware.js'
 import { hardwareLimits } from '../system/radio/layout.js'
 import { findTool, run, runJson } from '../system/run.js'
 import { isServiceRunning, runningRivals } from './services.js'
+import { readTakeover } from './takeover.js'
 
 /** Each program that the agent runs, with its Debian package. */
 const PROGRAMS = {
@@ -44,8 +45,8 @@ export async function missingInterfaces({ wan, lanPorts, radios }) {
     )
 }
 
-export async function otherManagers() {
-  return (await runningRivals()).map(
+export async function otherManagers(config) {
+  return (await runningRivals(config)).map(
     (unit) => `${unit} also manages the network: systemctl mask --now ${unit}`
   )
 }
@@ -91,6 +92,12 @@ export async function stoppedService() {
     : [
         'The agent is not running: homewifi-agent init, or see journalctl -u homewifi-agent'
       ]
+}
+
+export async function unconfirmedInit() {
+  return (await readTakeover())?.confirmed === false
+    ? ['What init did will not last until you run: homewifi-agent confirm']
+    : []
 }
 
 /** What the radios cannot do. These are limits to know, and not faults. */

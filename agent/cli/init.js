@@ -55,7 +55,7 @@ export default async function init(options) {
   ]
   if (missing.length > 0) throw new Error(missing.join('\n'))
 
-  const rivals = await runningRivals()
+  const rivals = await runningRivals(config)
   printList('Home Wi-Fi will take over:', takings(config, rivals))
   if (config.radios.length > 0) {
     const radios = new Transmitters({ config, log: console })
@@ -78,4 +78,5 @@ If you are cut off, join the setup Wi-Fi, log in and run: homewifi-agent confirm
   if (options.yes) return
   if (/^keep$/i.test(await ask('Still here? Type "keep" to confirm:')))
     await confirm()
+  else console.log('Not kept yet. To keep it, run: homewifi-agent confirm')
 }

@@ -1,13 +1,19 @@
 import { loadConfig } from '../config.js'
+import { isServiceRunning } from './services.js'
 import { giveBack, readTakeover } from './takeover.js'
 
+/** Stands for a service that was started by hand, with no `init`. */
+const NOTHING_SAVED = { rivals: [], resolver: null }
+
 export default async function release(options) {
-  const takeover = await readTakeover()
+  const takeover =
+    (await readTakeover()) ?? ((await isServiceRunning()) && NOTHING_SAVED)
   if (!takeover) return console.log('Nothing is taken over.')
 
-  // The person may be cut off part of the way through.
+  // The person may be cut off part of the way through, which must not end this.
   process.on('SIGHUP', () => {})
   const config = await loadConfig(options.config).catch((error) => {
+    if (!takeover.config) throw error
     console.error(`${error.message}\nUsing the settings that init saved.`)
     return takeover.config
   })

@@ -3,21 +3,25 @@ import { run } from '../system/run.js'
 
 export const SERVICE = 'homewifi-agent.service'
 
-/** Programs that would fight the agent over an interface or a port. */
-const RIVALS = [
+/** Programs that would fight the agent over a radio or a port. */
+const DAEMONS = [
+  'dnsmasq.service',
+  'hostapd.service',
+  'iwd.service',
+  'wpa_supplicant.service',
+  'wpa_supplicant@*.service'
+]
+
+/** These stay where the config leaves the uplink to something else. */
+const MANAGERS = [
   'NetworkManager.service',
   'connman.service',
   'dhcpcd.service',
   'dhcpcd@*.service',
-  'dnsmasq.service',
-  'hostapd.service',
   'ifup@*.service',
-  'iwd.service',
   'networking.service',
   'systemd-networkd.service',
-  'systemd-networkd.socket',
-  'wpa_supplicant.service',
-  'wpa_supplicant@*.service'
+  'systemd-networkd.socket'
 ]
 
 export const systemctl = (...args) =>
@@ -31,7 +35,8 @@ export async function runningUnits(...patterns) {
   return table.match(/^\S+/gm) ?? []
 }
 
-export const runningRivals = () => runningUnits(...RIVALS)
+export const runningRivals = (config) =>
+  runningUnits(...DAEMONS, ...(config?.uplink === 'external' ? [] : MANAGERS))
 
 export const isServiceRunning = async () =>
   (await runningUnits(SERVICE)).length > 0

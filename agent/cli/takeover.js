@@ -66,7 +66,9 @@ export async function giveBack({ config, rivals, resolver }) {
     () => createDhcpcd(parts).stop(),
     () => removeRouter(parts),
     () =>
-      rivals.length > 0 && run('ip', ['-4', 'address', 'flush', config.wan]),
+      config.uplink === 'dhcp' &&
+      rivals.length > 0 &&
+      run('ip', ['-4', 'address', 'flush', config.wan]),
     () => resolver !== null && writeFile(RESOLVER, resolver),
     () => withUnits(rivals, 'unmask', '--no-reload'),
     () => withUnits(rivals, 'unmask', '--runtime'),

@@ -1,4 +1,4 @@
-import { run, runJson } from '../run.js'
+import { run } from '../run.js'
 import { joinBridge } from './slot.js'
 import { readMeshLink } from './stations.js'
 
@@ -7,21 +7,22 @@ import { readMeshLink } from './stations.js'
  * point's link. A cable wins over the air. The two ports are isolated from each
  * other, so that no frame circles in the moment after a cable is plugged in.
  */
-export async function steerBackhaul({ name, bridge }, { role, peers }, wan) {
-  const links = await runJson('ip', ['-j', '-d', 'link'])
-  const [air, cable] = [name, wan].map((wanted) =>
-    links.find(({ ifname }) => ifname === wanted)
-  )
+export async function steerBackhaul(
+  { name, bridge },
+  { role, peers },
+  links,
+  wan
+) {
+  const [air, cable] = [links.get(name), links.get(wan)]
+  if (!air) return null
   if (role !== 'mesh') {
     if (air.master !== bridge) await joinBridge(name, bridge, false)
     return null
   }
 
-  const isolate = (link) =>
-    link.linkinfo?.info_slave_data?.isolated ||
-    joinBridge(link.ifname, bridge, true)
+  const isolate = (link) => link.isolated || joinBridge(link.name, bridge, true)
   if (cable) await isolate(cable)
-  if (cable?.flags.includes('LOWER_UP')) {
+  if (cable?.carrier) {
     if (air.master) await run('ip', ['link', 'set', 'dev', name, 'nomaster'])
     return { kind: 'wired', signal: null, state: null }
   }

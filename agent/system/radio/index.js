@@ -6,9 +6,11 @@ import { isDeepStrictEqual } from 'node:util'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 import { follow } from '../follow.js'
+import { readLinks } from '../links.js'
 import { Lookout } from '../lookout.js'
 import { steerBackhaul } from './backhaul.js'
 import { KINDS } from './layout.js'
+import { latestOfEach } from './stations.js'
 import { Transmitters } from './transmitters.js'
 import { Trial } from './trial.js'
 
@@ -146,18 +148,24 @@ class Radios extends Lookout {
 
   async read() {
     const { slots } = this.#air
+    if (slots.length === 0) return
+    const links = await readLinks()
+    // A daemon lives on when its radio is unplugged or blocked.
+    const lost = slots.filter((slot) => slot.hasLostInterface(links))
+    for (const { daemon } of lost) await daemon.stop()
+    if (lost.length > 0) this.later(() => this.#repair())
+
     const mesh = slots.find((slot) => slot.kind === 'mesh' && slot.network)
     const [backhaul, ...stations] = await Promise.all(
       [
-        mesh && steerBackhaul(mesh.network, this.#plan, this.config.wan),
+        mesh && steerBackhaul(mesh.network, this.#plan, links, this.config.wan),
         ...slots.map((slot) => slot.stations())
       ].map((reading) => reading?.catch(this.warn))
     )
-    // A station that has just changed band is on both radios for a while.
-    const byMac = new Map(
-      stations.flatMap((list) => list ?? []).map((found) => [found.mac, found])
-    )
-    this.#seen = { stations: [...byMac.values()], backhaul: backhaul ?? null }
+    this.#seen = {
+      stations: latestOfEach(stations.flatMap((list) => list ?? [])),
+      backhaul: backhaul ?? null
+    }
   }
 }
 

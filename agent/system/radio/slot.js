@@ -45,6 +45,10 @@ export class Slot {
     return this.network !== null && !this.daemon.running
   }
 
+  hasLostInterface(links) {
+    return this.daemon.running && !links.get(this.network.name)?.up
+  }
+
   /** `present` names the wireless interfaces that exist. */
   async start(network, present) {
     if (this.daemon.running && isDeepStrictEqual(network, this.network)) return

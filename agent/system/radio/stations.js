@@ -15,14 +15,24 @@ function records(text, heading) {
   return parts.flatMap((mac, at) => (at % 2 ? [[mac, parts[at + 1]]] : []))
 }
 
-/** `hostapd_cli all_sta`: `[{mac, signal}]` for those that proved the password. */
+/** `hostapd_cli all_sta`: `[{mac, signal, idleMs}]` for those that proved the password. */
 export const parseStations = (text) =>
   records(text, `^(${MAC})$`)
     .filter(([, lines]) => /^flags=.*\[AUTHORIZED\]/m.test(lines))
     .map(([mac, lines]) => ({
       mac,
-      signal: readSignal(/^signal=(-?\d+)$/m.exec(lines)?.[1])
+      signal: readSignal(/^signal=(-?\d+)$/m.exec(lines)?.[1]),
+      idleMs: Number(/^inactive_msec=(\d+)$/m.exec(lines)?.[1] ?? 0)
     }))
+
+/** A station that has moved to another network stays listed on its old one for a while. */
+export function latestOfEach(stations) {
+  const byMac = new Map()
+  for (const station of stations)
+    if (!(byMac.get(station.mac)?.idleMs < station.idleMs))
+      byMac.set(station.mac, station)
+  return [...byMac.values()].map(({ idleMs, ...station }) => station)
+}
 
 /** `iw dev X station dump` on a mesh interface: `[{mac, signal, state}]`. */
 export const parsePeers = (text) =>

@@ -1,12 +1,14 @@
 // The line to the provider: gets its addresses, and says what they are.
 import { watch } from 'node:fs'
-import { MINUTE } from '#protocol/limits.js'
+import { SECOND } from '#protocol/limits.js'
 import { follow } from '../follow.js'
 import { Lookout } from '../lookout.js'
 import { run, runJson } from '../run.js'
 import { networkOf } from '../subnets.js'
+import { writeSettings } from '../sysctl.js'
 import { createDhcpcd } from './dhcpcd.js'
 
+const RETRY_EVERY = 5 * SECOND
 const NO_LEASES = { ipv6Prefix: null, dnsServers: [] }
 
 class Uplink extends Lookout {
@@ -33,8 +35,7 @@ class Uplink extends Lookout {
       log: this.log
     })
     this.#client.daemon.on('change', look)
-    // A client that could not be started is tried again at each look.
-    if (this.config.uplink === 'dhcp') this.#timer = setInterval(look, MINUTE)
+    this.#timer = setInterval(() => this.#failure && look(), RETRY_EVERY)
     await this.inTurn(() => this.look())
   }
 
@@ -84,6 +85,7 @@ class Uplink extends Lookout {
   async #endClient() {
     this.#clientEvents?.close()
     this.#leases = NO_LEASES
+    this.#failure = null
     await this.#client.stop()
     await run('ip', ['address', 'flush', 'dev', this.config.wan]).catch(
       this.warn
@@ -96,8 +98,11 @@ class Uplink extends Lookout {
     this.#subnets = (wan?.addr_info ?? []).map(({ local, prefixlen }) =>
       networkOf(`${local}/${prefixlen}`)
     )
-    if (this.#leasing && this.#failure) await this.#startClient()
-    if (this.#leasing) this.#leases = await this.#client.leases()
+    if (!this.#leasing) return
+    if (this.#failure) await this.#startClient()
+    this.#leases = await this.#client.leases()
+    // The IPv6 route comes by advertisement, which an earlier manager may have turned off.
+    await writeSettings({ [`ipv6/conf/${this.config.wan}/accept_ra`]: 2 })
   }
 }
 
