@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik'
 import { t } from 'i18next'
-import { useCallback, useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
@@ -29,35 +29,24 @@ const schema = z.object({
     .check(z.refine(readInvite, { error: () => t('people.accept.invalid') }))
 })
 
-/** The three ways in. A scanned or opened link needs no further tap. */
-function Entry() {
-  const { setFieldValue, submitForm } = useFormikContext()
-  const opened = useOpenedLink('invite')
-  const take = useCallback(
-    (text) => setFieldValue('link', text).then(submitForm),
-    [setFieldValue, submitForm]
-  )
+/** A form that opens with a link in it needs no tap. */
+function SubmitIfFilled() {
+  const { initialValues, submitForm } = useFormikContext()
   useEffect(() => {
-    if (opened) take(makeLink('invite', opened.value, opened.server))
-  }, [opened, take])
-
-  return (
-    <>
-      <ScanBox label={t('people.accept.scan')} onScan={take} />
-      <Field
-        name="link"
-        label={t('people.accept.label')}
-        inputMode="url"
-        autoComplete="off"
-      />
-      <SubmitButton label={t('common.continue')} />
-    </>
-  )
+    if (initialValues.link) submitForm()
+  }, [initialValues.link, submitForm])
+  return null
 }
 
 export default function AcceptInvite({ navigation }) {
   const dispatch = useDispatch()
   const server = useSelector(selectServer)
+  const opened = useOpenedLink('invite')
+  const [given, setGiven] = useState({ link: '', count: 0 })
+  const take = (link) => setGiven(({ count }) => ({ link, count: count + 1 }))
+  useEffect(() => {
+    if (opened) take(makeLink('invite', opened.value, opened.server))
+  }, [opened])
 
   async function read(values) {
     const link = readInvite(values.link)
@@ -71,8 +60,21 @@ export default function AcceptInvite({ navigation }) {
   return (
     <Screen title={t('networks.acceptInvite')}>
       <Text tone="muted">{t('people.accept.intro')}</Text>
-      <Form schema={schema} initialValues={{ link: '' }} onSubmit={read}>
-        <Entry />
+      <ScanBox label={t('people.accept.scan')} onScan={take} />
+      <Form
+        key={given.count}
+        schema={schema}
+        initialValues={{ link: given.link }}
+        onSubmit={read}
+      >
+        <Field
+          name="link"
+          label={t('people.accept.label')}
+          inputMode="url"
+          autoComplete="off"
+        />
+        <SubmitButton label={t('common.continue')} />
+        <SubmitIfFilled />
       </Form>
     </Screen>
   )

@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LogOut from 'lucide-react-native/icons/log-out'
-import Trash from 'lucide-react-native/icons/trash'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { profile } from '#protocol/people.js'
@@ -113,7 +113,7 @@ export default function Account({ navigation }) {
           onPress={() => dispatch(leaveAccount())}
         />
         <Row
-          icon={Trash}
+          icon={Trash2}
           tone="danger"
           title={t('remove.label')}
           chevron={false}

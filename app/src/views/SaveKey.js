@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { groupCode } from '#protocol/codes.js'
@@ -54,14 +54,15 @@ export default function SaveKey() {
   const [accountKey, setAccountKey] = useState()
   const [busy, setBusy] = useState(false)
 
-  // Read again after a replacement, which may have stored a key even if it failed.
-  useEffect(() => {
-    if (busy) return
-    readAccountKey(server).then(setAccountKey, (error) => {
-      setAccountKey(null)
-      showError(error)
-    })
-  }, [server, busy])
+  const read = useCallback(
+    () =>
+      readAccountKey(server).then(setAccountKey, (error) => {
+        setAccountKey(null)
+        showError(error)
+      }),
+    [server]
+  )
+  useEffect(() => void read(), [read])
 
   async function replace() {
     setBusy(true)
@@ -71,6 +72,8 @@ export default function SaveKey() {
     } catch (error) {
       showError(error, replace)
     }
+    // Even a replacement that failed may have stored its key.
+    await read()
     setBusy(false)
   }
 

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
-import Lightbulb from 'lucide-react-native/icons/lightbulb'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import * as api from 'api'
-import { Card, IconButton, Row, showError } from 'components/ui'
+import { Badge, Card, IconButton, Row, showError } from 'components/ui'
 import { insightsResource } from 'store/insights'
 import { useNetwork } from 'store/networks'
 import { removeRow } from 'store/resources'
 import { useResource } from 'store/useResource'
 
 // More would bury the devices. The rest follow as these are dismissed.
-const MOST_CARDS = 3
+const MOST_CARDS = 2
 
 export default function InsightCards({ networkId }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'insights' })
@@ -35,13 +34,12 @@ export default function InsightCards({ networkId }) {
   return (
     <Card list>
       {insights.slice(0, MOST_CARDS).map((insight) => {
-        const title = t([`titles.${insight.kind}`, 'titles.other'])
+        const title = t(`titles.${insight.kind}`, t('badge'))
         return (
           <Row
             key={insight.id}
-            icon={Lightbulb}
-            tone="accent"
             title={title}
+            badge={<Badge tone="accent" label={t('badge')} />}
             subtitle={insight.text}
             onPress={() => open(insight)}
             action={

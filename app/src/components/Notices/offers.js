@@ -7,26 +7,56 @@ import { sendCommand } from 'store/commands'
 import { selfResource } from 'store/devices'
 
 const MOST_GROUPS = 4
+const MOST_ADDRESSES = 10
 
 const showDevice = ({ networkId, deviceId }) =>
   navigate('DeviceDetail', { networkId, deviceId })
 
-async function send(dispatch, notice, kind, payload) {
-  const { networkId, deviceName } = notice
-  const { ok } = await dispatch(sendCommand(networkId, kind, payload))
-  const message = t(`notices.done.${kind}`, {
-    device: deviceName,
-    group: payload.name
+/** Sends a command for each payload, and says so once the router holds them all. */
+async function send(dispatch, { networkId, deviceName }, kind, ...payloads) {
+  const outcomes = await Promise.all(
+    payloads.map((payload) => dispatch(sendCommand(networkId, kind, payload)))
+  )
+  if (!outcomes.every(({ ok }) => ok)) return
+  const names = { device: deviceName, group: payloads[0].name }
+  showBanner({
+    tone: 'success',
+    message: t(`notices.done.${kind}`, names),
+    brief: true
   })
-  if (ok) showBanner({ tone: 'success', message, brief: true })
+}
+
+/**
+ * One notice stands for every address that a device has taken since, and the
+ * one that it names may be out of use by the time that it is answered.
+ */
+async function addressesOf({ networkId, deviceId, resembles }) {
+  const devices = await api.devices.list(networkId)
+  const named = devices.find(({ id }) => id === deviceId)
+  const later = devices.filter(
+    ({ resemblesId, firstSeenAt }) =>
+      resembles &&
+      resemblesId === resembles.id &&
+      firstSeenAt >= named?.firstSeenAt
+  )
+  return [
+    ...new Set([deviceId, ...later.slice(-MOST_ADDRESSES).map(({ id }) => id)])
+  ]
 }
 
 async function pause(dispatch, notice) {
-  const { networkId, deviceId } = notice
+  const [ids, self] = await Promise.all([
+    addressesOf(notice),
+    selfResource.fetch(notice)
+  ])
   // This phone can be paused only for a set time, which its own screen asks for.
-  const self = await selfResource.fetch({ networkId })
-  if (self.deviceId === deviceId) showDevice(notice)
-  else await send(dispatch, notice, 'pause', { deviceId })
+  if (ids.includes(self.deviceId)) return showDevice(notice)
+  await send(
+    dispatch,
+    notice,
+    'pause',
+    ...ids.map((deviceId) => ({ deviceId }))
+  )
 }
 
 /** A group is read again at the last moment, since the command replaces it whole. */
@@ -35,7 +65,7 @@ async function addToGroup(dispatch, notice, groupId) {
   const group = groups.find(({ id }) => id === groupId)
   if (!group) return showDevice(notice)
   const { id, name, schedules } = group
-  const deviceIds = [...group.deviceIds, notice.deviceId]
+  const deviceIds = [...group.deviceIds, ...(await addressesOf(notice))]
   await send(dispatch, notice, 'setGroup', { id, name, deviceIds, schedules })
 }
 

@@ -12,7 +12,7 @@ export default function InviteItem({ invite, disabled, change, onPress }) {
     const agreed = await confirm({
       title: t('revokeTitle'),
       message: t('revokeMessage', { email }),
-      confirmLabel: t('revoke'),
+      confirmLabel: t('revokeConfirm'),
       destructive: true
     })
     if (agreed) await change(() => api.people.revokeInvite(id))

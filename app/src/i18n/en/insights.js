@@ -1,9 +1,9 @@
 export default {
+  badge: 'Insight',
   titles: {
     weakMesh: 'Weak mesh link',
     slowSpeed: 'Slower than usual',
-    heavyDevice: 'Heavy use today',
-    other: 'Insight'
+    heavyDevice: 'Heavy use today'
   },
   dismiss: 'Dismiss: {{title}}'
 }

@@ -28,6 +28,7 @@ export default {
     expires: 'Expires {{time}}',
     revoke: 'Revoke',
     revokeNamed: 'Revoke the invite for {{email}}',
+    revokeConfirm: 'Revoke invite',
     revokeTitle: 'Revoke this invite?',
     revokeMessage: 'The link for {{email}} stops working.',
     title: 'Invite',

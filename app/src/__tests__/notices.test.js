@@ -1,0 +1,165 @@
+import { newState } from '#protocol/state.js'
+import { fireEvent, happen, press, screen, settle } from 'test-utils'
+import { renderHome } from './support'
+
+const CHECK = { checkId: 'c1', status: 'done', downMbps: 94.2, upMbps: 18.6 }
+
+function announce({ fake, home }, { id, name }, details) {
+  const joined = {
+    deviceId: id,
+    deviceName: name,
+    held: false,
+    resembles: null
+  }
+  fake.notify(home, 'device:joined', { ...joined, ...details })
+}
+
+describe('notices', () => {
+  test('each kind shows as a banner once, and is then marked as seen', async () => {
+    const world = await renderHome({ route: 'NetworkList' })
+    const { fake, home, user } = world
+    for (const [raise, text] of [
+      [
+        () => fake.notify(home, 'check:done', CHECK),
+        '94.2 Mbps down, 18.6 Mbps up'
+      ],
+      [() => announce(world, world.tablet), 'Tablet joined HomeNet'],
+      [() => fake.notify(home, 'network:offline'), 'HomeNet went offline']
+    ]) {
+      await happen(raise)
+      expect(screen.getByText(text)).toBeOnTheScreen()
+      await press('Dismiss')
+      expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull()
+    }
+    expect(fake.unseen[user.id]).toEqual([])
+  })
+
+  test('a switch turns its own kind off', async () => {
+    const world = await renderHome({ route: 'Notifications' })
+    fireEvent(
+      await screen.findByRole('switch', { name: 'A new device joins' }),
+      'valueChange',
+      false
+    )
+    await settle()
+    expect(world.user.notify).toEqual({
+      networkOffline: true,
+      deviceJoined: false,
+      checkDone: true
+    })
+    await happen(() => announce(world, world.tablet))
+    expect(screen.queryByText(/joined/)).toBeNull()
+  })
+
+  test('what was missed shows at the next open, as one banner that leads to each', async () => {
+    await renderHome({
+      route: 'NetworkList',
+      prepare(world) {
+        world.fake.notify(world.home, 'network:offline')
+        world.fake.notify(world.home, 'network:offline')
+        announce(world, world.laptop)
+      }
+    })
+    expect(await screen.findByText('3 notifications')).toBeOnTheScreen()
+    await press('View')
+    await press(/Laptop joined HomeNet/)
+    expect(await screen.findByLabelText('Laptop, Online')).toBeOnTheScreen()
+  })
+
+  test('a notice from while the socket was down shows on its return', async () => {
+    const { fake, home } = await renderHome({ route: 'NetworkList' })
+    await happen(() => fake.setReachable(false))
+    await happen(() => fake.notify(home, 'network:offline'))
+    await happen(() => fake.setReachable(true))
+    expect(await screen.findByText('HomeNet went offline')).toBeOnTheScreen()
+  })
+
+  test('C4: a look-alike of a paused device is paused only when the offer is taken', async () => {
+    const world = await renderHome({ route: 'NetworkList' })
+    const { home, tablet, laptop } = world
+    await happen(() =>
+      announce(world, tablet, {
+        resembles: { id: laptop.id, name: 'Robin', paused: true }
+      })
+    )
+    expect(screen.getByText(/may be Robin, which is paused/)).toBeOnTheScreen()
+    expect(home.state.pauses).toEqual({})
+
+    await press('Pause it')
+    expect(await screen.findByText('Tablet is paused.')).toBeOnTheScreen()
+    expect(home.state.pauses).toEqual({ [tablet.mac]: { until: null } })
+  })
+
+  test('C4: the offer also pauses an address that was taken after the notice', async () => {
+    const world = await renderHome({ route: 'NetworkList' })
+    const { fake, home, tablet, laptop } = world
+    const lookAlike = (values) =>
+      fake.addDevice(home, { resemblesId: laptop.id, ...values })
+    lookAlike({ firstSeenAt: '2020-01-01T00:00:00.000Z' })
+    await happen(() =>
+      announce(world, tablet, {
+        resembles: { id: laptop.id, name: 'Robin', paused: true }
+      })
+    )
+    const latest = lookAlike()
+
+    await press('Pause it')
+    await screen.findByText('Tablet is paused.')
+    expect(Object.keys(home.state.pauses)).toEqual([tablet.mac, latest.mac])
+  })
+
+  test.each([
+    ['Let it in', 1],
+    ['Add to Kids', 2]
+  ])('a held device is admitted by "%s"', async (offer, members) => {
+    const schedules = [{ days: [1], from: '03:00', to: '03:01' }]
+    const { home, tablet } = await renderHome({
+      route: 'NetworkList',
+      prepare(world) {
+        const macs = [world.laptop.mac]
+        const groups = [{ id: 'g1', name: 'Kids', macs, schedules }]
+        world.home.state = newState({
+          ...world.home.state,
+          groups,
+          admitted: macs
+        })
+        announce(world, world.tablet, { held: true })
+      }
+    })
+    expect(
+      await screen.findByText('Tablet is waiting to join HomeNet')
+    ).toBeOnTheScreen()
+    await press('Review')
+    await press(offer)
+    await screen.findByText(/^Tablet (was let in|is now in Kids)/)
+    expect(home.state.admitted).toContain(tablet.mac)
+    expect(home.state.groups[0].macs).toHaveLength(members)
+    expect(home.state.groups[0].schedules).toEqual(schedules)
+  })
+})
+
+describe('insights', () => {
+  test('a card arrives live, and stays dismissed', async () => {
+    const { fake, home } = await renderHome()
+    const text = 'The Attic point has a weak mesh link.'
+    await happen(() => fake.addInsight(home, { kind: 'weakMesh', text }))
+    expect(screen.getByText(text)).toBeOnTheScreen()
+    await press('Dismiss: Weak mesh link')
+    expect(screen.queryByText(text)).toBeNull()
+    expect(home.insights[0].dismissed).toBe(true)
+  })
+
+  test("a heavy device's card opens that device", async () => {
+    await renderHome({
+      prepare: ({ fake, home, tablet }) =>
+        fake.addInsight(home, {
+          kind: 'heavyDevice',
+          subjectId: tablet.id,
+          text: 'It is busy.'
+        })
+    })
+    await press(/It is busy/)
+    await screen.findByRole('button', { name: 'Rename' })
+    expect(screen.getByLabelText('Tablet, Online')).toBeOnTheScreen()
+  })
+})
