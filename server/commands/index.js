@@ -24,7 +24,7 @@ export default function commands(core) {
 
   core.links.on(
     'reply',
-    { schema: AGENT_MESSAGES.reply, role: 'primary', paced: false },
+    { schema: AGENT_MESSAGES.reply, role: 'primary', urgent: true },
     (link, reply) => run(link.networkId, (queue) => queue.reply(reply))
   )
 

@@ -42,7 +42,7 @@ export function createLinks(core, io, watchers) {
     if (handler.role && handler.role !== link.role)
       throw new Refusal('invalid', `Only a ${handler.role} point sends that.`)
     const work = () => handler.handle(link, parse(handler.schema, message))
-    const paced = handler.paced && link.greeted
+    const paced = link.greeted && !handler.urgent
     if (paced) await core.pacer.turn(link.pointId, link.networkId)
     const answer = await (paced ? core.pacer.timed(link.pointId, work) : work())
     link.heardAt = core.now()
@@ -76,6 +76,7 @@ export function createLinks(core, io, watchers) {
           link.pointId ?? link.credentialHash,
           1 + Math.floor(bytes / BYTES_A_POINT)
         ),
+      isUrgent: (event) => handlers.get(event)?.urgent,
       handle: (event, message, ack) => handle(link, event, message, ack)
     })
   })
@@ -113,10 +114,10 @@ export function createLinks(core, io, watchers) {
     /**
      * Handles a message from agents, or with `role` from one kind of point.
      * What `handle(link, message)` returns is the ack. Only a message that is
-     * cheap and urgent should say `paced: false`.
+     * cheap may be `urgent`, and so pass the link's others.
      */
-    on(event, { schema, role, paced = true }, handle) {
-      handlers.set(event, { schema, role, paced, handle })
+    on(event, { schema, role, urgent }, handle) {
+      handlers.set(event, { schema, role, urgent, handle })
     }
   }
 }

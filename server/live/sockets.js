@@ -1,10 +1,12 @@
 import { Server } from 'socket.io'
+import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 import { MESSAGE_BYTES } from '#protocol/link.js'
 import { explain } from '../core/log.js'
 
 /** A connection that keeps on past this many refusals in a row is dropped. */
 const MOST_REFUSALS = 20
+const MOST_WAITING = 100
 const refusals = new WeakMap()
 
 /** The socket.io server that phones and agents share. */
@@ -37,12 +39,13 @@ export const handshake = (core, check) => (socket, next) =>
   )
 
 /**
- * Handles a socket's messages one at a time and in order. `handle` calls the
- * ack, and what it throws is acked as an error. `spend` counts each message
- * against a rate.
+ * Handles a socket's messages one at a time and in order, but for those that
+ * `isUrgent` names. `handle` calls the ack, and what it throws is acked as an
+ * error. `spend` counts each message against a rate.
  */
-export function handleMessages(core, socket, { spend, handle }) {
+export function handleMessages(core, socket, { spend, handle, isUrgent }) {
   let last = Promise.resolve()
+  let waiting = 0
   let bytes = 0
   let refusedInARow = 0
 
@@ -53,23 +56,21 @@ export function handleMessages(core, socket, { spend, handle }) {
   socket.onAny(async (event, ...parts) => {
     const ack = typeof parts.at(-1) === 'function' ? parts.pop() : () => {}
     const refuse = (error) => ack(explain(error, core.log).toJSON())
+    const run = async () =>
+      socket.connected && handle(event, parts[0], ack).catch(refuse)
     const size = bytes
     bytes = 0
     try {
       await spend(size)
-      refusedInARow = 0
+      if (isUrgent?.(event)) return await run()
+      if (waiting >= MOST_WAITING) throw new Refusal('rate_limited')
     } catch (error) {
       refuse(error)
       if (++refusedInARow > MOST_REFUSALS) socket.conn.close()
       return
     }
-    last = last.then(async () => {
-      if (!socket.connected) return
-      try {
-        await handle(event, parts[0], ack)
-      } catch (error) {
-        refuse(error)
-      }
-    })
+    refusedInARow = 0
+    waiting++
+    last = last.then(run).then(() => waiting--)
   })
 }

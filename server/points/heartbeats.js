@@ -20,96 +20,85 @@ async function takeIn(tx, link, { revision, health }) {
   }
 }
 
-export function createHeartbeats(core) {
+/**
+ * Stores that these points were heard, and maps each one that nothing waits for
+ * to the revision that it should hold.
+ */
+async function storeHeard({ db, now, times }, pointIds) {
+  const stored = await db
+    .updateTable('points')
+    .set({ lastSeenAt: now() })
+    .where('id', 'in', pointIds)
+    .where('online', '=', 1)
+    .where('outdated', '=', 0)
+    .where('lastSeenAt', '>=', now() - times.offline)
+    .returning((row) => [
+      'id',
+      row
+        .selectFrom('networks')
+        .select('revision')
+        .whereRef('networks.id', '=', 'points.networkId')
+        .as('revision'),
+      row
+        .selectFrom('commands')
+        .select('commands.id')
+        .whereRef('commands.networkId', '=', 'points.networkId')
+        .where('finishedAt', 'is', null)
+        .limit(1)
+        .as('unfinished')
+    ])
+    .execute()
+  const settled = stored.filter(({ unfinished }) => !unfinished)
+  return new Map(settled.map(({ id, revision }) => [id, revision]))
+}
+
+/** `onLoss` hears when heartbeats could not be stored. */
+export function createHeartbeats(core, onLoss) {
   /** Each link's last heartbeat or hello. */
   const said = new WeakMap()
   let gathered = new Set()
-  let failing = false
 
-  const handleAlone = (link) =>
-    core
-      .write(link.networkId, (tx) => takeIn(tx, link, said.get(link)))
-      .catch((error) => {
-        if (error.code !== 'not_found') throw error
-        link.close()
-      })
-
-  /** Stores that these were heard, and returns the links that need more. */
-  async function store(links) {
-    const ids = links.map((link) => link.pointId)
-    const stored = await core.db
-      .updateTable('points')
-      .set({ lastSeenAt: core.now() })
-      .where('id', 'in', ids)
-      .where('online', '=', 1)
-      .where('outdated', '=', 0)
-      .where('lastSeenAt', '>=', core.now() - core.times.offline)
-      .returning((row) => [
-        'id',
-        row
-          .selectFrom('networks')
-          .select('revision')
-          .whereRef('networks.id', '=', 'points.networkId')
-          .as('revision'),
-        row
-          .selectFrom('commands')
-          .select('commands.id')
-          .whereRef('commands.networkId', '=', 'points.networkId')
-          .where('finishedAt', 'is', null)
-          .limit(1)
-          .as('unfinished')
-      ])
-      .execute()
-    const settled = new Map(
-      stored
-        .filter((row) => !row.unfinished)
-        .map((row) => [row.id, row.revision])
-    )
-    return links.filter(
-      (link) => settled.get(link.pointId) !== revisionOf(link)
-    )
+  async function takeAlone(link, heartbeat = said.get(link)) {
+    try {
+      await core.write(link.networkId, (tx) => takeIn(tx, link, heartbeat))
+    } catch (error) {
+      if (error.code !== 'not_found') throw error
+      link.close()
+    }
   }
 
-  const revisionOf = (link) => said.get(link).revision
+  async function takeTogether(links) {
+    const pointIds = links.map(({ pointId }) => pointId)
+    const settled = await storeHeard(core, pointIds).catch((error) => {
+      onLoss()
+      throw error
+    })
+    const others = links.filter(
+      (link) => settled.get(link.pointId) !== said.get(link).revision
+    )
+    await core.jobs.forEach(others, takeAlone)
+  }
 
   return {
     greeted: (link, { revision, health }) =>
       said.set(link, { revision, health }),
 
     async hear(link, heartbeat) {
-      const last = said.get(link)
-      const quiet =
-        core.now() - link.heardAt <= core.times.meshOffline &&
-        isDeepStrictEqual(
-          steadyHealth(last.health),
-          steadyHealth(heartbeat.health)
-        )
+      const [before, after] = [said.get(link), heartbeat].map(({ health }) =>
+        steadyHealth(health)
+      )
+      const wasAway = core.now() - link.heardAt > core.times.meshOffline
+      if (wasAway || !isDeepStrictEqual(before, after))
+        await takeAlone(link, heartbeat)
+      else gathered.add(link)
       said.set(link, heartbeat)
-      if (quiet) gathered.add(link)
-      else
-        await handleAlone(link).catch((error) => {
-          said.set(link, last)
-          throw error
-        })
       return { now: core.now() }
     },
-
-    /** Whether the database refused the last heartbeats. */
-    isFailing: () => failing,
 
     async storeGathered() {
       const links = [...gathered]
       gathered = new Set()
-      for (let start = 0; start < links.length; start += BATCH) {
-        const unsettled = await store(links.slice(start, start + BATCH)).catch(
-          (error) => {
-            failing = true
-            throw error
-          }
-        )
-        failing = false
-        await core.jobs.forEach(unsettled, handleAlone)
-      }
+      while (links.length > 0) await takeTogether(links.splice(0, BATCH))
     }
   }
 }

@@ -39,7 +39,7 @@ async function cancelDraft(tx, pointId) {
 }
 
 export default function points(core) {
-  const heartbeats = createHeartbeats(core)
+  const heartbeats = createHeartbeats(core, watchForSilence(core))
   core.links.on('hello', { schema: AGENT_MESSAGES.hello }, (link, hello) => {
     heartbeats.greeted(link, hello)
     return answerHello(core, link, hello)
@@ -50,7 +50,6 @@ export default function points(core) {
     heartbeats.hear
   )
   core.jobs.every('heartbeats', core.times.presence, heartbeats.storeGathered)
-  watchForSilence(core, heartbeats)
 
   core.on('command:applied', async (tx, { command }) => {
     if (command.kind !== 'removePoint') return

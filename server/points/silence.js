@@ -53,9 +53,10 @@ const outlivedMesh = ({ db, times, now }) =>
 
 /**
  * Marks silent points offline. Only silence that this node was there to hear
- * counts, so a restart or a database outage announces nothing.
+ * counts, so a restart or a database outage announces nothing. Returns the
+ * function that starts that count again.
  */
-export function watchForSilence(core, heartbeats) {
+export function watchForSilence(core) {
   let listeningSince = core.now()
   const listenAfresh = () => {
     listeningSince = core.now()
@@ -64,7 +65,7 @@ export function watchForSilence(core, heartbeats) {
 
   core.jobs.every('silent points', core.times.silenceSweep, async () => {
     const { offline, meshOffline } = core.times
-    if (!core.isInTouch() || heartbeats.isFailing()) listenAfresh()
+    if (!core.isInTouch()) listenAfresh()
     const listened = core.now() - listeningSince
     const silent = [
       listened > meshOffline ? await outlivedMesh(core) : [],
@@ -74,4 +75,5 @@ export function watchForSilence(core, heartbeats) {
       core.write(networkId, (tx) => markOffline(tx, id))
     )
   })
+  return listenAfresh
 }

@@ -3,12 +3,12 @@ import { after, before, test } from 'node:test'
 import { DAY, HOUR, MINUTE, SECOND, TIMES } from '#protocol/limits.js'
 import { AGENT_NAMESPACE } from '#protocol/link.js'
 import { MOST_UNFINISHED } from '../commands/queue.js'
-import { startTestServer, until } from './support/index.js'
+import { startTestServer, stoppedClock, until } from './support/index.js'
 import { connected, newSocket } from './support/sockets.js'
 
 let server
 before(async () => {
-  server = await startTestServer()
+  server = await startTestServer(null, stoppedClock())
 })
 after(() => server.close())
 
@@ -299,7 +299,7 @@ test('the Wi-Fi name, time zone and hold follow their commands', async () => {
 })
 
 test('a restart keeps a command in flight, and its deadline', async (t) => {
-  const on = await startTestServer(t)
+  const on = await startTestServer(t, stoppedClock())
   const [back, gone] = [
     await homeOf({ manual: true, on }),
     await homeOf({ manual: true, on })

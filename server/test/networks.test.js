@@ -2,11 +2,16 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { LIMITS, MINUTE, TIMES } from '#protocol/limits.js'
 import { newState } from '#protocol/state.js'
-import { WIFI, scriptedAgent, startTestServer } from './support/index.js'
+import {
+  WIFI,
+  scriptedAgent,
+  startTestServer,
+  stoppedClock
+} from './support/index.js'
 
 let server
 before(async () => {
-  server = await startTestServer()
+  server = await startTestServer(null, stoppedClock())
 })
 after(() => server.close())
 

@@ -7,7 +7,13 @@ import { HOUR, TIMES } from '#protocol/limits.js'
 import { KEY_FILE } from '../core/key.js'
 import { createLog } from '../core/log.js'
 import { moveDatabase } from '../database/move.js'
-import { TEST_KEY, WIFI, startTestServer, until } from './support/index.js'
+import {
+  TEST_KEY,
+  WIFI,
+  startTestServer,
+  stoppedClock,
+  until
+} from './support/index.js'
 import { createDatabase, startPostgres } from './support/postgres.js'
 
 let postgres
@@ -19,12 +25,14 @@ after(() => postgres.stop())
 /** A home whose router is on node `a`, and its owner's `phone` on node `b`. */
 async function twoNodes(t, options) {
   const database = await createDatabase(postgres.url)
+  const shared = {
+    database,
+    secretKey: TEST_KEY,
+    ...stoppedClock(),
+    ...options
+  }
   // Started together, so that both find a database to migrate.
-  const [a, b] = await Promise.all(
-    [1, 2].map(() =>
-      startTestServer(t, { database, secretKey: TEST_KEY, ...options })
-    )
-  )
+  const [a, b] = await Promise.all([1, 2].map(() => startTestServer(t, shared)))
   const home = await a.setUpHome({ devices: 2 })
   const far = b.client(home.owner.token)
   const pause = { deviceId: home.devices[0].id }

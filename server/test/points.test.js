@@ -2,12 +2,12 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { LIMITS, MINUTE, SECOND, TIMES } from '#protocol/limits.js'
 import { AGENT_NAMESPACE } from '#protocol/link.js'
-import { WIFI, startTestServer, until } from './support/index.js'
+import { WIFI, startTestServer, stoppedClock, until } from './support/index.js'
 import { connected, newSocket } from './support/sockets.js'
 
 let server
 before(async () => {
-  server = await startTestServer()
+  server = await startTestServer(null, stoppedClock())
 })
 after(() => server.close())
 
@@ -182,7 +182,7 @@ test('a router that is reachable with its uplink down reads "no internet"', asyn
 })
 
 test('a restart announces no home that comes back, and each one that does not', async (t) => {
-  const own = await startTestServer(t)
+  const own = await startTestServer(t, stoppedClock())
   const [back, gone] = [await own.setUpHome(), await own.setUpHome()]
   await own.stop()
   await own.advance(10 * MINUTE)

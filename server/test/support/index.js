@@ -19,6 +19,12 @@ export const TEST_KEY = '5e'.repeat(32)
 const PLENTY = { points: 1e9, duration: 10 }
 const FOR_POLLING = { requests: PLENTY }
 
+/** Options under which only `advance` makes time pass, however slow the machine. */
+export function stoppedClock() {
+  const start = Date.now()
+  return { now: () => start, times: { reset: 20_000 } }
+}
+
 let postgres
 
 async function postgresOptions() {
