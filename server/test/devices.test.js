@@ -10,7 +10,10 @@ import {
 } from './support/devices.js'
 import { startTestServer } from './support/index.js'
 
-const server = await startTestServer(null, { limits: false })
+const server = await startTestServer(null, {
+  limits: false,
+  times: { ratesKept: 30 * SECOND }
+})
 after(server.close)
 
 const mac = macOf(1)

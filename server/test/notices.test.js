@@ -11,7 +11,10 @@ import {
 } from './support/devices.js'
 import { startTestServer } from './support/index.js'
 
-const server = await startTestServer(null, { limits: false })
+const server = await startTestServer(null, {
+  limits: false,
+  times: { hostname: 30 * SECOND }
+})
 after(server.close)
 const { times } = server.core
 
