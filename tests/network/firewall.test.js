@@ -11,6 +11,7 @@ import {
   datagrams,
   fetches,
   lookUp,
+  serveHttp,
   tap,
   untilConnected
 } from './support/packets.js'
@@ -55,6 +56,20 @@ test('nothing on the uplink reaches the router or a device unasked, over IPv4 or
   assert.deepEqual(answer, [])
   assert.equal(await atDevice.count(), 0)
   assert.ok((await atUplink.count()) > 0, 'the pings came as far as the router')
+})
+
+test("a port forward in the owner's own table is let through, but not to a paused device", async (t) => {
+  const { lab } = home
+  const url = 'http://192.168.1.2:8080/'
+  await serveHttp(t, lab, TABLET, 8080)
+  const rule = `iifname wan0 tcp dport 8080 dnat to ${await addressOf(lab, TABLET)}`
+  await onRouter([
+    'nft',
+    `table ip own { chain ports { type nat hook prerouting priority dstnat; ${rule}; }; }`
+  ])
+  assert.ok(await fetches(lab, 'isp', url))
+  await home.pause(t, TABLET)
+  assert.equal(await fetches(lab, 'isp', url), false)
 })
 
 for (const edit of [
