@@ -9,7 +9,8 @@ const PRIVATE_RANGES = new Set([
   'uniqueLocal',
   'carrierGradeNat'
 ])
-const LOCAL_NAME = /^[^.]+$|\.(localhost|local|lan|internal|home\.arpa)$/i
+const LOCAL_NAME =
+  /^[^.]+$|\.(localhost|local|lan|home|internal|test|home\.arpa)$/i
 
 /** Whether a host name or address lies inside a home. Documentation ranges do not. */
 export function isPrivateHost(host) {
