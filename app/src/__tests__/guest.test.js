@@ -106,3 +106,14 @@ test('a manager can share the guest network, and not change it', async () => {
 test('the suggested name fits in 32 bytes, and splits no character', () => {
   expect(suggestName('📶'.repeat(8))).toBe(`${'📶'.repeat(6)}-Guest`)
 })
+
+test('a name or password that looks like a template is shared exactly', async () => {
+  await openGuest()
+  await type('Guest name', '{{password}} $&')
+  await type('Guest password', '$t(guest.on) {{ssid}}')
+  await setSwitch(true)
+  await press('Share')
+  expect(Share.open.mock.calls[0][0].message).toBe(
+    'Wi-Fi name: {{password}} $&\nPassword: $t(guest.on) {{ssid}}'
+  )
+})

@@ -33,10 +33,15 @@ export const initialState = ({ networkId = null } = {}) => ({
 export const stepsOf = ({ networkId }) =>
   networkId ? FURTHER_POINT : FIRST_POINT
 
+// After these the point may hold the settings already, so they must not change.
+const UNSURE = ['point_unreachable', 'setup_timeout']
+
 export const canGoBack = ({ step, task, failure }) =>
   task === null &&
   failure?.task !== 'cancel' &&
-  ['join', 'room', 'wifi', 'wait'].includes(step)
+  (step === 'wait'
+    ? !UNSURE.includes(failure?.code)
+    : ['join', 'room', 'wifi'].includes(step))
 
 const start = (task) => ({ task, failure: null })
 const startApplying = () => ({

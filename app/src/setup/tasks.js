@@ -12,6 +12,9 @@ const PATIENCE = {
   setup: TIMES.setup
 }
 
+/** Refusals that can mean that an earlier try, whose reply was lost, has worked. */
+const SET_UP_ALREADY = ['already_set_up', 'not_found']
+
 const failure = (code, cause) =>
   Object.assign(new Error(code, { cause }), { code })
 
@@ -39,20 +42,29 @@ const within = (period) => Date.now() + period
  * @param phone `platform/setupNetwork`
  */
 export function createTasks({ drafts, pointAt, phone }) {
-  // A failed join is not the end, since the user may have joined by hand.
-  const tryToJoin = ({ setupCode }) =>
-    phone.join(setupNetwork(setupCode)).then(
-      () => phone.joinsByItself,
-      (error) => {
-        console.warn('The setup network was not joined.', error)
-        return false
-      }
-    )
+  let network = null
+  let draftEnds = Infinity
 
-  const leave = ({ setupCode }) =>
-    phone
-      .leave(setupNetwork(setupCode))
+  async function leave() {
+    if (!network) return
+    await phone
+      .leave(network)
       .catch((error) => console.warn('The setup network was not left.', error))
+    network = null
+  }
+
+  /** Says whether the app joined. If not, the user may have done so by hand. */
+  async function tryToJoin({ setupCode }) {
+    if (network?.password !== setupCode) await leave()
+    network = setupNetwork(setupCode)
+    try {
+      await phone.join(network)
+      return phone.joinsByItself
+    } catch (error) {
+      console.warn('The setup network was not joined.', error)
+      return false
+    }
+  }
 
   const isOnline = (draft) =>
     drafts.isOnline(draft).catch((error) => {
@@ -66,6 +78,7 @@ export function createTasks({ drafts, pointAt, phone }) {
     const { pointId, ...fromServer } = draft
     const request = { ...wifi, ...fromServer, setupCode: label.setupCode, room }
     try {
+      if (Date.now() > draftEnds) throw failure('draft_expired')
       await tryToJoin(label)
       return await persist(
         () => point.configure(request, signal).catch(falseIfUnanswered),
@@ -73,13 +86,14 @@ export function createTasks({ drafts, pointAt, phone }) {
         signal
       )
     } finally {
-      await leave(label)
+      await leave()
     }
   }
 
   return {
     /** The token is fetched first, while the phone still has the internet. */
     async prepare({ networkId }) {
+      draftEnds = within(TIMES.draft)
       return { type: 'prepared', draft: await drafts.create(networkId) }
     },
 
@@ -93,7 +107,7 @@ export function createTasks({ drafts, pointAt, phone }) {
         const denied = joined && phone.localNetworkGate
         throw failure(denied ? 'local_network_denied' : 'point_unreachable')
       } catch (error) {
-        await leave(label)
+        await leave()
         throw error
       }
     },
@@ -104,7 +118,11 @@ export function createTasks({ drafts, pointAt, phone }) {
         persist(() => isOnline(state.draft), time, signal)
       if (state.sent && (await waitUntil(0))) return { type: 'online' }
 
-      const accepted = await deliver(state, signal)
+      const accepted = await deliver(state, signal).catch(async (error) => {
+        if (SET_UP_ALREADY.includes(error.code) && (await waitUntil(0)))
+          return true
+        throw error
+      })
       if (accepted) send({ type: 'accepted' })
       // The point may have taken a request whose reply was lost.
       if (await waitUntil(accepted ? deadline : within(PATIENCE.server)))
@@ -112,8 +130,8 @@ export function createTasks({ drafts, pointAt, phone }) {
       throw failure(accepted ? 'setup_timeout' : 'point_unreachable')
     },
 
-    async cancel({ label, draft }, signal) {
-      await leave(label)
+    async cancel({ draft }, signal) {
+      await leave()
       const remove = () =>
         drafts.remove(draft).then(() => true, falseIfUnanswered)
       if (draft && !(await persist(remove, within(PATIENCE.server), signal)))

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import WifiSharePanel from 'components/Share/WifiSharePanel'
-import { Banner, Loaded } from 'components/ui'
+import { Banner, Loaded, Skeleton } from 'components/ui'
 import Screen from 'layouts/Screen'
 import { useNetworkId } from 'store/networks'
 import { useWifi } from 'store/wifi'
@@ -12,17 +12,15 @@ export default function SharePassword({ navigation }) {
     navigation.popTo('NetworkHome', { networkId, tab: 'guest' })
   return (
     <Screen title={t('home.share')}>
-      <Loaded query={useWifi(networkId)}>
+      <Loaded query={useWifi(networkId)} skeleton={<Skeleton height={490} />}>
         {({ ssid, password }) => (
-          <>
-            <WifiSharePanel ssid={ssid} password={password} />
-            <Banner
-              message={t('share.wifi.fullAccess')}
-              action={{ label: t('share.wifi.useGuest'), onPress: openGuest }}
-            />
-          </>
+          <WifiSharePanel ssid={ssid} password={password} />
         )}
       </Loaded>
+      <Banner
+        message={t('share.wifi.fullAccess')}
+        action={{ label: t('share.wifi.useGuest'), onPress: openGuest }}
+      />
     </Screen>
   )
 }

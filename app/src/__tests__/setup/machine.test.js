@@ -96,3 +96,8 @@ test('whatever happens, Cancel closes the wizard and first tries to delete any d
     { seed: 1, numRuns: 30 }
   )
 })
+
+test('settings can be changed after a refusal, but not once the point may hold them', () => {
+  expect(play(waiting, failed('invalid'), 'back').step).toBe('wifi')
+  expect(play(waiting, failed('setup_timeout'), 'back').step).toBe('wait')
+})

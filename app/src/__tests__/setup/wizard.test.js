@@ -148,3 +148,37 @@ test('a Cancel that cannot reach the server says so, and a second one leaves', a
   expect((await send('cancel', 10_000)).failure.code).toBe('draft_kept')
   expect((await send('cancel')).step).toBe('closed')
 })
+
+test("P1: after going back for another code, the first point's network is still left", async () => {
+  const { reachRoom, phone, send } = start()
+  await reachRoom()
+  await send('back')
+  await send('back')
+  await send({ type: 'code', label: { setupCode: 'AAAACCCCDDDD' } })
+  await send('cancel')
+  expect(phone.leave.mock.calls).toEqual(phone.join.mock.calls)
+})
+
+test('a token that has expired is never sent, and Retry fetches another', async () => {
+  const { reachRoom, drafts, point, send } = start()
+  await reachRoom()
+  await send({ type: 'room', room: 'Kitchen' }, 31 * 60_000)
+  expect((await send({ type: 'wifi', wifi })).failure.code).toBe(
+    'draft_expired'
+  )
+  expect(point.configure).not.toHaveBeenCalled()
+  expect((await send('retry')).step).toBe('join')
+  expect(drafts.create).toHaveBeenCalledTimes(2)
+})
+
+test('P2: "already set up" is a success only if it was this setup', async () => {
+  const { apply, point, send, world } = start()
+  point.configure.mockImplementation(refusal(409, 'already_set_up'))
+  expect((await apply()).failure.code).toBe('already_set_up')
+
+  point.configure.mockImplementation(() => {
+    world.configured = true
+    return refusal(409, 'already_set_up')()
+  })
+  expect((await send('retry')).step).toBe('done')
+})

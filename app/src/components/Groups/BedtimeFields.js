@@ -19,7 +19,7 @@ import { WEEK, dayName, describeDays } from './describe'
 
 const styles = StyleSheet.create({
   card: { paddingTop: 4, gap: 8 },
-  days: { justifyContent: 'space-between', columnGap: 0 }
+  days: { justifyContent: 'space-between', columnGap: 0, marginHorizontal: -8 }
 })
 
 function ScheduleCard({ index, schedule, onRemove }) {

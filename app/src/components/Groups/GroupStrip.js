@@ -28,7 +28,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.warningTint,
     backgroundColor: colors.warningTint
   },
-  words: { maxWidth: 200 },
+  words: { maxWidth: 156 },
   fill: { flex: 1 }
 }))
 

@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next'
 import { Field } from 'components/Form'
 
-/** The main network's name and password, inside a Form. */
-export default function WifiFields({ passwordHint, readOnly }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'share.wifi' })
+/**
+ * A network's name and password, inside a Form. `keyPrefix` holds their labels,
+ * and other props go to the password's Field.
+ */
+export default function WifiFields({
+  keyPrefix = 'share.wifi',
+  readOnly,
+  ...password
+}) {
+  const { t } = useTranslation(undefined, { keyPrefix })
+  const both = { autoComplete: 'off', readOnly }
   return (
     <>
-      <Field
-        name="ssid"
-        label={t('name')}
-        autoComplete="off"
-        readOnly={readOnly}
-      />
+      <Field name="ssid" label={t('name')} {...both} />
       <Field
         name="password"
         label={t('password')}
-        hint={passwordHint}
-        autoComplete="off"
-        readOnly={readOnly}
         secret
+        {...both}
+        {...password}
       />
     </>
   )

@@ -49,7 +49,7 @@ export default function WifiForm({ wifi: { ssid, password, guest }, reload }) {
         <>
           <WifiFields
             readOnly={!isOwner || !canAct}
-            passwordHint={isOwner ? undefined : t('settings.wifi.ownerOnly')}
+            hint={isOwner ? undefined : t('settings.wifi.ownerOnly')}
           />
           {dirty && waiting && (
             <Banner

@@ -18,7 +18,7 @@ export default function WifiStep({ state, send }) {
       >
         {({ submitForm }) => (
           <>
-            <WifiFields passwordHint={t('passwordHint')} />
+            <WifiFields hint={t('passwordHint')} />
             <StepActions
               state={state}
               send={send}

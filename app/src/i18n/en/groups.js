@@ -38,7 +38,7 @@ export default {
     to: 'Ends',
     earlier: '{{label}} earlier',
     later: '{{label}} later',
-    nextDay: 'The next day',
+    nextDay: 'Next day',
     invalid: 'Not saved. Correct what is marked in red above.',
     badTime: 'Write a time, such as {{example}}.',
     zone: 'Times are in {{timeZone}}. The router keeps them even without internet.',

@@ -23,8 +23,9 @@ export default {
     byItself:
       "This phone will join the point's own Wi-Fi for a moment. When it asks to find devices on your local network, choose Allow.",
     byHand:
-      'Join this Wi-Fi network in Settings, then come back. It has no internet, so stay connected if you are asked.',
-    practice: 'This is a practice point, so there is no Wi-Fi to join.',
+      'Join this network in your Wi-Fi settings, then come back. It has no internet, so stay connected if you are asked.',
+    practice:
+      'This is a practice point, so you need not join its Wi-Fi. Just continue.',
     otherServer:
       'The label names the server {{label}}, and you are signed in to {{server}}. Unless both are the same server, cancel and sign in there.',
     network: 'Setup network',
@@ -60,7 +61,8 @@ export default {
     intro: 'This takes up to two minutes. Keep the app open.',
     send: 'Send the settings to the point',
     online: 'Wait for it to come online',
-    rejoin: 'If this phone has no connection now, join “{{ssid}}” in Settings.'
+    rejoin:
+      'If this phone has no connection now, join “{{ssid}}” in its Wi-Fi settings.'
   },
   done: {
     network: '{{ssid}} is online',
