@@ -1,5 +1,6 @@
 // The agents' connections to this node, and the way to those on any node.
 import proxyAddress from '@fastify/proxy-addr'
+import pLimit from 'p-limit'
 import { Refusal, parse } from '#protocol/errors.js'
 import { AGENT_NAMESPACE, agentAuth } from '#protocol/link.js'
 import { hashSecret } from '../core/secrets.js'
@@ -11,10 +12,17 @@ import { createQuestions } from './questions.js'
 // A large report costs more of a point's rate than a heartbeat does.
 const BYTES_A_POINT = 8 * 1024
 
+// When a node dies, thousands of points call another at once. They get half of
+// the database's connections, so that phones go on, and a point that would wait
+// long enough to give up is told to call again.
+const AT_ONCE = 8
+const MOST_BEHIND = 1000
+
 export function createLinks(core, io, watchers) {
   const agents = io.of(AGENT_NAMESPACE)
   const byNetwork = new Map()
   const handlers = new Map()
+  const lane = pLimit(AT_ONCE)
   const proxies = proxyAddress.compile(
     core.options.trustProxy?.split(',').map((each) => each.trim()) ?? []
   )
@@ -33,6 +41,12 @@ export function createLinks(core, io, watchers) {
     else byNetwork.delete(link.networkId)
   }
 
+  async function inTurn(link, { urgent }, work) {
+    if (urgent || link.tombstone) return work()
+    await core.pacer.turn(link.pointId, link.networkId)
+    return lane(() => core.pacer.timed(link.pointId, work))
+  }
+
   async function handle(link, event, message, ack) {
     const handler = handlers.get(event)
     if (!handler) throw new Refusal('invalid', 'That message is not known.')
@@ -41,10 +55,9 @@ export function createLinks(core, io, watchers) {
       throw new Refusal('invalid', 'Say hello first.')
     if (handler.role && handler.role !== link.role)
       throw new Refusal('invalid', `Only a ${handler.role} point sends that.`)
-    const work = () => handler.handle(link, parse(handler.schema, message))
-    const paced = link.greeted && !handler.urgent
-    if (paced) await core.pacer.turn(link.pointId, link.networkId)
-    const answer = await (paced ? core.pacer.timed(link.pointId, work) : work())
+    const answer = await inTurn(link, handler, () =>
+      handler.handle(link, parse(handler.schema, message))
+    )
     link.heardAt = core.now()
     ack(answer ?? { ok: true })
     if (link.greeted) link.release()
@@ -57,8 +70,11 @@ export function createLinks(core, io, watchers) {
       const credentialHash = hashSecret(data.credential)
       await core.limits.spend('agentConnections', credentialHash)
       if (!core.isInTouch()) throw new Refusal('unavailable')
+      if (lane.pendingCount > MOST_BEHIND) throw new Refusal('rate_limited')
       const tokenHash = data.agentToken && hashSecret(data.agentToken)
-      const identity = await identifyAgent(core.db, credentialHash, tokenHash)
+      const identity = await lane(() =>
+        identifyAgent(core.db, credentialHash, tokenHash)
+      )
       socket.data = { ...identity, credentialHash }
     })
   )
