@@ -38,7 +38,14 @@ export function createReports({ system, keeper, link, role, log, times }) {
 
   function status() {
     const { health } = system.observe()
-    const problems = [...keeper.problems(), ...(health.problems ?? [])]
+    // The keeper and the system can both know of one failure.
+    const byMessage = new Map(
+      [...keeper.problems(), ...(health.problems ?? [])].map((problem) => [
+        problem.message,
+        problem
+      ])
+    )
+    const problems = [...byMessage.values()]
     return {
       revision: keeper.held().revision,
       health: { ...health, problems: problems.slice(0, MOST_PROBLEMS) }
