@@ -29,10 +29,15 @@ export function followCounters(system, direction, signal, fail) {
   const wan = new Tally()
   async function follow() {
     for (let before; ; await pause(SAMPLE_MS, signal)) {
+      // The port is read at once, however long the devices' counts then take.
+      const askedAt = performance.now()
       const after = await system.counters()
       before ??= after
       household.add(bytesBetween(before, after, direction))
-      wan.add(Math.max(0, after.wan[direction] - before.wan[direction]))
+      wan.add(
+        Math.max(0, after.wan[direction] - before.wan[direction]),
+        askedAt
+      )
       before = after
     }
   }

@@ -32,7 +32,7 @@ const COUNTED_SHARE = { down: 0.5, up: 0.68 }
  * line moves few packets, so it needs longer for the same precision.
  */
 function timingFor(mbps, latencyMs) {
-  const stretch = Math.min(3.5, Math.max(1, 2.5 / mbps))
+  const stretch = Math.min(3.5, Math.max(1, 2 / mbps))
   const warmUp = Math.min(5 * SECOND, Math.max(700 * stretch, 16 * latencyMs))
   return {
     warmUp,
@@ -78,7 +78,7 @@ export function measureThroughput(options, parent) {
       const newest = Math.max(...known)
       if (performance.now() - newest > STALL_MS)
         throw tooSlow(farEnd, 'stopped answering during the check')
-      const whole = Math.min(...known, counts.household.knownUntil)
+      const whole = Math.min(...known, counts.wan.knownUntil)
       return Math.max(start, whole, newest - lag)
     }
 
