@@ -113,6 +113,7 @@ export async function startMember({ point, home, frame, events, ...parts }) {
   for (const [name, answer] of Object.entries(checks.answers)) {
     link.handle(name, answer)
   }
+  link.handle('usageWanted', () => meter?.hurry())
   link.handle('watch', (message) => {
     watched = message.watched === true
     meter?.watch(watched)

@@ -16,6 +16,7 @@ export async function startMeter({ system, store, keeper, link, log, times }) {
   let previous = null
   let savedAt = uptime()
   let sentAt = -Infinity
+  let wanted = false
   let stopped = false
 
   // Ticks come a little early or late, and a period must not slip a whole one.
@@ -64,13 +65,14 @@ export async function startMeter({ system, store, keeper, link, log, times }) {
       await inTurn(batch.settle)
     } while (batch.more && !stopped)
     sentAt = uptime()
+    wanted = false
   }
 
   async function cycle() {
     await attempt('read the counters', read)
     const urgent = ledger.holdsBack() && !failing.has('save usage')
     if (urgent || passed(savedAt, times.checkpoint)) await save()
-    const period = ticker ? times.watchedUsage : times.unwatchedUsage
+    const period = ticker || wanted ? times.watchedUsage : times.unwatchedUsage
     if (link.isUp() && !sending && passed(sentAt, period)) {
       sending = attempt('send usage', send).finally(() => (sending = null))
     }
@@ -87,6 +89,12 @@ export async function startMeter({ system, store, keeper, link, log, times }) {
   return {
     /** While watched, the meter keeps its own faster beat. */
     beat: () => (ticker ? null : tick()),
+
+    /** Someone is reading usage with no live connection, so it goes as if watched. */
+    hurry() {
+      wanted = true
+      if (!ticker && passed(sentAt, times.watchedUsage)) tick()
+    },
 
     /** Starts or ends live rates. Either way, what is unsent goes now. */
     watch(watched) {

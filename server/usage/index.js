@@ -38,6 +38,17 @@ async function readUsage({ db, now }, networkId, { deviceId, range }) {
   }
 }
 
+/** A home that nobody watches reports seldom, which would leave a poller minutes behind. */
+function askForNewer(core, networkId) {
+  if (core.isWatched(networkId)) return
+  core.share('agents', {
+    networkId,
+    to: { role: 'primary' },
+    event: 'usageWanted',
+    payload: {}
+  })
+}
+
 async function storeUsage(tx, rows) {
   const oldest = tx.now - tx.core.times.usageKept
   await saveTotals(
@@ -72,6 +83,9 @@ export default function usage(core) {
       )
     }),
     response: usageRow,
-    handler: ({ params, query }) => readUsage(core, params.id, query)
+    handler({ params, query }) {
+      askForNewer(core, params.id)
+      return readUsage(core, params.id, query)
+    }
   })
 }
