@@ -14,8 +14,8 @@ const hex = (byte) => byte.toString(16).padStart(2, '0')
 
 export const pointName = (index) => `point${index + 1}`
 
-/** The home's devices, dealt out over its points. The first is on the primary. */
-export function household({ devices, points }) {
+/** The home's devices: the first `onPrimary` on the primary, and the rest dealt out over its points. */
+export function household({ devices, points, onPrimary = 1 }) {
   return Array.from({ length: devices }, (_, index) => {
     const number = index + 1
     const [name, prefix, vendorClass, kbps] = FAMILY[index] ?? [
@@ -25,6 +25,12 @@ export function household({ devices, points }) {
       index % 10 === 0 ? 50 : 0
     ]
     const mac = `${prefix}:10:${hex(number >> 8)}:${hex(number & 255)}`
-    return { name, mac, vendorClass, kbps, point: pointName(index % points) }
+    return {
+      name,
+      mac,
+      vendorClass,
+      kbps,
+      point: pointName(Math.max(0, number - onPrimary) % points)
+    }
   })
 }

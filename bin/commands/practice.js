@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path'
 import { groupCode } from '#protocol/codes.js'
 import { stopSignal, wholeNumberBetween } from '../options.js'
 
-const HOME = { points: 2, devices: 8, downMbps: 100, upMbps: 20 }
+const HOME = { points: 2, devices: 8, onPrimary: 7, downMbps: 100, upMbps: 20 }
 
 async function startHome(serverUrl, dataDir, simulated) {
   const options = {
