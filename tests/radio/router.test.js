@@ -1,0 +1,390 @@
+// The packaged agent on Debian's kernel, systemd and Node, with simulated radios
+// under real hostapd and wpa_supplicant. The steps are one story, in order.
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+import { SETUP_URL } from '#protocol/setup.js'
+import { signIn } from '../support/client.js'
+import { startServer } from '../support/server.js'
+import {
+  INTERNET,
+  INTERNET_V6,
+  MACS,
+  ON,
+  PROVIDER_BOX,
+  WPA3,
+  eventually,
+  quote,
+  startHouse
+} from './support/house.js'
+import { SERVER_IN_GUEST } from './support/machine.js'
+
+const WIFI = { ssid: 'Flat #2=home ☕', password: 'lamp;post 1\\' }
+const NEW_WIFI = { ...WIFI, password: 'a new password' }
+const GUEST = { ssid: 'HomeNet-Guest', password: 'kato-mibe-rusa-47' }
+const OFFLOAD = `nft 'table inet fast { flowtable f { hook ingress priority 0; devices = { lan0 }; }; }'`
+
+let server, owner, house, networkId, label, phoneAddress
+let hasFailed = false
+
+before(async () => {
+  server = await startServer()
+  owner = await signIn(server.url)
+  house = await startHouse(new URL(server.url).port)
+})
+
+after(async () => {
+  await house?.cutPower()
+  await server?.stop()
+})
+
+const step = (name, body) =>
+  test(name, async (t) => {
+    assert.ok(!hasFailed, 'An earlier step failed.')
+    try {
+      await body(t)
+    } catch (error) {
+      hasFailed = true
+      console.error(await house.diary())
+      throw error
+    }
+  })
+
+const network = () => owner.get(`/networks/${networkId}`)
+const meshPoint = async () =>
+  (await network()).points.find(({ role }) => role === 'mesh')
+
+const device = (station, isRight = () => true) =>
+  eventually(async () => {
+    const rows = await owner.get(`/networks/${networkId}/devices`)
+    return rows.find((row) => row.mac === MACS[station] && isRight(row))
+  }, `${station}'s row to have ${isRight}`)
+
+async function apply(kind, payload) {
+  const { status, message } = await owner.command(networkId, kind, payload)
+  assert.equal(status, 'applied', message)
+}
+
+const readLabel = (text) => ({
+  ssid: /Setup Wi-Fi +(\S+)/.exec(text)[1],
+  password: /Its password +(\S+)/.exec(text)[1],
+  setupCode: /Setup code +(\S+)/.exec(text)[1]
+})
+
+async function setUp(station, { setupCode, ...setupNetwork }, grant) {
+  await house.join(station, setupNetwork)
+  const request = { ...grant, setupCode, networkId, serverUrl: SERVER_IN_GUEST }
+  const reply = await eventually(() =>
+    house.sh(`ip netns exec ${station} busybox wget -qO- ${SETUP_URL} \\
+      --header 'Content-Type: application/json' --post-data ${quote(JSON.stringify(request))}`)
+  )
+  assert.equal(JSON.parse(reply).ok, true)
+}
+
+const isManagedAsBefore = () =>
+  house.works(`systemctl is-active systemd-networkd
+    test "$(systemctl is-enabled systemd-networkd homewifi-agent 2>/dev/null | grep -c ^enabled)" = 1
+    test -z "$(nft list tables; ip -o link show type bridge; ip -o link show type vxlan)"
+    test -z "$(busybox pidof hostapd dhcpcd; iw dev | grep 'Interface [am]')"
+    ip -4 route show default | grep wan0`)
+
+step('installing the package changes no networking', async () => {
+  const look = 'ip -br -4 address; ip route; nft list ruleset; iw dev'
+  await house.sh('systemctl enable --now systemd-networkd')
+  await eventually(isManagedAsBefore)
+  const earlier = await house.sh(look)
+  await house.sh('dpkg -i /root/agent.deb')
+  assert.equal(await house.sh(look), earlier)
+  assert.match(await house.sh('node --version'), /^v18\./)
+  assert.ok((await house.sh('stat -c %s /usr/bin/homewifi-agent')) < 2e6)
+})
+
+step('init is rolled back when nobody is there to confirm it', async () => {
+  // The suggested uplink and radios, a country, consent, and then silence.
+  const said = await house.sh(
+    `printf '\\n\\n de \\ny\\n' | homewifi-agent init --lan lan0 --rollback-after 18`
+  )
+  assert.match(said, /take over:[^]*wan0[^]*wlan1[^]*systemd-networkd/)
+  await eventually(() => house.works('test ! -e /etc/homewifi/takeover.json'))
+  assert.match(await house.sh('journalctl'), /Started .*Home Wi-Fi point/)
+  await eventually(isManagedAsBefore)
+})
+
+step(
+  'doctor names another manager, flow offload and a blocked radio',
+  async () => {
+    await house.sh(`${OFFLOAD}
+    echo 1 | tee /sys/class/net/wlan1/phy80211/rfkill*/soft`)
+    const { ok, output } = await house.attempt('homewifi-agent doctor')
+    await house.sh('nft delete table inet fast')
+    assert.equal(ok, false)
+    assert.match(output, /systemd-networkd.service also manages/)
+    assert.match(output, /Flow offload is on in the nftables table inet fast/)
+    assert.match(output, /wlan1 is blocked/)
+  }
+)
+
+step('a station joins the setup network and sets up the point', async () => {
+  const said = await house.sh(`printf 'y\\nkeep\\n' | homewifi-agent init`)
+  assert.match(said, /Kept\./)
+  label = readLabel(said)
+  const { id, agentToken } = await owner.post('/networks', {})
+  networkId = id
+  await setUp('phone', label, { agentToken, ...WIFI })
+  await eventually(async () => (await network()).status === 'online')
+  // The second point starts meanwhile.
+  await house.sh('systemctl enable --now point2')
+})
+
+step(
+  'W2: WPA2 and WPA3 stations join on both bands, and are in the API',
+  async () => {
+    await eventually(() => house.works('! iw dev | grep apsetup'))
+    ;[phoneAddress] = await Promise.all([
+      house.join('phone', WIFI, ON.router),
+      house.join('laptop', WIFI, [...ON.router5GHz, ...WPA3])
+    ])
+    const status = (station) => house.sh(`wpa_cli -p /run/${station} status`)
+    assert.match(await status('phone'), /freq=2437[^]*key_mgmt=WPA2-PSK/)
+    assert.match(await status('laptop'), /freq=5180[^]*key_mgmt=SAE/)
+    assert.match(await house.sh('iw dev wlan1 info'), /width: 80 MHz/)
+    for (const station of ['phone', 'laptop'])
+      await device(station, (row) => row.online && row.ipv4 && row.signal < 0)
+    await eventually(async () => !(await network()).points[0].problems.length)
+  }
+)
+
+step(
+  'the uplink gives DNS and an IPv6 prefix, and the LAN avoids its subnet',
+  async () => {
+    assert.doesNotMatch(phoneAddress, /^192\.168\.7[6-9]\./)
+    await house.reaches('phone', 'internet.example')
+    await house.reaches('phone', INTERNET_V6)
+    assert.match(await house.sh('ip -n phone -6 address'), /2001:db8:100:/)
+  }
+)
+
+step("priority sorts both directions on Debian's kernel", async () => {
+  const lineSpeed = { downMbps: 50, upMbps: 10 }
+  await owner.patch(`/networks/${networkId}`, { lineSpeed })
+  const deviceId = (await device('phone')).id
+  await apply('prioritize', { deviceId, hours: 1 })
+  for (const station of ['phone', 'laptop'])
+    await house.reaches(station, INTERNET)
+  for (const link of ['ifb-home', 'wan0']) {
+    const queues = await house.sh(`tc -s qdisc show dev ${link}`)
+    for (const band of ['1:10', '1:20'])
+      assert.match(queues, new RegExp(`parent ${band} .*\\n Sent [1-9]`))
+  }
+  await apply('unprioritize', { deviceId })
+})
+
+step(
+  'C2: with flow offload on, a pause fails and names the cause',
+  async () => {
+    await house.sh(OFFLOAD)
+    const deviceId = (await device('laptop')).id
+    const { error } = await owner.command(networkId, 'pause', { deviceId })
+    await house.sh('nft delete table inet fast')
+    assert.equal(error, 'flow_offload')
+  }
+)
+
+step('pause cuts one station off', async () => {
+  await house.reaches('laptop', INTERNET)
+  await apply('pause', { deviceId: (await device('laptop')).id })
+  assert.equal(await house.pings('laptop', INTERNET), false)
+  assert.equal(await house.pings('laptop', INTERNET_V6), false)
+  await house.reaches('phone', INTERNET)
+})
+
+step(
+  'W7: a network that will not start fails its command, and the old one returns',
+  async () => {
+    await house.sh(`cat >/usr/local/bin/hostapd <<'END'
+#!/bin/sh
+grep -q passphrase=unstartable "$1" && echo 'The driver said no.' && exit 1
+exec /usr/sbin/hostapd "$@"
+END
+    chmod +x /usr/local/bin/hostapd`)
+    const password = 'unstartable'
+    for (const [kind, payload] of [
+      ['setGuest', { ...GUEST, enabled: true, password }],
+      ['setWifi', { ...WIFI, password }]
+    ]) {
+      const { status, error, message } = await owner.command(
+        networkId,
+        kind,
+        payload
+      )
+      assert.deepEqual([status, error], ['failed', 'radio_failed'])
+      assert.match(message, /The driver said no/)
+    }
+    await house.sh('rm /usr/local/bin/hostapd')
+    assert.equal((await network()).guest.enabled, false)
+    await house.reaches('phone', INTERNET)
+  }
+)
+
+step('a second point joins over 802.11s and carries a station', async () => {
+  const { id, ...grant } = await owner.post(`/networks/${networkId}/points`, {})
+  const text = await house.sh('homewifi-agent label --config /etc/point2.toml')
+  await setUp('tv', readLabel(text), grant)
+  await eventually(async () => (await meshPoint()).backhaul === 'wireless')
+  await house.join('tv', WIFI, [...ON.point2, ...WPA3])
+  await house.reaches('tv', INTERNET)
+  await device(
+    'tv',
+    (row) => row.online && row.pointId === id && row.signal < 0
+  )
+  assert.match(
+    await house.sh('iw dev mesh0 station dump'),
+    /ESTAB[^]*MFP:\s+yes/
+  )
+})
+
+step('a guest is isolated on both points, and disconnects nobody', async () => {
+  const mainDaemon = 'cat /run/homewifi-agent/radio/main0.process'
+  const earlier = await house.sh(mainDaemon)
+  await apply('setGuest', { ...GUEST, enabled: true })
+  assert.equal(await house.sh(mainDaemon), earlier)
+
+  const otherGuest = await house.join('tv', GUEST, ['bssid=12:00:00:00:00:00'])
+  await house.reaches('tv', INTERNET)
+  for (const radio of ['00', '01', '02']) {
+    await house.join('visitor', GUEST, [`bssid=12:00:00:00:${radio}:00`])
+    await house.reaches('visitor', INTERNET)
+    const forbidden = [phoneAddress, otherGuest, PROVIDER_BOX]
+    assert.deepEqual(
+      await Promise.all(forbidden.map((host) => house.pings('visitor', host))),
+      [false, false, false]
+    )
+  }
+  await device('visitor', (row) => row.online && row.guest)
+})
+
+step('D2: a station that leaves is offline', async () => {
+  await house.sh('wpa_cli -p /run/visitor disconnect')
+  await device('visitor', (row) => !row.online)
+})
+
+step(
+  'a password change locks out the old password on both points',
+  async () => {
+    await house.join('tv', WIFI, [...ON.point2, ...WPA3])
+    await apply('setWifi', NEW_WIFI)
+    await eventually(async () => !(await meshPoint()).outdated)
+    const stations = { phone: ON.router, tv: [...ON.point2, ...WPA3] }
+    await Promise.all(
+      Object.entries(stations).map(async ([station, settings]) => {
+        assert.equal(await house.pings(station, INTERNET), false)
+        assert.equal(await house.tryJoin(station, WIFI, settings), false)
+        await house.join(station, NEW_WIFI, settings)
+        await house.reaches(station, INTERNET)
+      })
+    )
+  }
+)
+
+step(
+  'a cable takes over from the mesh link with no loop, and hands back',
+  async () => {
+    const cable = (state) =>
+      house.sh(
+        `for end in near far; do ip -n cable link set $end ${state}; done`
+      )
+    await cable('up')
+    await eventually(async () => (await meshPoint()).backhaul === 'wired')
+    await house.reaches('tv', INTERNET)
+    assert.doesNotMatch(
+      await house.sh('ip -n point2 link show mesh0'),
+      /master/
+    )
+    const carried = await house.sh(
+      'cat /sys/class/net/lan0/statistics/rx_packets'
+    )
+    assert.ok(carried > 0 && carried < 2000, `The cable carried ${carried}`)
+    await cable('down')
+    await eventually(async () => (await meshPoint()).backhaul === 'wireless')
+    await house.reaches('tv', INTERNET)
+  }
+)
+
+step('crashed daemons and lost interfaces come back', async () => {
+  const records = ['radio/main0', 'radio/mesh0', 'uplink/dhcpcd', 'dnsmasq']
+    .map((name) => `/run/homewifi-agent/${name}.process`)
+    .join(' ')
+  const pids = `$(cut -d' ' -f1 ${records})`
+  await house.sh(`kill -9 ${pids}; iw dev apguest1 del; ip link set wlan1 down`)
+  await eventually(() => house.works(`for p in ${pids}; do kill -0 $p; done`))
+  await Promise.all([
+    house.join('phone', NEW_WIFI, ON.router),
+    house.join('laptop', NEW_WIFI, ON.router5GHz),
+    house.join('visitor', GUEST, ['bssid=12:00:00:00:01:00'])
+  ])
+  await house.reaches('phone', 'internet.example')
+  await house.reaches('tv', INTERNET)
+  await eventually(() =>
+    house.works('grep "delegated prefix" /run/homewifi-agent/uplink/dhcpcd.log')
+  )
+})
+
+step('an upgrade restarts the agent and leaves the Wi-Fi up', async () => {
+  const agent = 'systemctl show -P MainPID homewifi-agent'
+  const daemons = 'cat /run/homewifi-agent/{radio,uplink}/*.process'
+  const links = 'journalctl -u homewifi-agent | grep -c "linked to"'
+  const earlier = await Promise.all([agent, daemons, links].map(house.sh))
+  await house.sh('dpkg -i /root/agent.deb')
+  await eventually(async () => (await house.sh(links)) !== earlier[2])
+  assert.notEqual(await house.sh(agent), earlier[0])
+  assert.equal(await house.sh(daemons), earlier[1])
+})
+
+step(
+  'after a power cut, with no server, the points come back with their pauses',
+  async (t) => {
+    const memory = await house.sh(
+      'grep VmRSS /proc/$(systemctl show -P MainPID homewifi-agent)/status'
+    )
+    t.diagnostic(`The agent holds ${memory.replace(/\D/g, '')} kB.`)
+    await apply('pause', { deviceId: (await device('visitor')).id })
+    await house.cutPower()
+    await server.stop()
+    await house.powerOn()
+    await Promise.all([
+      house.join('laptop', NEW_WIFI, [...ON.router, ...WPA3]),
+      house.join('visitor', GUEST),
+      house.join('tv', NEW_WIFI, ON.point2)
+    ])
+    await house.reaches('tv', INTERNET)
+    for (const station of ['laptop', 'visitor'])
+      assert.equal(await house.pings(station, INTERNET), false)
+
+    await server.start()
+    assert.match(await house.sh('homewifi-agent doctor'), /^Nothing is missing/)
+    await device('laptop', (row) => row.online && row.paused)
+    await eventually(async () => {
+      const deviceId = (await device('laptop')).id
+      const { status } = await owner.command(networkId, 'resume', { deviceId })
+      return status === 'applied'
+    })
+    await house.reaches('laptop', INTERNET)
+  }
+)
+
+step('reset returns to setup mode, under the same label', async () => {
+  await house.sh('systemctl stop point2') // With all its daemons.
+  assert.deepEqual(
+    readLabel(await house.sh('homewifi-agent reset --yes')),
+    label
+  )
+  await house.join('phone', label)
+  assert.deepEqual((await house.sh('iw dev')).match(/ssid .*/g), [
+    `ssid ${label.ssid}`
+  ])
+})
+
+step('removal gives the interfaces back', async () => {
+  await house.sh(`dpkg --purge homewifi-agent
+    test ! -e /etc/homewifi -a ! -e /var/lib/homewifi-agent`)
+  await eventually(isManagedAsBefore)
+})

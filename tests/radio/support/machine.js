@@ -1,0 +1,80 @@
+import { EventEmitter, once } from 'node:events'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { createInterface } from 'node:readline'
+import { spawnTied } from '../../../agent/system/follow.js'
+
+/** Where the guest finds the test's server. It can reach nothing else outside. */
+export const SERVER_IN_GUEST = 'http://10.0.2.100:8080'
+
+const KERNEL_OPTIONS = [
+  'console=ttyS0 net.ifnames=0 quiet panic=-1 mitigations=off cryptomgr.notests',
+  // Code that stays at one address is translated once, which halves the time.
+  'norandmaps',
+  // A busy host makes the emulated timers look broken.
+  'no_timer_check tsc=reliable nowatchdog',
+  'systemd.unit=multi-user.target systemd.wants=house.service',
+  ...['getty.target', 'ldconfig.service', 'systemd-sysusers.service'].map(
+    (unit) => `systemd.mask=${unit}`
+  )
+]
+
+/** Boots the disk under software emulation, and resolves once it takes orders. */
+export async function boot({ image, disk, serverPort }) {
+  const consoleFile = `${disk}.console`
+  const relay = `guestfwd=tcp:10.0.2.100:8080-cmd:busybox nc 127.0.0.1 ${serverPort}`
+  const qemu = spawnTied('qemu-system-x86_64', [
+    ...['-accel', 'tcg', '-smp', '2', '-m', '1024', '-nodefaults'],
+    ...['-display', 'none', '-no-reboot', '-serial', `file:${consoleFile}`],
+    ...['-kernel', join(image, 'kernel'), '-initrd', join(image, 'initrd')],
+    ...['-append', KERNEL_OPTIONS.join(' ')],
+    ...['-drive', `file=${disk},format=raw,if=virtio,cache=unsafe`],
+    ...['-nic', `user,model=virtio-net-pci,restrict=on,ipv6=off,${relay}`],
+    ...['-chardev', 'stdio,id=orders,signal=off', '-device', 'virtio-serial'],
+    ...['-device', 'virtserialport,chardev=orders']
+  ])
+  qemu.stderr.pipe(process.stderr)
+  const ended = once(qemu, 'close')
+
+  const replies = new EventEmitter()
+  createInterface({ input: qemu.stdout }).on('line', (line) =>
+    replies.emit(...line.split(' '))
+  )
+  const reply = (id) =>
+    Promise.race([
+      once(replies, id, { signal: AbortSignal.timeout(300_000) }),
+      ended.then(() => Promise.reject(new Error('QEMU ended.')))
+    ])
+
+  await reply('ready').catch(async (cause) => {
+    qemu.kill('SIGKILL')
+    const said = await readFile(consoleFile, 'utf8')
+    throw new Error(`The guest did not boot:\n${said}`, { cause })
+  })
+
+  let orders = 0
+  /** Runs a bash script in the guest: `{ok, output}`. */
+  async function attempt(script) {
+    const id = String(++orders)
+    qemu.stdin.write(`${id} ${Buffer.from(script).toString('base64')}\n`)
+    const [status, output] = await reply(id)
+    return {
+      ok: status === '0',
+      output: Buffer.from(output, 'base64').toString()
+    }
+  }
+
+  return {
+    attempt,
+    async sh(script) {
+      const { ok, output } = await attempt(script)
+      if (!ok) throw new Error(`${script}\n${output}`)
+      return output
+    },
+    /** The guest gets no warning, and loses whatever it had not written out. */
+    async cutPower() {
+      qemu.kill('SIGKILL')
+      await ended
+    }
+  }
+}
