@@ -149,6 +149,18 @@ describe('insights', () => {
     expect(home.insights[0].dismissed).toBe(true)
   })
 
+  test('only the newest shows at first, and the rest are one tap away', async () => {
+    await renderHome({
+      prepare({ fake, home }) {
+        for (const text of ['Tip one', 'Tip two', 'Tip three'])
+          fake.addInsight(home, { kind: 'weakMesh', text })
+      }
+    })
+    expect(screen.getByText(/^Tip/)).toHaveTextContent('Tip three')
+    await press('2 more insights')
+    expect(screen.getAllByText(/^Tip/)).toHaveLength(3)
+  })
+
   test("a heavy device's card opens that device", async () => {
     await renderHome({
       prepare: ({ fake, home, tablet }) =>

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import * as api from 'api'
-import { Badge, Card, IconButton, Row, showError } from 'components/ui'
+import { Badge, Button, Card, IconButton, Row, showError } from 'components/ui'
 import { insightsResource } from 'store/insights'
 import { useNetwork } from 'store/networks'
 import { removeRow } from 'store/resources'
 import { useResource } from 'store/useResource'
 
-// More would bury the devices. The rest follow as these are dismissed.
-const MOST_CARDS = 2
-
+/** The newest insight. More would bury the devices, so the rest fold away. */
 export default function InsightCards({ networkId }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'insights' })
   const navigation = useNavigation()
@@ -18,6 +17,7 @@ export default function InsightCards({ networkId }) {
   const { data: insights, update } = useResource(insightsResource, {
     networkId
   })
+  const [unfolded, setUnfolded] = useState(false)
   if (!insights?.length) return null
 
   const open = ({ kind, subjectId }) =>
@@ -33,7 +33,7 @@ export default function InsightCards({ networkId }) {
 
   return (
     <Card list>
-      {insights.slice(0, MOST_CARDS).map((insight) => {
+      {(unfolded ? insights : insights.slice(0, 1)).map((insight) => {
         const title = t(`titles.${insight.kind}`, t('badge'))
         return (
           <Row
@@ -54,6 +54,16 @@ export default function InsightCards({ networkId }) {
           />
         )
       })}
+      {insights.length > 1 && (
+        <Button
+          variant="link"
+          label={
+            unfolded ? t('fewer') : t('more', { count: insights.length - 1 })
+          }
+          aria-expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
     </Card>
   )
 }

@@ -5,5 +5,8 @@ export default {
     slowSpeed: 'Slower than usual',
     heavyDevice: 'Heavy use today'
   },
+  more_one: '{{count}} more insight',
+  more_other: '{{count}} more insights',
+  fewer: 'Show fewer',
   dismiss: 'Dismiss: {{title}}'
 }
