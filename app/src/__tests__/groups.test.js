@@ -117,6 +117,18 @@ describe('the editor', () => {
     expect(home.commands).toEqual([])
   })
 
+  test('a save that fails after leaving can be retried with what was typed', async () => {
+    const { fake, home } = await openEditor(createFamily())
+    fake.silence()
+    await type('Group name', 'Teens')
+    await press('Save')
+    await press('Back')
+    await happen(() => fake.reply(home, { status: 'failed', error: 'timeout' }))
+    await press('Retry')
+    await happen(() => fake.reply(home, { status: 'applied' }))
+    expect(home.state.groups[0].name).toBe('Teens')
+  })
+
   test('removes a group after asking', async () => {
     const { home } = await openEditor(createFamily())
     await press('Remove group')

@@ -117,3 +117,22 @@ test('a name or password that looks like a template is shared exactly', async ()
     'Wi-Fi name: {{password}} $&\nPassword: $t(guest.on) {{ssid}}'
   )
 })
+
+test('the return key does not turn the guest network on', async () => {
+  const { home } = await openGuest()
+  await type('Guest name', 'Visitors')
+  for (const label of ['Guest name', 'Guest password'])
+    await happen(() => fireEvent(screen.getByLabelText(label), 'submitEditing'))
+  expect(home.commands).toEqual([])
+})
+
+test('W7: the reason also reaches an owner who has left the tab', async () => {
+  const { fake, home } = await openGuest()
+  fake.silence()
+  await setSwitch(true)
+  await press('Activity')
+  await happen(() =>
+    fake.reply(home, { status: 'failed', error: 'radio_failed' })
+  )
+  expect(screen.getByText('The guest network did not start')).toBeTruthy()
+})

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import CodeStep from 'components/Setup/CodeStep'
 import DoneStep from 'components/Setup/DoneStep'
@@ -27,6 +27,8 @@ export default function Setup({ navigation, route }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'setup' })
   const [state, send] = useWizard(route.params?.networkId)
   const { step, networkId, madeNetwork } = state
+  // Held here, so that going back a step does not lose it.
+  const [typedWifi, setTypedWifi] = useState({ ssid: '', password: '' })
 
   useEffect(() => {
     if (step !== 'closed') return
@@ -62,7 +64,12 @@ export default function Setup({ navigation, route }) {
       {Step && (
         <>
           {step !== 'done' && <StepProgress state={state} />}
-          <Step state={state} send={send} />
+          <Step
+            state={state}
+            send={send}
+            typedWifi={typedWifi}
+            onTypeWifi={setTypedWifi}
+          />
         </>
       )}
     </Screen>

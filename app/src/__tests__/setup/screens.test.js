@@ -157,3 +157,16 @@ test('a label that names another server says so', async () => {
     screen.getByText(/names the server http:\/\/homewifi\.home\.arpa:8470/)
   ).toBeTruthy()
 })
+
+test('going back a step keeps the typed name and password', async () => {
+  const { point } = await openWizard()
+  await enterCode(point.setupCode)
+  await press('Continue')
+  await press('Continue')
+  await type('Wi-Fi name', 'Cabin')
+  await type('Password', 'half')
+  await press('Back')
+  await press('Continue')
+  expect(screen.getByLabelText('Wi-Fi name')).toHaveDisplayValue('Cabin')
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('half')
+})

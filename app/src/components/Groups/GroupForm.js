@@ -26,12 +26,11 @@ export default function GroupForm({ group, network, devices, selfId }) {
     if (joins && pause?.until === null)
       throw new Error(t('groups.editor.ownPause'))
 
-    const { ok, error } = await send(
-      'setGroup',
-      { id: group?.id, ...values },
-      { quiet: true }
-    )
-    if (!navigation.isFocused()) return ok || showError(error)
+    const payload = { id: group?.id, ...values }
+    const { ok, error } = await send('setGroup', payload, { quiet: true })
+    // With the form gone, Retry is all that still holds what was typed.
+    if (!navigation.isFocused())
+      return ok || showError(error, () => send('setGroup', payload))
     if (!ok) throw error
     navigation.goBack()
   }

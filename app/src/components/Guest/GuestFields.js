@@ -5,16 +5,11 @@ import WifiFields from 'components/Settings/WifiFields'
 import { IconButton } from 'components/ui'
 import { suggestPassword } from './suggestions'
 
-export default function GuestFields({ hint, readOnly }) {
+export default function GuestFields({ readOnly, ...props }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'guest' })
   const { setFieldValue } = useFormikContext()
   return (
-    <WifiFields
-      keyPrefix="guest"
-      secret={false}
-      hint={hint}
-      readOnly={readOnly}
-    >
+    <WifiFields keyPrefix="guest" secret={false} readOnly={readOnly} {...props}>
       <IconButton
         icon={RefreshCw}
         size={20}

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Form, SubmitButton } from 'components/Form'
 import { wifiSchema } from 'components/Settings/wifiSchema'
 import WifiSharePanel from 'components/Share/WifiSharePanel'
-import { Banner, Button, Card, Text } from 'components/ui'
+import { Banner, Button, Card, Text, showBanner } from 'components/ui'
 import { useCommands } from 'store/commands'
 import { useNetwork } from 'store/networks'
 import GuestFields from './GuestFields'
@@ -26,6 +27,7 @@ export default function GuestPanel({
   reload
 }) {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const { network, isOwner, canAct } = useNetwork()
   const { send } = useCommands()
   const [firstPassword] = useState(suggestPassword)
@@ -36,6 +38,15 @@ export default function GuestPanel({
   const broken = enabled ? breakdowns(network.points) : []
   const locked = !isOwner || !canAct || asked !== undefined
 
+  function showRefusal(message) {
+    setRefusal(message)
+    const inSight =
+      navigation.isFocused() &&
+      navigation.getState().routes.at(-1).params.tab === 'guest'
+    if (!inSight)
+      showBanner({ tone: 'danger', title: t('guest.failed'), message })
+  }
+
   async function change(payload) {
     setAsked(payload.enabled)
     setRefusal(null)
@@ -43,7 +54,7 @@ export default function GuestPanel({
     await reload()
     setAsked(undefined)
     if (ok) setEditing(false)
-    else if (STAYING.includes(error.code)) setRefusal(error.message)
+    else if (STAYING.includes(error.code)) showRefusal(error.message)
   }
 
   return (
@@ -81,6 +92,8 @@ export default function GuestPanel({
             <Card>
               <GuestFields
                 readOnly={locked}
+                // Only the switch may open the network.
+                returnSubmits={enabled}
                 hint={enabled ? t('guest.changeHint') : undefined}
               />
               {enabled && (

@@ -8,10 +8,15 @@ import { Field } from 'components/Form'
 export default function WifiFields({
   keyPrefix = 'share.wifi',
   readOnly,
+  returnSubmits = true,
   ...password
 }) {
   const { t } = useTranslation(undefined, { keyPrefix })
-  const both = { autoComplete: 'off', readOnly }
+  const both = {
+    autoComplete: 'off',
+    readOnly,
+    ...(!returnSubmits && { onSubmitEditing: undefined })
+  }
   return (
     <>
       <Field name="ssid" label={t('name')} {...both} />
@@ -19,6 +24,8 @@ export default function WifiFields({
         name="password"
         label={t('password')}
         secret
+        // On other keyboards, iOS turns ' and -- into characters outside ASCII.
+        keyboardType="ascii-capable"
         {...both}
         {...password}
       />

@@ -1,4 +1,6 @@
+import { useFormikContext } from 'formik'
 import Wifi from 'lucide-react-native/icons/wifi'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PAYLOADS } from '#protocol/commands.js'
 import { Form } from 'components/Form'
@@ -6,18 +8,25 @@ import WifiFields from 'components/Settings/WifiFields'
 import StepActions from './StepActions'
 import StepHeading from './StepHeading'
 
-export default function WifiStep({ state, send }) {
+function ReportValues({ to }) {
+  const { values } = useFormikContext()
+  useEffect(() => to(values), [to, values])
+  return null
+}
+
+export default function WifiStep({ state, send, typedWifi, onTypeWifi }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'setup.wifi' })
   return (
     <>
       <StepHeading icon={Wifi} title={t('title')} intro={t('intro')} />
       <Form
         schema={PAYLOADS.setWifi}
-        initialValues={state.wifi ?? { ssid: '', password: '' }}
+        initialValues={typedWifi}
         onSubmit={(wifi) => send({ type: 'wifi', wifi })}
       >
         {({ submitForm }) => (
           <>
+            <ReportValues to={onTypeWifi} />
             <WifiFields hint={t('passwordHint')} />
             <StepActions
               state={state}
