@@ -9,6 +9,7 @@ import { dirname, join, resolve } from 'node:path'
 import { after, test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
+import { isSafeServer } from '#protocol/addresses.js'
 import { makeAppLink } from '#protocol/links.js'
 
 const APP = fileURLToPath(new URL('../../app', import.meta.url))
@@ -115,6 +116,14 @@ test('the apps ask for the camera and the local network, and never for location'
     await read('ios/HomeWifi/HomeWifi.entitlements'),
     /HotspotConfiguration/
   )
+})
+
+test('iOS allows plain HTTP to the names that count as inside the home', async () => {
+  const plist = await read('ios/HomeWifi/Info.plist')
+  for (const domain of ['home', 'home.arpa', 'internal', 'lan', 'test']) {
+    assert.ok(isSafeServer(`http://server.${domain}`), domain)
+    assert.ok(plist.includes(`<key>${domain}</key>`), domain)
+  }
 })
 
 const HERMESC = join(
