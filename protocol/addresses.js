@@ -20,6 +20,9 @@ export function isPrivateHost(host) {
     : LOCAL_NAME.test(bare)
 }
 
+/** Trimming a path's slashes takes time that grows with the square of its length. */
+const LONGEST_URL = 2048
+
 // React Native's URL class parses loosely, so the form is spelled out.
 const URL_FORM =
   /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:.]+\])(:\d{1,5})?(\/[\w.~%/-]*)?(?:[?#]\S*)?$/i
@@ -29,6 +32,7 @@ const URL_FORM =
  * host inside the home gets http and any other https.
  */
 export function readUrl(text) {
+  if (text.length > LONGEST_URL) return null
   const [, scheme, host, port = '', path = ''] =
     URL_FORM.exec(text.trim()) ?? []
   if (!host || port.slice(1) > 65535) return null

@@ -77,7 +77,12 @@ export const commandRequest = z.discriminatedUnion(
       requestId
     })
   ),
-  `A command's kind is one of ${COMMAND_KINDS.join(', ')}.`
+  {
+    error: ({ code }) =>
+      code === 'invalid_union'
+        ? `A command's kind is one of ${COMMAND_KINDS.join(', ')}.`
+        : undefined
+  }
 )
 
 export const isFinished = ({ status }) =>

@@ -121,9 +121,15 @@ export function describeIssues([{ path, message }]) {
   return path.length > 0 ? `${path.join('.')}: ${message}` : message
 }
 
+/** For a rule with no sentence of its own, which would say "Invalid input". */
+function nameTheType({ code, expected }) {
+  if (code !== 'invalid_type') return undefined
+  return `Give a ${{ object: 'JSON object', array: 'list' }[expected] ?? expected}.`
+}
+
 /** Returns the cleaned value, or throws an `invalid` Refusal. */
 export function parse(schema, value) {
-  const result = schema.safeParse(value)
+  const result = schema.safeParse(value, { error: nameTheType })
   if (result.success) return result.data
   throw new Refusal('invalid', describeIssues(result.error.issues))
 }

@@ -3,6 +3,7 @@ import { randomInt } from 'node:crypto'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { isSafeServer, readUrl } from '../addresses.js'
+import { commandRequest } from '../commands.js'
 import { CODE_ALPHABET, groupCode, makeGuestPassword } from '../codes.js'
 import { parse } from '../errors.js'
 import * as fields from '../fields.js'
@@ -91,6 +92,19 @@ test('plain HTTP is safe only inside the home', () => {
     readUrl(' WiFi.Example.com/app/#x \n').origin,
     'https://wifi.example.com'
   )
+})
+
+test('an oversize address is refused unread', () => {
+  assert.equal(readUrl(`http://nas.lan${'/'.repeat(60_000)}x`), null)
+})
+
+test('a value of the wrong type is told which type to be', () => {
+  for (const [body, message] of [
+    [[], 'Give a JSON object.'],
+    [{ kind: 'runCheck', payload: 7 }, 'payload: Give a JSON object.'],
+    [{ kind: 'runCheck', requestId: 7 }, 'requestId: Give a string.']
+  ])
+    assert.throws(() => parse(commandRequest, body), { message })
 })
 
 test('a link is found again in the text around it', () => {
