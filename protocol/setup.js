@@ -12,7 +12,6 @@ export const SETUP_PORT = 8477
 export const SETUP_PATH = '/setup'
 export const SETUP_URL = `http://${SETUP_ADDRESS}:${SETUP_PORT}${SETUP_PATH}`
 
-/** A request with `backhaul` makes a mesh point, and one without the primary. */
 export const setupRequest = z.object({
   setupCode: fields.setupCode,
   ssid: fields.ssid,
@@ -25,6 +24,16 @@ export const setupRequest = z.object({
   serverUrl: z.optional(serverUrl),
   backhaul: z.optional(backhaul)
 })
+
+const MESH_TOKEN = 'mesh-point-'
+
+/** A draft's token. It names a further point, since `backhaul` may be left out. */
+export const agentTokenFor = (role, secret) =>
+  role === 'mesh' ? MESH_TOKEN + secret : secret
+
+/** The role that a setup request gives its point. */
+export const roleGivenBy = ({ agentToken, backhaul }) =>
+  backhaul || agentToken.startsWith(MESH_TOKEN) ? 'mesh' : 'primary'
 
 /** The network that a point offers until it is set up. The code is its passphrase. */
 export function setupNetwork(setupCode) {

@@ -3,6 +3,7 @@ import { randomBytes, timingSafeEqual } from 'node:crypto'
 import { isSafeServer } from '#protocol/addresses.js'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
+import { roleGivenBy } from '#protocol/setup.js'
 import { newState } from '#protocol/state.js'
 
 const FREE_TRIES = 5
@@ -55,7 +56,7 @@ const secret = (bytes) => randomBytes(bytes).toString('base64url')
  */
 export function homeOf(request, config, earlier) {
   const { networkId, agentToken, ssid, password, room = null } = request
-  const role = request.backhaul ? 'mesh' : 'primary'
+  const role = roleGivenBy(request)
   // The server may hold the secrets of an earlier try, whose answer was lost.
   const kept = earlier?.agentToken === agentToken ? earlier : {}
   const backhaul = request.backhaul ??

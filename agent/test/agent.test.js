@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY, LIMITS, MINUTE } from '#protocol/limits.js'
+import { agentTokenFor } from '#protocol/setup.js'
 import { call } from '../../tests/support/client.js'
 import { sleep, until } from '../../tests/support/wait.js'
 import { startAgent } from '../agent.js'
@@ -105,6 +106,15 @@ test('a request with a backhaul makes a mesh point at revision 0', async (t) => 
   assert.equal(rig.server.all('hello')[0].revision, 0)
   assert.deepEqual(rig.system.plan.backhaul, backhaul)
   assert.deepEqual(rig.server.all('devices'), [])
+})
+
+test("a further point's token makes a mesh point without a backhaul too", async (t) => {
+  const rig = await startRig(t)
+  await rig.ask({
+    agentToken: agentTokenFor('mesh', 'second-token-0123456789')
+  })
+  await rig.mode('mesh')
+  assert.equal(rig.server.all('hello')[0].revision, 0)
 })
 
 test('P2: a repeated request gets the same reply, before and after the claim', async (t) => {
