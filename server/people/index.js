@@ -72,7 +72,6 @@ function addInviteRoutes(core) {
     method: 'GET',
     url: '/invites/:id',
     access: 'user',
-    limit: 'invites',
     summary: 'An open invite, with its network and owner',
     response: invitationRow,
     handler: ({ params }) => describeInvite(core, params.id)

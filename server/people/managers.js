@@ -73,8 +73,31 @@ async function changeManager(tx, userId, change) {
   tellOwner(tx)
 }
 
+/** A second invite to the same person would let them straight back in. */
+function revokeSpareInvites({ db, networkId }, userId) {
+  const invitedAs = db
+    .selectFrom('invites')
+    .select('email')
+    .where('networkId', '=', networkId)
+    .where('acceptedBy', '=', userId)
+  const knownAs = db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+  return db
+    .updateTable('invites')
+    .set({ status: 'revoked' })
+    .where('networkId', '=', networkId)
+    .where('status', '=', 'pending')
+    .where(({ eb, or }) =>
+      or([eb('email', 'in', invitedAs), eb('email', 'in', knownAs)])
+    )
+    .execute()
+}
+
 export async function removeManager(tx, userId) {
   await changeManager(tx, userId, tx.db.deleteFrom('memberships'))
+  await revokeSpareInvites(tx, userId)
   tx.endAccess(userId)
 }
 

@@ -109,6 +109,20 @@ test('twenty racing invites leave five managers, pending ones included', async (
   await assert.rejects(invite(home), { code: 'too_many_managers' })
 })
 
+test("removal revokes the manager's other invites, and nobody else's", async () => {
+  const home = await server.setUpHome()
+  const sam = await server.signIn()
+  await accept(sam, await invite(home))
+  await sam.patch('/me', { email: 'sam@work.example' })
+  const spares = [await invite(home), await invite(home, 'sam@work.example')]
+  const other = await invite(home, 'kim@example.com')
+
+  await home.owner.delete(`${home.path}/managers/${sam.id}`)
+  for (const spare of spares)
+    await assert.rejects(accept(sam, spare), { code: 'invite_closed' })
+  assert.deepEqual(await pending(home), [other])
+})
+
 test("removal ends a manager's calls and events at once", async () => {
   const home = await server.setUpHome({ devices: 1 })
   const manager = await home.addManager()
