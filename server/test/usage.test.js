@@ -41,6 +41,15 @@ async function homeAt(t, time = '2027-01-06T12:20:00Z', timeZone = 'UTC') {
 const megabytes = ({ samples }) =>
   samples.map(({ bytesDown }) => bytesDown / MB)
 
+test('an hour that has ended is on disk before the router may drop it', async (t) => {
+  const { server, send } = await homeAt(t)
+  const { mock } = t.mock.method(server.core, 'flush')
+  await send({ bytesDown: 5 })
+  assert.equal(mock.callCount(), 0)
+  await send({ back: 1, bytesDown: 5 })
+  assert.equal(mock.callCount(), 1)
+})
+
 test('a replay, a lower resend and a repeat in one message change nothing', async (t) => {
   const { send, read } = await homeAt(t)
   await send({ bytesDown: 5, bytesUp: 1 })

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
-import { DAY } from '#protocol/limits.js'
+import { DAY, HOUR } from '#protocol/limits.js'
 import { AGENT_MESSAGES } from '#protocol/link.js'
 import { usageRow } from '#protocol/rows.js'
 import { findDevice, idsByMac } from '../devices/records.js'
@@ -58,12 +58,17 @@ async function storeUsage(tx, rows) {
   await tx.tell('usage:stored')
 }
 
+async function takeUsage(core, { networkId }, { rows }) {
+  await core.write(networkId, (tx) => storeUsage(tx, rows))
+  // On the ack, the router deletes its own copy of an hour that has ended.
+  if (rows.some(({ hour }) => hour + HOUR <= core.now())) await core.flush()
+}
+
 export default function usage(core) {
   core.links.on(
     'usage',
     { schema: AGENT_MESSAGES.usage, role: 'primary' },
-    ({ networkId }, { rows }) =>
-      core.write(networkId, (tx) => storeUsage(tx, rows))
+    (link, report) => takeUsage(core, link, report)
   )
   core.jobs.once('old usage', core.times.tidy, () => deleteOldUsage(core))
 
