@@ -18,7 +18,7 @@ export default {
     section: 'New devices',
     title: 'Hold new devices',
     subtitle: 'No internet until you let them in',
-    note: 'This also stops a paused device from coming back under a new address. Let one in from the device list. If your own new phone is held, open this app on mobile data or the guest network.',
+    note: 'This also stops a paused device from coming back under a new address. Let one in from the device list. If your own new phone is held, this app still works on it.',
     ownerOnly: 'Only the owner can change this.'
   },
   editor: {
