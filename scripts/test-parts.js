@@ -1,30 +1,52 @@
 // What `npm test` runs. A job is one process: `{name, command, cwd?, env?}`.
-import { readdirSync } from 'node:fs'
+import { readFileSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { ROOT } from './setup.js'
 
+/** Jobs that take minutes start first, so that the others run beside them. */
+export const SLOWEST = [
+  'tests/radio/router.test.js',
+  'tests/phone/projects.test.js',
+  'tests/package/server.test.js',
+  'Jest',
+  'tests/acceptance/silent-router.test.js'
+]
+
 const tool = (name, ...args) => [join(ROOT, 'node_modules/.bin', name), ...args]
 
-const nodeTests = (folder, { env, note = '' } = {}) =>
+const nodeTests = (folder) =>
   readdirSync(join(ROOT, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .sort()
     .map((file) => join(folder, file))
-    .map((path) => ({
-      name: path + note,
-      command: [process.execPath, '--test', '--test-reporter=spec', path],
-      env
+    .map((name) => ({
+      name,
+      command: [process.execPath, '--test', '--test-reporter=spec', name]
     }))
 
-/** The parts by name. The slowest come first, so that they start first. */
+const startsServer = ({ name }) =>
+  readFileSync(join(ROOT, name), 'utf8').includes("'./support/index.js'")
+
+const onPostgres = (job) => ({
+  ...job,
+  name: `${job.name} on PostgreSQL`,
+  env: { HOMEWIFI_TEST_DATABASE: 'postgres' }
+})
+
+const acrossParts = readdirSync(join(ROOT, 'tests'))
+  .map((area) => [area, nodeTests(join('tests', area))])
+  .filter(([, jobs]) => jobs.length > 0)
+
 export const PARTS = {
-  radio: nodeTests('tests/radio'),
-  package: nodeTests('tests/package'),
-  phone: nodeTests('tests/phone'),
-  acceptance: nodeTests('tests/acceptance'),
-  network: nodeTests('tests/network'),
-  faults: nodeTests('tests/faults'),
-  formats: nodeTests('tests/formats'),
+  lint: [
+    { name: 'ESLint', command: tool('eslint', '--max-warnings=0', '.') },
+    { name: 'Prettier', command: tool('prettier', '--check', '.') }
+  ],
+  protocol: nodeTests('protocol/test'),
+  server: nodeTests('server/test'),
+  postgres: nodeTests('server/test').filter(startsServer).map(onPostgres),
+  agent: nodeTests('agent/test'),
+  lab: nodeTests('lab/test'),
   app: [
     {
       name: 'Jest',
@@ -32,16 +54,5 @@ export const PARTS = {
       cwd: join(ROOT, 'app')
     }
   ],
-  lint: [
-    { name: 'ESLint', command: tool('eslint', '--max-warnings=0', '.') },
-    { name: 'Prettier', command: tool('prettier', '--check', '.') }
-  ],
-  lab: nodeTests('lab/test'),
-  server: nodeTests('server/test'),
-  postgres: nodeTests('server/test', {
-    env: { HOMEWIFI_TEST_DATABASE: 'postgres' },
-    note: ' on PostgreSQL'
-  }),
-  agent: nodeTests('agent/test'),
-  protocol: nodeTests('protocol/test')
+  ...Object.fromEntries(acrossParts)
 }

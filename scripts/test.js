@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import { availableParallelism } from 'node:os'
 import { stripVTControlCharacters } from 'node:util'
 import { ROOT, setUp } from './setup.js'
-import { PARTS } from './test-parts.js'
+import { PARTS, SLOWEST } from './test-parts.js'
 
 const JOB_TIMEOUT_MS = 20 * 60_000
 // Most jobs wait for packets or timers, so there can be more of them than cores.
@@ -63,9 +63,10 @@ if (unknown) {
 
 await setUp('test')
 const start = performance.now()
-const queue = (wanted.length > 0 ? wanted : Object.keys(PARTS)).flatMap(
-  (name) => PARTS[name]
-)
+const isSlow = ({ name }) => SLOWEST.includes(name)
+const queue = (wanted.length > 0 ? wanted : Object.keys(PARTS))
+  .flatMap((name) => PARTS[name])
+  .sort((a, b) => isSlow(b) - isSlow(a))
 await Promise.all(
   Array.from({ length: WORKERS }, async () => {
     while (queue.length > 0) await run(queue.shift())
