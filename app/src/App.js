@@ -1,6 +1,6 @@
 import 'i18n'
 import { useEffect, useState } from 'react'
-import { StatusBar } from 'react-native'
+import { KeyboardAvoidingView, StatusBar } from 'react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
 import Notices from 'components/Notices/Notices'
@@ -21,15 +21,18 @@ function Shell({ start }) {
       <StatusBar
         barStyle={useMode() === 'dark' ? 'light-content' : 'dark-content'}
       />
-      {restored && (
-        <Navigator
-          key={`${server} ${userId}`}
-          signedIn={userId !== null}
-          start={start}
-        />
-      )}
+      {/* Around the banners too, or the keyboard would hide a failure. */}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {restored && (
+          <Navigator
+            key={`${server} ${userId}`}
+            signedIn={userId !== null}
+            start={start}
+          />
+        )}
+        <OverlayHost />
+      </KeyboardAvoidingView>
       {userId && <Notices key={userId} />}
-      <OverlayHost />
     </GestureRoot>
   )
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { KeyboardAvoidingView, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles } from 'theme'
 import OutageBanner from './OutageBanner'
@@ -13,8 +13,8 @@ const useStyles = makeStyles((colors) => ({
 }))
 
 /**
- * The frame of every screen: top bar, offline banner, insets and room for the
- * keyboard. Its children go in a scrolling Page, unless `scroll` is false.
+ * The frame of every screen: top bar, offline banner and insets. Its children
+ * go in a scrolling Page, unless `scroll` is false.
  *
  * @param actions IconButtons for the top bar
  * @param onBack replaces what the back arrow does; null hides the arrow
@@ -34,15 +34,12 @@ export default function Screen({
   const { title } = bar
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
-    >
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
       <TopBar wide={wide} {...bar} />
       <View role="main" style={styles.body}>
         {outage && <OutageBanner wide={wide} />}
         {scroll ? <Page wide={wide}>{children}</Page> : children}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   )
 }

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { GUTTER, makeStyles } from 'theme'
 import Card from './Card'
 import Text from './Text'
@@ -9,7 +10,7 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: GUTTER
+    paddingHorizontal: GUTTER
   },
   dialog: { width: '100%', maxWidth: 400, padding: 20, gap: GUTTER }
 }))
@@ -17,6 +18,8 @@ const useStyles = makeStyles((colors) => ({
 /** A card over the screen, open while it is rendered. It can hold a Form. */
 export default function Dialog({ title, message, onClose, children }) {
   const styles = useStyles()
+  const { top, bottom } = useSafeAreaInsets()
+  const clear = { paddingTop: GUTTER + top, paddingBottom: GUTTER + bottom }
   return (
     <Modal
       transparent
@@ -26,7 +29,7 @@ export default function Dialog({ title, message, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
-          contentContainerStyle={styles.middle}
+          contentContainerStyle={[styles.middle, clear]}
           keyboardShouldPersistTaps="handled"
         >
           <Card style={styles.dialog}>
