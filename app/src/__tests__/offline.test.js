@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { AppState } from 'react-native'
+import { AxiosError } from 'axios'
+import { AppState, KeyboardAvoidingView } from 'react-native'
 import { Refusal } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 import { configureClient } from 'api/client'
@@ -151,6 +152,64 @@ test('a server error keeps the rows, and shows its reason with Retry', async () 
   configureClient({ adapter: fake.adapter })
   await press('Retry')
   expect(screen.queryByText(response.data.message)).toBeNull()
+})
+
+describe('a change whose event was missed still shows', () => {
+  const offline = () => within(row('Tablet')).queryByText(/^Offline/)
+
+  test('when only the socket is refused, as by a proxy', async () => {
+    const { tablet } = await renderHome({
+      prepare: ({ fake }) =>
+        configureClient({ io: (server) => fake.io(server, { auth: {} }) })
+    })
+    expect(offline()).toBeNull()
+    tablet.online = false
+    await pass(10 * SECOND)
+    expect(offline()).toBeOnTheScreen()
+  })
+
+  test('when the refetch is lost and the socket stays up', async () => {
+    const { fake, home, store, tablet } = await renderHome()
+    tablet.online = false
+    configureClient({
+      adapter: (config) =>
+        config.url.endsWith('/devices')
+          ? Promise.reject(new AxiosError('Lost'))
+          : fake.adapter(config)
+    })
+    await happen(() => store.dispatch(resynced()))
+    configureClient({ adapter: fake.adapter })
+    await happen(() => fake.sendRates(home, []))
+    expect(offline()).toBeNull()
+    await pass(10 * SECOND)
+    expect(offline()).toBeOnTheScreen()
+  })
+})
+
+test.each(['flow_offload', 'apply_failed'])(
+  'C2: %s after a confirmed pause shows above the list, until it is gone',
+  async (code) => {
+    const { fake, home } = await renderHome()
+    const report = (problems) =>
+      happen(() =>
+        fake.emit(home, 'point:update', { ...home.points[0], problems })
+      )
+    await press('Pause Tablet')
+    await report([{ code, message: 'The cause.' }])
+    expect(screen.getByText(/may not hold/)).toBeOnTheScreen()
+    expect(screen.getByText('The cause.')).toBeOnTheScreen()
+    await report([])
+    expect(screen.queryByText(/may not hold/)).toBeNull()
+  }
+)
+
+test('a failure is drawn in the room that the keyboard leaves', async () => {
+  const { fake } = await renderHome()
+  fake.silence()
+  await press('Pause Tablet')
+  await pass(31 * SECOND)
+  const room = within(screen.UNSAFE_getByType(KeyboardAvoidingView))
+  expect(room.getByText("Router didn't respond")).toBeOnTheScreen()
 })
 
 test('a slow answer does not undo an event that overtook it', async () => {

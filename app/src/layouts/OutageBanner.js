@@ -11,13 +11,25 @@ import { reconnect } from 'store/sync'
 import { GUTTER } from 'theme'
 import { useColumn } from './column'
 
-/** Says which link is down, the nearest first: phone, server, router, provider. */
+// With these, packets may flow although a row says "Paused".
+const NOT_ENFORCING = ['apply_failed', 'flow_offload']
+
+const enforcementProblem = (network) =>
+  network?.points
+    .find(({ role }) => role === 'primary')
+    ?.problems.find(({ code }) => NOT_ENFORCING.includes(code))
+
+/** Says what is down, the nearest first: phone, server, router, its rules, provider. */
 export default function OutageBanner({ wide }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'errors.outage' })
   const dispatch = useDispatch()
   const column = useColumn(wide)
   const { network, outage } = useNetwork()
-  const cause = outage ?? (network?.internet === false && 'no_internet')
+  const problem = enforcementProblem(network)
+  const cause =
+    outage ??
+    (problem && 'not_enforcing') ??
+    (network?.internet === false && 'no_internet')
   if (!cause) return null
   const retry = { label: t('retry'), onPress: () => dispatch(reconnect()) }
   const props = {
@@ -31,6 +43,7 @@ export default function OutageBanner({ wide }) {
       icon: WifiOff,
       message: t('lastSeen', { time: formatDateTime(network.lastSeenAt) })
     }),
+    not_enforcing: () => ({ tone: 'danger', message: problem.message }),
     no_internet: () => ({ icon: GlobeX, message: t('checkLine') })
   }[cause]()
   return (

@@ -18,6 +18,7 @@ import { applyEvent } from './resources'
 import { linkOpened } from './session'
 
 const RATES_LAPSE = 5 * SECOND
+const CATCH_UP = 5 * SECOND
 
 /** Starts over with a new socket and fresh data. */
 export const reconnect = () => (dispatch, getState) => {
@@ -36,8 +37,6 @@ function followEvents({ dispatch }) {
   const forget = ({ networkId }) => dispatch(forgetNetwork(networkId))
   const handlers = {
     'live:synced': () => dispatch(resynced()),
-    // The answer tells a server that is down from one that has signed us out.
-    'live:down': () => api.account.get().catch(noteFailure),
     'live:refused': forget,
     'network:remove': forget,
     'rates:update'(rates) {
@@ -59,6 +58,37 @@ function followEvents({ dispatch }) {
     stop()
     lapses.forEach((timer) => clearTimeout(timer))
   }
+}
+
+/**
+ * A server that answers raises no banner, so old rows must not stay: they are
+ * fetched again while the socket is down, and after a request was lost.
+ */
+function followGaps(store) {
+  let timer = null
+  function cancel() {
+    clearTimeout(timer)
+    timer = null
+  }
+  function catchUp() {
+    timer ??= setTimeout(() => {
+      timer = null
+      store.dispatch(resynced())
+    }, CATCH_UP)
+  }
+  let { reachable } = store.getState().connection
+  const stops = [
+    store.subscribe(() => {
+      const before = reachable
+      reachable = store.getState().connection.reachable
+      if (reachable && !before) catchUp()
+    }),
+    // The answer tells a server that is down from one that has signed us out.
+    live.on('live:down', () => api.account.get().then(catchUp, noteFailure)),
+    live.on('live:synced', cancel),
+    cancel
+  ]
+  return () => stops.forEach((stop) => stop())
 }
 
 function followSession(store) {
@@ -112,6 +142,7 @@ export function startSync(store) {
   })
   const stops = [
     followEvents,
+    followGaps,
     followSession,
     followPhone,
     followLinks,

@@ -8,6 +8,7 @@ export default {
     phone_offline: 'You are offline',
     unreachable: "Can't reach the server",
     network_offline: 'Router offline',
+    not_enforcing: 'Pauses and priority may not hold',
     no_internet: 'No internet',
     retry: 'Retry',
     savedData: 'Showing saved data. Changes are off for now.',
