@@ -57,6 +57,18 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   await assertSound(owner)
 
   await sam.goto(link)
+  await sam.evaluate(() =>
+    navigation.addEventListener('navigate', (event) => {
+      if (!event.destination.url.startsWith('homewifi:')) return
+      window.handedOver = event.destination.url
+      event.preventDefault()
+    })
+  )
+  await button(sam, 'Open the invite in the phone app').click()
+  assert.equal(
+    await sam.evaluate(() => window.handedOver),
+    `homewifi://open?server=${origin}#invite=${invite.id}`
+  )
   await button(sam, 'Sign in').click()
   await shown(sam, 'Alex invites you to manage this network.').waitFor()
   await assertSound(sam)

@@ -15,6 +15,9 @@ export function onLink(listener) {
   return () => subscription.remove()
 }
 
+/** Passes a `homewifi://` link on to the phone app. Browsers only. */
+export const openInPhoneApp = null
+
 // A phone app has all its code with it, so these two have nothing to do.
 export const restartApp = () => {}
 export const keepAppOffline = () => {}

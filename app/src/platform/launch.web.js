@@ -18,6 +18,8 @@ export function onLink(listener) {
   return () => removeEventListener('hashchange', take)
 }
 
+export const openInPhoneApp = (link) => location.assign(link)
+
 /** Fetches the app anew, as after a part of it failed to load. */
 export const restartApp = () => location.reload()
 

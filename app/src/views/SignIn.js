@@ -3,10 +3,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
+import { makeAppLink } from '#protocol/links.js'
 import PracticeNotice from 'components/Networks/PracticeNotice'
 import { Banner, Button, IconCircle, Text, VStack } from 'components/ui'
 import Page from 'layouts/Page'
-import { fixedServer } from 'platform/launch'
+import { fixedServer, openInPhoneApp } from 'platform/launch'
 import { signIn } from 'store/account'
 import { selectSession } from 'store/session'
 import { startNewAccount } from 'store/signInFlow'
@@ -28,10 +29,8 @@ export default function SignIn({ navigation }) {
     }
   }
 
-  const note =
-    link?.kind === 'invite'
-      ? t('signIn.invited')
-      : expired && t('signIn.expired')
+  const invited = link?.kind === 'invite'
+  const note = invited ? t('signIn.invited') : expired && t('signIn.expired')
   return (
     <Page
       role="main"
@@ -83,6 +82,15 @@ export default function SignIn({ navigation }) {
         </Text>
       </VStack>
       <VStack>
+        {invited && openInPhoneApp && (
+          <Button
+            variant="link"
+            label={t('signIn.openInApp')}
+            onPress={() =>
+              openInPhoneApp(makeAppLink('invite', link.value, server))
+            }
+          />
+        )}
         <Button
           variant="link"
           label={t('signIn.useKey')}

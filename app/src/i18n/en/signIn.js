@@ -5,6 +5,7 @@ export default {
   failed: "Couldn't sign in",
   expired: 'You were signed out. Sign in again to go on.',
   invited: 'Sign in to see your invite.',
+  openInApp: 'Open the invite in the phone app',
   useKey: 'Use an account key',
   startOver: {
     action: 'Start a new account',
