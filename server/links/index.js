@@ -1,28 +1,22 @@
 // The agents' connections to this node, and the way to those on any node.
 import proxyAddress from '@fastify/proxy-addr'
-import pLimit from 'p-limit'
 import { Refusal, parse } from '#protocol/errors.js'
 import { AGENT_NAMESPACE, agentAuth } from '#protocol/link.js'
 import { hashSecret } from '../core/secrets.js'
 import { handleMessages, handshake } from '../live/sockets.js'
 import { identifyAgent } from '../points/records.js'
+import { createLane } from './lane.js'
 import { Link } from './link.js'
 import { createQuestions } from './questions.js'
 
 // A large report costs more of a point's rate than a heartbeat does.
 const BYTES_A_POINT = 8 * 1024
 
-// When a node dies, thousands of points call another at once. They get half of
-// the database's connections, so that phones go on, and a point that would wait
-// long enough to give up is told to call again.
-const AT_ONCE = 8
-const MOST_BEHIND = 1000
-
 export function createLinks(core, io, watchers) {
   const agents = io.of(AGENT_NAMESPACE)
   const byNetwork = new Map()
   const handlers = new Map()
-  const lane = pLimit(AT_ONCE)
+  const lane = createLane()
   const proxies = proxyAddress.compile(
     core.options.trustProxy?.split(',').map((each) => each.trim()) ?? []
   )
@@ -44,7 +38,7 @@ export function createLinks(core, io, watchers) {
   async function inTurn(link, { urgent }, work) {
     if (urgent || link.tombstone) return work()
     await core.pacer.turn(link.pointId, link.networkId)
-    return lane(() => core.pacer.timed(link.pointId, work))
+    return lane.run(() => core.pacer.timed(link.pointId, work))
   }
 
   async function handle(link, event, message, ack) {
@@ -70,9 +64,8 @@ export function createLinks(core, io, watchers) {
       const credentialHash = hashSecret(data.credential)
       await core.limits.spend('agentConnections', credentialHash)
       if (!core.isInTouch()) throw new Refusal('unavailable')
-      if (lane.pendingCount > MOST_BEHIND) throw new Refusal('rate_limited')
       const tokenHash = data.agentToken && hashSecret(data.agentToken)
-      const identity = await lane(() =>
+      const identity = await lane.admit(() =>
         identifyAgent(core.db, credentialHash, tokenHash)
       )
       socket.data = { ...identity, credentialHash }
