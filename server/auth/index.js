@@ -1,10 +1,19 @@
 import * as z from 'zod/mini'
+import { Refusal } from '#protocol/errors.js'
 import * as fields from '#protocol/fields.js'
 import * as rows from '#protocol/rows.js'
 import { issueToken, revokeToken } from './tokens.js'
 import { createUser, newAccountKey, userOfKey, userRow } from './users.js'
 
-async function signIn(tx, knownKey) {
+/** Text that cannot be a key is a wrong key like any other. */
+function readKey(text) {
+  const { data, error } = fields.accountKey.safeParse(text)
+  if (error) throw new Refusal('wrong_account_key', error.issues[0].message)
+  return data
+}
+
+async function signIn(tx, typedKey) {
+  const knownKey = typedKey === undefined ? null : readKey(typedKey)
   const accountKey = knownKey ? undefined : newAccountKey()
   const user = knownKey
     ? await userOfKey(tx, knownKey)
@@ -20,7 +29,7 @@ export default function auth(core) {
     access: 'public',
     limit: 'signIn',
     summary: 'Create an account, or resume one with its key',
-    body: z.object({ accountKey: z.optional(fields.accountKey) }),
+    body: z.object({ accountKey: z.optional(z.string()) }),
     response: z.object({
       token: z.string(),
       user: rows.userRow,

@@ -38,7 +38,11 @@ test('an unknown key is refused, and makes no account', async () => {
     status: 401,
     code: 'wrong_account_key'
   })
-  await assert.rejects(server.signIn('short'), /28 letters and digits/)
+  for (const text of ['short', '', '\0'])
+    await assert.rejects(server.signIn(text), {
+      status: 401,
+      message: /28 letters and digits/
+    })
   assert.equal(await count(), before)
 })
 
