@@ -27,11 +27,14 @@ export function createPacer(overrides) {
   /** The last two homes that phones asked about, the latest first. */
   let recent = []
 
-  const othersWant = (networkId) =>
+  // Nobody waits for their own home, or for their own requests about another.
+  const isOther = (home, { networkId, userId }) =>
+    home.networkId !== networkId && (!userId || home.userId !== userId)
+
+  const othersWant = (asker) =>
     recent.some(
       (home) =>
-        home.networkId !== networkId &&
-        performance.now() - home.at < pace.wanted
+        isOther(home, asker) && performance.now() - home.at < pace.wanted
     )
 
   /** How much a caller has used, less what time has paid back. */
@@ -42,16 +45,16 @@ export function createPacer(overrides) {
     return caller.used
   }
 
-  const mustWait = (caller, networkId) =>
-    usedBy(caller) > pace.burst && othersWant(networkId)
+  const mustWait = (caller, asker) =>
+    usedBy(caller) > pace.burst && othersWant(asker)
 
-  async function payBack(caller, networkId) {
+  async function payBack(caller, asker) {
     // The one before is charged only once it has run.
     do
       await sleep(
         Math.min(100, Math.max(1, (caller.used - pace.burst) / pace.share))
       )
-    while (mustWait(caller, networkId))
+    while (mustWait(caller, asker))
   }
 
   function charge(key, milliseconds) {
@@ -76,20 +79,21 @@ export function createPacer(overrides) {
       }
     },
 
-    noteRequest(networkId) {
-      const other = recent.find((home) => home.networkId !== networkId)
-      recent = [{ networkId, at: performance.now() }, other ?? []].flat()
+    noteRequest(networkId, userId) {
+      const latest = { networkId, userId, at: performance.now() }
+      const other = recent.find((home) => isOther(home, latest))
+      recent = [latest, other ?? []].flat()
     },
 
     /** Resolves at once, unless the caller is past its share and others are waiting. */
-    async turn(key, networkId) {
+    async turn(key, networkId, userId) {
+      const asker = { networkId, userId }
       const caller = callers.get(key)
-      if (!caller || (caller.waiting === 0 && !mustWait(caller, networkId)))
-        return
+      if (!caller || (caller.waiting === 0 && !mustWait(caller, asker))) return
       if (caller.waiting >= pace.waiting) throw new Refusal('rate_limited')
       caller.waiting++
       caller.last = Promise.resolve(caller.last).then(() =>
-        payBack(caller, networkId)
+        payBack(caller, asker)
       )
       await caller.last
       caller.waiting--

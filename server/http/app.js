@@ -33,10 +33,13 @@ function acceptJson(app) {
     (request, text, done) =>
       text === '' ? done(null, undefined) : parseJson(request, text, done)
   )
-  app.addContentTypeParser('*', (request, stream, done) =>
-    request.headers['content-length'] === '0' || request.is404
-      ? done(null, undefined)
-      : done(new Refusal('invalid', 'Send the body as application/json.'))
+  app.addContentTypeParser(
+    '*',
+    { parseAs: 'buffer' },
+    (request, bytes, done) =>
+      bytes.length === 0 || request.is404
+        ? done(null, undefined)
+        : done(new Refusal('invalid', 'Send the body as application/json.'))
   )
 }
 

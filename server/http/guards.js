@@ -18,7 +18,7 @@ async function user(core, request) {
   // A lane of its own keeps a route from waiting behind the account's others.
   const { lane = '' } = request.routeOptions.config
   request.paceKey = lane + request.user.id
-  await core.pacer.turn(request.paceKey, request.params.id)
+  await core.pacer.turn(request.paceKey, request.params.id, request.user.id)
   await core.limits.spend('requests', request.user.id)
 }
 
@@ -26,7 +26,7 @@ async function member(core, request) {
   await user(core, request)
   const { data: networkId } = fields.id.safeParse(request.params.id)
   request.role = await roleOf(core.db, networkId ?? '', request.user.id)
-  core.pacer.noteRequest(networkId)
+  core.pacer.noteRequest(networkId, request.user.id)
 }
 
 async function owner(core, request) {
@@ -37,6 +37,12 @@ async function owner(core, request) {
 async function agent(core, request) {
   request.point = await pointOfCredential(core.db, bearerHash(request))
   if (!request.point) throw new Refusal('unauthorized')
+}
+
+/** Throws if the token or the membership that a guard found has ended since. */
+export async function confirmAccess({ db }, request) {
+  if (request.user) await userOfToken(db, request.tokenHash)
+  if (request.role) await roleOf(db, request.params.id, request.user.id)
 }
 
 const GUARDS = { public: async () => {}, user, member, owner, agent }

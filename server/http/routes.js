@@ -3,7 +3,10 @@ import ipaddr from 'ipaddr.js'
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
 import { errorRow } from '#protocol/rows.js'
-import { guardFor } from './guards.js'
+import { confirmAccess, guardFor } from './guards.js'
+
+/** Guards run on the headers. A body this many milliseconds later is checked again. */
+const LATE_BODY = 250
 
 function idParams(url) {
   const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name)
@@ -85,6 +88,7 @@ export function installRoutes(core, app) {
         }
       }),
       async handler(request, reply) {
+        if (reply.elapsedTime > LATE_BODY) await confirmAccess(core, request)
         const answer = await (request.paceKey && !lane
           ? core.pacer.timed(request.paceKey, () => handler(request, reply))
           : handler(request, reply))

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
+import { once } from 'node:events'
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { request as send } from 'node:http'
 import { get } from 'node:https'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { after, before, test } from 'node:test'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { gzipSync } from 'node:zlib'
 import pino from 'pino'
 import { LIMITS } from '#protocol/limits.js'
@@ -65,6 +68,39 @@ test('a malformed request gets {error, message}, naming its cause', async () => 
       body
     )
     assert.match(message, cause)
+  }
+})
+
+test('a body that arrives after its sender was removed changes nothing', async () => {
+  const home = await server.setUpHome()
+  const manager = await home.addManager()
+  const late = send(`${server.url}${home.path}/commands`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${manager.token}`,
+      'content-type': 'application/json'
+    }
+  })
+  const answered = once(late, 'response')
+  late.flushHeaders()
+  await sleep(1000)
+  await home.owner.delete(`${home.path}/managers/${manager.id}`)
+  late.end('{"kind":"runCheck"}')
+  const [response] = await answered
+  assert.equal(response.resume().statusCode, 404)
+  assert.deepEqual(await home.owner.get(`${home.path}/commands`), [])
+})
+
+test('an empty body is no body, whatever its headers say', async () => {
+  const { token } = await server.signIn()
+  for (const [method, path, headers, status] of [
+    ['POST', '/auth/signin', { 'transfer-encoding': 'chunked' }, 200],
+    ['DELETE', '/me', { 'content-type': 'text/plain' }, 204]
+  ]) {
+    headers.authorization = `Bearer ${token}`
+    const sent = send(server.url + path, { method, headers }).end()
+    const [response] = await once(sent, 'response')
+    assert.equal(response.resume().statusCode, status)
   }
 })
 

@@ -116,6 +116,20 @@ test('a caller past its share waits only while another home wants the server', a
   assert.deepEqual(order, ['quiet', 'noisy', 'noisy'])
 })
 
+test('an account that has the server to itself is never held back', async (t) => {
+  const pace = { share: 1e-9, waiting: 0, wanted: 3600_000 }
+  const server = await startTestServer(t, { pace })
+  const { owner, path } = await server.setUpHome()
+  const second = await server.setUpHome({ owner })
+  server.core.pacer.charge(owner.id, PACE.burst + 1)
+  for (const each of [path, '/networks', second.path, '/me'])
+    assert.equal((await owner.call('GET', each)).status, 200)
+
+  const neighbour = await server.setUpHome()
+  await neighbour.owner.get(neighbour.path)
+  assert.equal((await owner.call('GET', path)).status, 429)
+})
+
 test('a message over the size limit closes the link', async (t) => {
   const server = await startTestServer(t)
   const { agent } = await server.setUpHome()
