@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '#protocol/errors.js'
 import { LIMITS } from '#protocol/limits.js'
+import { agentTokenFor } from '#protocol/setup.js'
 import { hashSecret, newSecret } from '../core/secrets.js'
 import { statusOf } from '../networks/rows.js'
 import { pointsOf } from './records.js'
 
 export async function insertDraftPoint({ db, now }, networkId, role) {
   const id = randomUUID()
-  const agentToken = newSecret()
+  const agentToken = agentTokenFor(role, newSecret())
   const tokenHash = hashSecret(agentToken)
   await db
     .insertInto('points')

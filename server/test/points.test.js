@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { LIMITS, MINUTE, SECOND, TIMES } from '#protocol/limits.js'
 import { AGENT_NAMESPACE } from '#protocol/link.js'
+import { roleGivenBy } from '#protocol/setup.js'
 import { WIFI, startTestServer, stoppedClock, until } from './support/index.js'
 import { connected, newSocket } from './support/sockets.js'
 
@@ -26,6 +27,7 @@ test('another point gets the Wi-Fi, the backhaul and the state, and meets its pe
   const home = await server.setUpHome()
   const draft = await home.owner.post(`${home.path}/points`, {})
   assert.deepEqual(draft.backhaul, home.agent.state.backhaul)
+  assert.equal(roleGivenBy({ agentToken: draft.agentToken }), 'mesh')
   assert.deepEqual([draft.ssid, draft.password], [WIFI.ssid, WIFI.password])
   assert.equal((await home.owner.get(home.path)).pointCount, 1)
 
