@@ -13,6 +13,7 @@ const EMPTY_PLAN = {
   guest: null,
   backhaul: null,
   paused: [],
+  upcoming: [],
   priority: null,
   admitted: null,
   peers: [],
@@ -26,7 +27,11 @@ export const setupPlan = (setupCode) => ({
 
 /** The plan at a clock's reading, and the time at which it next differs. */
 export function planAt({ state, peers }, { time, frozenAt }, frame) {
-  const { pauses, priority, nextChange } = controlsAt(state, time, frozenAt)
+  const { pauses, upcoming, priority, nextChange } = controlsAt(
+    state,
+    time,
+    frozenAt
+  )
   const secondsTo = (until) =>
     until === null ? null : Math.ceil((until - time) / SECOND)
   const plan = {
@@ -37,6 +42,11 @@ export function planAt({ state, peers }, { time, frozenAt }, frame) {
     backhaul: state.backhaul ?? frame.backhaul ?? null,
     paused: [...pauses].map(([mac, { until }]) => ({
       mac,
+      seconds: secondsTo(until)
+    })),
+    upcoming: [...upcoming].map(([mac, { from, until }]) => ({
+      mac,
+      startsIn: secondsTo(from),
       seconds: secondsTo(until)
     })),
     priority:

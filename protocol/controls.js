@@ -10,6 +10,12 @@ const ENDLESS = 7 * DAY
 
 const endOf = (pause) => pause.until ?? Infinity
 
+/** When a pause from `start` to `end` is over, with the bedtimes that follow on. */
+function releaseAfter(spans, start, end) {
+  const until = firstGap(spans, end)
+  return until - start > ENDLESS ? null : until
+}
+
 /** Each grouped device's bedtimes around `now`, less its pass. */
 export function bedtimesByMac({ groups, passes, timeZone }, now) {
   const byMac = new Map()
@@ -60,11 +66,19 @@ function pausesAt(state, sleeping, now) {
     for (const [start, end, id] of spans)
       if (start <= now) add(mac, 'bedtime', end, id)
   }
-  for (const [mac, pause] of pauses) {
-    const until = firstGap(sleeping.get(mac) ?? [], pause.until)
-    pause.until = until - now > ENDLESS ? null : until
-  }
+  for (const [mac, pause] of pauses)
+    pause.until = releaseAfter(sleeping.get(mac) ?? [], now, pause.until)
   return pauses
+}
+
+function upcomingAt(pauses, sleeping, now) {
+  const upcoming = new Map()
+  for (const [mac, spans] of sleeping) {
+    const [from] = spans.find(([start]) => start > now) ?? []
+    if (from && !pauses.has(mac))
+      upcoming.set(mac, { from, until: releaseAfter(spans, from, from) })
+  }
+  return upcoming
 }
 
 /** A priority ends at its own time, or for good when a bedtime begins. */
@@ -82,6 +96,7 @@ function priorityAt({ priority }, sleeping, now) {
  *
  * - `pauses`: MAC to `{reason, groupId, until}`. `until` is when packets flow
  *   again, through every pause and bedtime that follows on; null is never.
+ * - `upcoming`: MAC to its next bedtime, `{from, until}`, unless it is paused.
  * - `priority`: the holder, with the time at which it really ends, or null.
  * - `admitted`: a Set while new devices are held, or null.
  * - `nextChange`: the next instant at which this can differ, or null.
@@ -94,6 +109,7 @@ export function controlsAt(state, now, frozenAt = null) {
     frozenAt === null
       ? bedtimesByMac(state, now)
       : frozenBedtimes(state, frozenAt)
+  const pauses = pausesAt(state, sleeping, now)
   const priority = priorityAt(state, sleeping, now)
   const nextChange = [
     ...Object.values(state.pauses).map(endOf),
@@ -102,7 +118,8 @@ export function controlsAt(state, now, frozenAt = null) {
     priority?.until ?? Infinity
   ].reduce((next, time) => (time > now && time < next ? time : next), Infinity)
   return {
-    pauses: pausesAt(state, sleeping, now),
+    pauses,
+    upcoming: upcomingAt(pauses, sleeping, now),
     priority,
     admitted: state.admitted && new Set(state.admitted),
     nextChange: nextChange === Infinity ? null : nextChange

@@ -10,6 +10,10 @@ export function withDeadlines(plan, now) {
   return {
     ...plan,
     paused: plan.paused.map(pin),
+    upcoming: plan.upcoming.map((bedtime) => ({
+      ...pin(bedtime),
+      from: now + bedtime.startsIn * SECOND
+    })),
     priority: plan.priority && pin(plan.priority)
   }
 }

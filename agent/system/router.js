@@ -17,7 +17,7 @@ import { createShaper } from './shaper.js'
 import { chooseSubnets, networkOf } from './subnets.js'
 import { setForwarding, writeSettings } from './sysctl.js'
 
-const NO_CONTROLS = { paused: [], priority: null, admitted: null }
+const NO_CONTROLS = { paused: [], upcoming: [], priority: null, admitted: null }
 
 /** The parts of a plan that shape the network, as against its controls. */
 const keyOf = ({ mode, role, guest, peers, serverUrl }) =>
@@ -91,11 +91,11 @@ export async function openRouter(parts) {
 
   function setPolicy(plan) {
     const points = plan.peers.flatMap(({ macs }) => macs)
-    const { paused, priority, admitted } =
+    const { paused, upcoming, priority, admitted } =
       plan.role === 'primary' ? plan : NO_CONTROLS
     const exempt = [...points, server.hostMac()].filter(Boolean)
     return firewall.set({
-      controls: { paused, priority, admitted, exempt },
+      controls: { paused, upcoming, priority, admitted, exempt },
       place: {
         points,
         nearby: surroundings.nearby,

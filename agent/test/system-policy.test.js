@@ -8,7 +8,13 @@ import { createServerPlace } from '../system/server-place.js'
 import { chooseSubnets, ipv6Cidr, layOut, overlap } from '../system/subnets.js'
 
 const [A, B] = ['6a:00:00:00:00:01', '6a:00:00:00:00:02']
-const FREE = { paused: [], priority: null, admitted: null, exempt: [] }
+const FREE = {
+  paused: [],
+  upcoming: [],
+  priority: null,
+  admitted: null,
+  exempt: []
+}
 
 const setsAt = (plan, now) =>
   controlSets(withDeadlines({ ...FREE, ...plan }, 0), now)
@@ -23,6 +29,16 @@ test('holding a plan again gives its timers what is left, and never an endless z
   assert.deepEqual(setsAt(plan, 1500).paused, [`${A} timeout 58s500ms`, B])
   assert.deepEqual(setsAt(plan, 59_999.5).paused, [`${A} timeout 0s20ms`, B])
   assert.deepEqual(setsAt(plan, 60_000).paused, [B])
+})
+
+test('a coming bedtime is paused until its end, and awake until its start', () => {
+  const plan = { upcoming: [{ mac: A, startsIn: 10, seconds: 60 }] }
+  const { paused, awake } = setsAt(plan, 1000)
+  assert.deepEqual(
+    [paused, awake],
+    [[`${A} timeout 59s0ms`], [`${A} timeout 9s0ms`]]
+  )
+  assert.deepEqual(setsAt(plan, 10_000).awake, [])
 })
 
 test("points and the server's host are neither paused nor held", () => {

@@ -155,7 +155,16 @@ test('nothing changes before nextChange, and overlapping bedtimes end together',
     fc.property(schedules, instant, zone, (list, now, timeZone) => {
       const { state } = withBedtime(now, list, timeZone)
       const pausedAt = (time) => controlsAt(state, time).pauses.has(TABLET)
-      const { pauses, nextChange } = controlsAt(state, now)
+      const { pauses, upcoming, nextChange } = controlsAt(state, now)
+      const next = upcoming.get(TABLET)
+      assert.equal(next === undefined, pausedAt(now))
+      if (next) {
+        assert.equal(pausedAt(next.from - 1), false)
+        assert.equal(
+          controlsAt(state, next.from).pauses.get(TABLET).until,
+          next.until
+        )
+      }
       assert.ok(nextChange > now)
       assert.equal(pausedAt(nextChange - 1), pausedAt(now))
       const until = pauses.get(TABLET)?.until

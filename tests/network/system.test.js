@@ -115,6 +115,21 @@ test('a pause holds while DHCP will not start, which is tried again until it doe
   ])
 })
 
+test('a bedtime starts and ends in the kernel, with the agent dead', async (t) => {
+  const system = await startSystem(t)
+  const bedtime = (startsIn, seconds) => ({
+    upcoming: [{ mac: home.macOf(TABLET), startsIn, seconds }]
+  })
+  await system.apply(bedtime(7 * 86_400, 8 * 86_400))
+  await untilConnected(home.lab, TABLET)
+
+  await system.apply(bedtime(2, 20))
+  await system.kill()
+  await until(async () => !(await home.lab.reaches(TABLET)))
+  await assertCutOff(home.lab, TABLET)
+  await untilConnected(home.lab, TABLET)
+})
+
 test("the server's host is found, and is neither paused nor held", async (t) => {
   const { lab } = home
   const serverUrl = `http://${await addressOf(lab, LAPTOP)}:8470`

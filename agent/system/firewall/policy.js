@@ -37,12 +37,16 @@ function timed(key, until, now) {
 }
 
 /** The sets that commands change. `until` and `now` are on one monotonic clock. */
-export function controlSets({ paused, priority, admitted, exempt }, now) {
+export function controlSets(
+  { paused, upcoming, priority, admitted, exempt },
+  now
+) {
   const during = (key) => (priority ? timed(key, priority.until, now) : [])
   return {
-    paused: paused
+    paused: [...paused, ...upcoming]
       .filter(({ mac }) => !exempt.includes(mac))
       .flatMap(({ mac, until }) => timed(mac, until, now)),
+    awake: upcoming.flatMap(({ mac, from }) => timed(mac, from, now)),
     chosen: during(priority?.mac),
     shaping: ['ipv4', 'ipv6'].flatMap(during),
     holding: admitted ? [`"${LAN}"`] : [],

@@ -22,6 +22,9 @@ const TIMED_MACS = `${MACS} flags timeout;`
 /** Each policy set: its declaration, and the tables that need a copy of it. */
 export const SETS = {
   paused: [TIMED_MACS, 'inet', 'netdev', 'bridge'],
+  // A bedtime is in `paused` ahead of its time, and here until it starts. So it
+  // starts with the agent dead, as the app says that it does.
+  awake: [TIMED_MACS, 'inet', 'netdev', 'bridge'],
   chosen: [TIMED_MACS, 'inet', 'netdev'],
   shaping: ['type nf_proto; flags timeout;', 'inet'],
   holding: ['type ifname;', 'inet', 'netdev'],
@@ -48,7 +51,8 @@ const unmark = (bit) => `meta mark set meta mark & ${~bit >>> 0}`
 
 const HOME = `{ "${LAN}", "${GUEST}" }`
 const BRIDGES = `{ "${LAN}", "${GUEST}", "${SETUP}" }`
-const IS_PAUSED = 'ether saddr @paused'
+const paused = (side) => `ether ${side} @paused ether ${side} != @awake`
+const IS_PAUSED = paused('saddr')
 const IS_HELD = 'iifname @holding ether saddr != @admitted'
 const DNS = 'meta l4proto { tcp, udp } th dport'
 
@@ -173,7 +177,7 @@ const leaving = `
 
   chain download {
     ${unmark(UNCOUNTED)}
-    ${marked(PAUSABLE)} ether daddr @paused drop
+    ${marked(PAUSABLE)} ${paused('daddr')} drop
     ${marked(PAUSABLE)} oifname @holding ether daddr != @admitted drop
     update @downloads { ether daddr }
     meta priority != ${OTHERS_CLASS} accept
@@ -185,7 +189,7 @@ const leaving = `
 const bridging = `
   chain leave {
     type filter hook output priority filter; policy accept;
-    ${marked(PAUSABLE)} ${unmark(PAUSABLE)} ether daddr @paused drop
+    ${marked(PAUSABLE)} ${unmark(PAUSABLE)} ${paused('daddr')} drop
   }`
 
 /** Deleting a table that is not there fails, so each is declared first. */
