@@ -45,7 +45,7 @@ export async function setUpNetwork(
 
 /**
  * A server, a lab and a signed-in owner whose network is set up, with every
- * device online and holding a lease. Other options go to `startLab`.
+ * device online, named and holding a lease. Other options go to `startLab`.
  */
 export async function startHome({
   server: given,
@@ -94,7 +94,7 @@ export async function startHome({
     home.path = `/networks/${home.networkId}`
     await until(async () => {
       const leased = (await home.devices()).filter(
-        (row) => row.online && row.ipv4
+        (row) => row.online && row.ipv4 && row.hostname
       )
       return leased.length >= lab.devices.length
     }, SETUP_WAIT)
