@@ -12,8 +12,11 @@ const FRAME_BYTES = 1514
 const LARGEST_PACKET = 10_000
 
 const QUEUE_MS = 20
-/** With less, senders that ignore loss (BBR) overrun the provider's own queue. */
-const OTHERS_DOWNLOAD_QUEUE_MS = 100
+/**
+ * Senders that ignore loss (BBR) slow down only once all that they have in flight
+ * waits here. With less room, they can keep the provider's own queue full.
+ */
+const OTHERS_DOWNLOAD_QUEUE_MS = 200
 
 const ROOT = 'tbf'
 
