@@ -3,6 +3,7 @@ import { createServer, request } from 'node:http'
 import { buffer } from 'node:stream/consumers'
 import { cleanCode } from '#protocol/codes.js'
 
+const TRIES = 5
 const CODE_FIELD = /"setupCode"\s*:\s*"([^"]*)"/
 
 async function forward(incoming, body, target) {
@@ -21,6 +22,20 @@ async function forward(incoming, body, target) {
   return { response, body: await buffer(response) }
 }
 
+/** A point's answer, or null. On a busy machine its link can come up seconds after it listens. */
+async function reach(point, incoming, body, tries = TRIES) {
+  const target = await point.target()
+  if (!target) return null
+  try {
+    return await forward(incoming, body, target)
+  } catch (error) {
+    if (error.code === 'EHOSTUNREACH' && tries > 1)
+      return reach(point, incoming, body, tries - 1)
+    console.error(`A point's setup endpoint did not answer: ${error.message}`)
+    return null
+  }
+}
+
 /**
  * Stands in for a phone that has joined a setup network. A request goes to the
  * point whose code it carries. Any other goes to the first point that answers,
@@ -35,9 +50,7 @@ export function createSetupRelay(points) {
     const code = cleanCode(CODE_FIELD.exec(body)?.[1] ?? '')
     const named = points.filter((point) => point.setupCode === code)
     for (const point of named.length > 0 ? named : points) {
-      const target = await point.target()
-      const answer =
-        target && (await forward(incoming, body, target).catch(() => null))
+      const answer = await reach(point, incoming, body)
       if (!answer) continue
       outgoing.writeHead(answer.response.statusCode, answer.response.headers)
       return outgoing.end(answer.body)
