@@ -9,6 +9,7 @@ import { unblockRadios } from '../system/radio/blocks.js'
 import { Transmitters } from '../system/radio/transmitters.js'
 import { run } from '../system/run.js'
 import { createDhcpcd } from '../system/uplink/dhcpcd.js'
+import { failuresOf } from '../system/serial.js'
 import { SERVICE, runningUnits, systemctl } from './services.js'
 
 const RECORD = '/etc/homewifi/takeover.json'
@@ -75,13 +76,5 @@ export async function giveBack({ config, rivals, resolver }) {
     () => withUnits(rivals, 'start'),
     () => rm(RECORD, { force: true })
   ]
-  const failures = []
-  for (const step of steps) {
-    try {
-      await step()
-    } catch (error) {
-      failures.push(error)
-    }
-  }
-  return failures
+  return failuresOf(steps)
 }

@@ -13,6 +13,7 @@ import {
 } from './links.js'
 import { BRIDGES } from './names.js'
 import { PRESENCE_TIMES } from './presence/tracker.js'
+import { failuresOf } from './serial.js'
 import { createShaper } from './shaper.js'
 import { chooseSubnets, networkOf } from './subnets.js'
 import { setForwarding, writeSettings } from './sysctl.js'
@@ -25,14 +26,7 @@ const keyOf = ({ mode, role, guest, peers, serverUrl }) =>
 
 /** Runs every step, even past one that fails, and then throws the first failure. */
 export async function runAll(steps) {
-  const failures = []
-  for (const step of steps) {
-    try {
-      await step()
-    } catch (error) {
-      failures.push(error)
-    }
-  }
+  const failures = await failuresOf(steps)
   if (failures.length > 0) throw failures[0]
 }
 

@@ -42,3 +42,16 @@ export function coalesce(delay, onError, task) {
   }
   return request
 }
+
+/** Runs every step in turn, even past one that fails, and gives the failures. */
+export async function failuresOf(steps) {
+  const failures = []
+  for (const step of steps) {
+    try {
+      await step()
+    } catch (error) {
+      failures.push(error)
+    }
+  }
+  return failures
+}
