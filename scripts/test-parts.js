@@ -3,9 +3,11 @@ import { readFileSync, readdirSync } from 'node:fs'
 import { join } from 'node:path'
 import { ROOT } from './setup.js'
 
+/** Wi-Fi's handshakes have deadlines, which an emulator on busy cores misses. */
+export const ALONE = ['tests/radio/router.test.js']
+
 /** Jobs that take minutes start first, so that the others run beside them. */
 export const SLOWEST = [
-  'tests/radio/router.test.js',
   'tests/phone/projects.test.js',
   'tests/package/server.test.js',
   'Jest',

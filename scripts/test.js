@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import { availableParallelism } from 'node:os'
 import { stripVTControlCharacters } from 'node:util'
 import { ROOT, setUp } from './setup.js'
-import { PARTS, SLOWEST } from './test-parts.js'
+import { ALONE, PARTS, SLOWEST } from './test-parts.js'
 
 const JOB_TIMEOUT_MS = 20 * 60_000
 // Most jobs wait for packets or timers, so there can be more of them than cores.
@@ -64,14 +64,19 @@ if (unknown) {
 await setUp('test')
 const start = performance.now()
 const isSlow = ({ name }) => SLOWEST.includes(name)
-const queue = (wanted.length > 0 ? wanted : Object.keys(PARTS))
-  .flatMap((name) => PARTS[name])
+const needsQuiet = ({ name }) => ALONE.includes(name)
+const jobs = (wanted.length > 0 ? wanted : Object.keys(PARTS)).flatMap(
+  (name) => PARTS[name]
+)
+const queue = jobs
+  .filter((job) => !needsQuiet(job))
   .sort((a, b) => isSlow(b) - isSlow(a))
 await Promise.all(
   Array.from({ length: WORKERS }, async () => {
     while (queue.length > 0) await run(queue.shift())
   })
 )
+for (const job of jobs.filter(needsQuiet)) await run(job)
 
 console.log(`\nFinished in ${seconds(start)}.`)
 for (const name of failures) console.log(`FAIL ${name}`)

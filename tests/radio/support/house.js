@@ -71,14 +71,15 @@ export async function startHouse(serverPort) {
 
     /** Joins a network, and resolves to the address that it leases. */
     async join(station, network, settings) {
-      await eventually(
-        () => house.tryJoin(station, network, settings),
-        `${station} to join ${network.ssid}`
-      )
-      const said = await house.sh(
-        `ip netns exec ${station} busybox udhcpc -i wlan0 -nq -t 120 -T 1 -s /usr/local/bin/take-lease -x hostname:${station}`
-      )
-      return /lease of (\S+)/.exec(said)[1]
+      // A slow machine can drop a WPA3 station unbeknown to it. As a phone
+      // does, one that gets no lease joins again.
+      return eventually(async () => {
+        if (!(await house.tryJoin(station, network, settings))) return null
+        const said = await house.sh(
+          `ip netns exec ${station} busybox udhcpc -i wlan0 -nq -t 30 -T 1 -s /usr/local/bin/take-lease -x hostname:${station}`
+        )
+        return /lease of (\S+)/.exec(said)[1]
+      }, `${station} to join ${network.ssid}`)
     },
 
     pings: (station, host) =>
