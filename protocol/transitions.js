@@ -150,7 +150,10 @@ const CHANGES = {
     const macs = [
       ...new Set(deviceIds.map((each) => pausableMac(context, each)))
     ]
-    const old = id ? groupOf(state, id) : null
+    // A command is sent again after its router's state is adopted, which may hold it.
+    const old = id
+      ? groupOf(state, id)
+      : state.groups.find((group) => group.id === commandId)
     if (!old && state.groups.length >= LIMITS.groups)
       throw new Refusal('too_many_groups')
     const group = {

@@ -127,6 +127,12 @@ test('a device that joins a paused group is paused', () => {
   )
 })
 
+test('a new group is made once, also on a state that already holds it', () => {
+  const home = testHome(NOON).send('setGroup', KIDS)
+  const { state } = home
+  assert.deepEqual(home.send('setGroup', KIDS).state, state)
+})
+
 test('an unknown device is held until it is let in or grouped', () => {
   const home = testHome(NOON).send('setHoldNew', { enabled: true })
   home.devices.push(
