@@ -27,6 +27,13 @@ const LONGEST_URL = 2048
 const URL_FORM =
   /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:.]+\])(:\d{1,5})?(\/[\w.~%/-]*)?(?:[?#]\S*)?$/i
 
+/** A host in brackets, or one that ends in a number, can only be an IP address. */
+function isHost(host) {
+  if (host.startsWith('[')) return ipaddr.IPv6.isValid(host.slice(1, -1))
+  const numeric = /(^|\.)(\d+|0x[\da-f]*)\.?$/i.test(host)
+  return !numeric || ipaddr.IPv4.isValid(host)
+}
+
 /**
  * Reads an address as people type it, or returns null. Without a scheme, a
  * host inside the home gets http and any other https.
@@ -35,7 +42,7 @@ export function readUrl(text) {
   if (text.length > LONGEST_URL) return null
   const [, scheme, host, port = '', path = ''] =
     URL_FORM.exec(text.trim()) ?? []
-  if (!host || port.slice(1) > 65535) return null
+  if (!host || !isHost(host) || port.slice(1) > 65535) return null
   const local = isPrivateHost(host)
   const protocol = scheme?.toLowerCase() ?? (local ? 'http' : 'https')
   const origin = `${protocol}://${host.toLowerCase()}${port}`

@@ -94,6 +94,20 @@ test('plain HTTP is safe only inside the home', () => {
   )
 })
 
+test('a mistyped IP address is refused, and whatever is read can be called', () => {
+  for (const text of ['192.168.1.300', '10.0.0.1.1:8470', 'http://[fd00:1]'])
+    assert.equal(readUrl(text), null, text)
+  const unit = fc.constantFrom(...'0189af.:', '0x', '256', '::')
+  fc.assert(
+    fc.property(fc.string({ unit }), (host) =>
+      [host, `[${host}]`]
+        .map(readUrl)
+        .every((read) => read === null || URL.canParse(read.url))
+    ),
+    { ...SEEDED, numRuns: 5000 }
+  )
+})
+
 test('an oversize address is refused unread', () => {
   assert.equal(readUrl(`http://nas.lan${'/'.repeat(60_000)}x`), null)
 })
