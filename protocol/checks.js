@@ -4,6 +4,7 @@ import * as z from 'zod/mini'
 import { webUrl } from './addresses.js'
 import * as fields from './fields.js'
 import { DAY, LIMITS } from './limits.js'
+import { listOf, orNull, reportedText } from './schemas.js'
 
 /** In order. A check waits only while our server measures another home. */
 export const CHECK_PHASES = ['waiting', 'latency', 'download', 'upload', 'mesh']
@@ -22,15 +23,12 @@ export const NIGHT = { from: 2, to: 5 }
 
 export const CHECK_PAGE = { usual: 20, most: 500 }
 export const MEDIAN_PERIOD = 30 * DAY
-export const MEDIAN_LEAST_CHECKS = 3
+const MEDIAN_LEAST_CHECKS = 3
 
 const STATUSES = ['running', 'done', 'failed']
 
 const maybe = z.nullable
-const orNull = (schema) => z._default(maybe(schema), null)
 const upTo = (most) => z.number().check(z.gte(0), z.lte(most))
-const text = (length) =>
-  z.string().check(z.overwrite((value) => fields.cleanText(value, length)))
 const mbps = upTo(LIMITS.lineMbps)
 const ms = upTo(60_000)
 
@@ -75,14 +73,15 @@ export const CHECK_MESSAGES = {
   checkProgress: z.object({ checkId: fields.id, progress }),
   checkResult: z.object({
     checkId: fields.id,
-    server: text(256),
+    server: reportedText(256),
     outcome: z.union([
       z.object(figures),
-      z.object({ error: text(40), message: text(300) })
+      z.object({ error: reportedText(40), message: reportedText(300) })
     ]),
-    mesh: z
-      .array(z.object({ ...meshLink, state: orNull(text(16)) }))
-      .check(z.maxLength(LIMITS.points))
+    mesh: listOf(
+      z.object({ ...meshLink, state: orNull(reportedText(16)) }),
+      LIMITS.points
+    )
   })
 }
 
@@ -218,7 +217,7 @@ export const meshResultsOf = (points, links) =>
     })
 
 /** A check's `medianDownMbps` and `medianUpMbps`, from the good checks before it. */
-export function mediansOf(earlier) {
+function mediansOf(earlier) {
   const middle = (field) =>
     earlier.length < MEDIAN_LEAST_CHECKS
       ? null

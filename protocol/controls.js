@@ -2,6 +2,7 @@
 // what this returns, and the server and the app show it.
 import { DAY } from './limits.js'
 import { bedtimes, byStart, firstGap } from './schedule.js'
+import { iso } from './time.js'
 
 export const PAUSE_REASONS = ['manual', 'group', 'bedtime', 'held']
 
@@ -126,8 +127,6 @@ export function controlsAt(state, now, frozenAt = null) {
   }
 }
 
-const isoOrNull = (time) => (time == null ? null : new Date(time).toISOString())
-
 /** The control fields of a Device row, for `{mac, guest, protected}`. */
 export function deviceControls({ pauses, priority, admitted }, device) {
   const pause = device.protected ? undefined : pauses.get(device.mac)
@@ -139,9 +138,8 @@ export function deviceControls({ pauses, priority, admitted }, device) {
   return {
     paused: held || pause !== undefined,
     pauseReason: pause?.reason ?? (held ? 'held' : null),
-    pausedUntil: held ? null : isoOrNull(pause?.until),
-    priorityUntil:
-      priority?.mac === device.mac ? isoOrNull(priority.until) : null
+    pausedUntil: held ? null : iso(pause?.until),
+    priorityUntil: priority?.mac === device.mac ? iso(priority.until) : null
   }
 }
 
@@ -155,6 +153,6 @@ export function groupControls({ pauses }, { macs }) {
   return {
     paused: true,
     pauseReason: first.reason,
-    pausedUntil: isoOrNull(first.until)
+    pausedUntil: iso(first.until)
   }
 }

@@ -117,7 +117,7 @@ export class Refusal extends Error {
 }
 
 /** Names a schema's first complaint, with the field that it is about. */
-export function describeIssues([{ path, message }]) {
+function describeIssues([{ path, message }]) {
   return path.length > 0 ? `${path.join('.')}: ${message}` : message
 }
 

@@ -122,7 +122,7 @@ export const mbps = z
 export const lineSpeed = z.object({ downMbps: mbps, upMbps: mbps })
 
 const CLOCK_TIME = 'Write a time as HH:mm, from 00:00 to 23:59.'
-export const clockTime = z.string(CLOCK_TIME).check(
+const clockTime = z.string(CLOCK_TIME).check(
   z.trim(),
   z.overwrite((text) => text.replace(/^\d:/, '0$&')),
   z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK_TIME)

@@ -3,6 +3,7 @@ import * as z from 'zod/mini'
 import { CHECK_MESSAGES } from './checks.js'
 import * as fields from './fields.js'
 import { LIMITS } from './limits.js'
+import { listOf, orNull, reportedText, token } from './schemas.js'
 import { homeState } from './state.js'
 
 export const AGENT_NAMESPACE = '/agent'
@@ -12,12 +13,7 @@ export const MESSAGE_BYTES = 1024 * 1024
 export const USAGE_ROWS = 2000
 
 const count = z.int().check(z.gte(0))
-const text = (length) =>
-  z.string().check(z.overwrite((value) => fields.cleanText(value, length)))
-const orNull = (schema) => z._default(z.nullable(schema), null)
-const upTo = (schema, most) => z.array(schema).check(z.maxLength(most))
 const flag = z._default(z.boolean(), false)
-const secret = z.string().check(z.regex(/^[\w-]{16,128}$/))
 const dbm = orNull(z.int().check(z.gte(-127), z.lte(-1)))
 
 /**
@@ -25,8 +21,8 @@ const dbm = orNull(z.int().check(z.gte(-127), z.lte(-1)))
  * first, then sends it with `agentToken` until a hello is answered.
  */
 export const agentAuth = z.object({
-  credential: secret,
-  agentToken: z.optional(secret)
+  credential: token(),
+  agentToken: z.optional(token())
 })
 
 export const health = z.object({
@@ -35,7 +31,10 @@ export const health = z.object({
   /** The point's own address in the home. */
   address: orNull(z.ipv4()),
   problems: z._default(
-    upTo(z.object({ code: text(40), message: text(300) }), 16),
+    listOf(
+      z.object({ code: reportedText(40), message: reportedText(300) }),
+      16
+    ),
     () => []
   ),
   /** A mesh point's link to the primary. `state` is 802.11s's, such as ESTAB. */
@@ -43,7 +42,7 @@ export const health = z.object({
     z.object({
       kind: z.enum(['wired', 'wireless']),
       signal: dbm,
-      state: orNull(text(16))
+      state: orNull(reportedText(16))
     })
   )
 })
@@ -64,12 +63,12 @@ export const AGENT_MESSAGES = {
   ...CHECK_MESSAGES,
 
   hello: z.object({
-    serial: text(64),
+    serial: reportedText(64),
     setupCode: fields.setupCode,
-    firmware: text(32),
+    firmware: reportedText(32),
     room: orNull(fields.name),
     /** The point's own MACs, which are never listed, paused or held. */
-    macs: upTo(fields.mac, 32),
+    macs: listOf(fields.mac, 32),
     revision: count,
     state: orNull(homeState),
     health
@@ -80,24 +79,24 @@ export const AGENT_MESSAGES = {
   reply: z.object({
     commandId: fields.id,
     status: z.enum(['applied', 'failed']),
-    error: z.optional(text(40)),
-    message: z.optional(text(300))
+    error: z.optional(reportedText(40)),
+    message: z.optional(reportedText(300))
   }),
 
   /** From the primary. With `full`, a device that is left out is offline. */
   devices: z.object({
     full: flag,
-    devices: upTo(
+    devices: listOf(
       z.object({
         mac: fields.mac,
         online: z.boolean(),
         guest: flag,
         serverHost: flag,
-        hostname: orNull(text(LIMITS.nameLength)),
-        vendorClass: orNull(text(LIMITS.nameLength)),
-        dhcpOptions: orNull(text(128)),
+        hostname: orNull(reportedText(LIMITS.nameLength)),
+        vendorClass: orNull(reportedText(LIMITS.nameLength)),
+        dhcpOptions: orNull(reportedText(128)),
         ipv4: orNull(z.ipv4()),
-        ipv6: z._default(upTo(z.ipv6(), 4), () => [])
+        ipv6: z._default(listOf(z.ipv6(), 4), () => [])
       }),
       LIMITS.devices
     )
@@ -105,19 +104,19 @@ export const AGENT_MESSAGES = {
 
   /** From every point: all the devices on its own radios and ports. */
   clients: z.object({
-    clients: upTo(z.object({ mac: fields.mac, signal: dbm }), LIMITS.devices)
+    clients: listOf(z.object({ mac: fields.mac, signal: dbm }), LIMITS.devices)
   }),
 
   /** Bits per second. A device that is left out is idle. */
   rates: z.object({
     rxBps: count,
     txBps: count,
-    devices: upTo(z.tuple([fields.mac, count, count]), LIMITS.devices)
+    devices: listOf(z.tuple([fields.mac, count, count]), LIMITS.devices)
   }),
 
   /** Absolute totals for a device, an hour and a counter epoch. */
   usage: z.object({
-    rows: upTo(
+    rows: listOf(
       z.object({
         mac: fields.mac,
         epoch: fields.id,

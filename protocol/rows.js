@@ -76,7 +76,7 @@ export const groupRow = z.object({
 const speed = z.object({ downMbps: number, upMbps: number })
 
 /** What `network:update` carries. */
-export const homeRow = z.extend(networkRow, {
+const homeRow = z.extend(networkRow, {
   points: z.array(pointRow),
   guest: z.object({ enabled: flag, ssid: text }),
   groups: z.array(groupRow),

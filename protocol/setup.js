@@ -4,6 +4,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import * as z from 'zod/mini'
 import { serverUrl } from './addresses.js'
 import * as fields from './fields.js'
+import { token } from './schemas.js'
 import { backhaul } from './state.js'
 
 /** Where a point in setup mode listens, on its setup network alone. */
@@ -17,9 +18,7 @@ export const setupRequest = z.object({
   ssid: fields.ssid,
   password: fields.password,
   networkId: fields.id,
-  agentToken: z
-    .string('Give the token from the server.')
-    .check(z.regex(/^[\w-]{16,128}$/, 'Give the token from the server.')),
+  agentToken: token('Give the token from the server.'),
   room: z.optional(fields.name),
   serverUrl: z.optional(serverUrl),
   backhaul: z.optional(backhaul)

@@ -4,15 +4,14 @@
 import * as z from 'zod/mini'
 import * as fields from './fields.js'
 import { LIMITS } from './limits.js'
+import { listOf, orNull } from './schemas.js'
 
 /** Milliseconds up to the year 2200: far inside what dates and timeouts can hold. */
 export const time = z.number().check(z.gte(0), z.lte(Date.UTC(2200, 0)))
 
 const speed = z.number().check(z.gt(0), z.lte(LIMITS.lineMbps))
-const orNull = (schema) => z._default(z.nullable(schema), null)
 const byMac = (schema) => z._default(z.record(fields.mac, schema), () => ({}))
-const list = (schema, most) =>
-  z._default(z.array(schema).check(z.maxLength(most)), () => [])
+const list = (schema, most) => z._default(listOf(schema, most), () => [])
 
 /** A pause with a null `until` lasts until it is resumed. */
 const pause = z.object({ until: z.nullable(time) })
@@ -56,7 +55,7 @@ export const homeState = z.object({
   /** Until when each device is let off its bedtime. */
   passes: byMac(time),
   /** While new devices are held, the ones that are not. Otherwise null. */
-  admitted: orNull(z.array(fields.mac).check(z.maxLength(MOST_ADMITTED)))
+  admitted: orNull(listOf(fields.mac, MOST_ADMITTED))
 })
 
 export const newState = (values = {}) => homeState.parse(values)

@@ -28,6 +28,10 @@ export function isTimeZone(text) {
   }
 }
 
+/** An instant as rows carry it, or null for none. */
+export const iso = (time) =>
+  time == null ? null : new Date(time).toISOString()
+
 const floorTo = (time, step) => Math.floor(time / step) * step
 
 /** How far the zone's clocks are ahead of UTC at an instant, in milliseconds. */

@@ -1,0 +1,16 @@
+// Parts that the schemas of the state, the link and the setup request share.
+import * as z from 'zod/mini'
+import { cleanText } from './fields.js'
+
+/** Null where the field is left out, as by an older release. */
+export const orNull = (schema) => z._default(z.nullable(schema), null)
+
+export const listOf = (schema, most) => z.array(schema).check(z.maxLength(most))
+
+/** Text from a point, which is cleaned and cut to length, never refused. */
+export const reportedText = (length) =>
+  z.string().check(z.overwrite((value) => cleanText(value, length)))
+
+/** A setup token, or a point's credential. */
+export const token = (message) =>
+  z.string(message).check(z.regex(/^[\w-]{16,128}$/, message))
