@@ -1,7 +1,8 @@
 // Draws the app's icon for iOS, Android and the browser: `node scripts/icons.js`.
 import { writeFile } from 'node:fs/promises'
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 import { startBrowser } from '../tests/support/browser.js'
+import { ROOT } from './setup.js'
 
 const GROUND = '#1e293b'
 
@@ -57,8 +58,7 @@ const PICTURES = {
   'public/apple-touch-icon.png': 180
 }
 
-const inApp = (path) =>
-  fileURLToPath(new URL(`../app/${path}`, import.meta.url))
+const inApp = (path) => join(ROOT, 'app', path)
 
 for (const [path, text] of Object.entries(TEXTS))
   await writeFile(inApp(path), text)

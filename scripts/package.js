@@ -2,12 +2,11 @@
 import * as fs from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { dirname, join, resolve } from 'node:path'
-import { fileURLToPath } from 'node:url'
 import { build } from 'esbuild'
 import { NODE_FLAGS } from '../agent/cli/node-flags.js'
 import { run } from '../agent/system/run.js'
+import { ROOT } from './setup.js'
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url))
 const read = (...path) => fs.readFile(join(ROOT, ...path), 'utf8')
 
 async function bundle() {

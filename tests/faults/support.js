@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { startSimulatedHome } from '../../lab/simulated/index.js'
+import * as packets from '../network/support/packets.js'
 import { signIn } from '../support/client.js'
 import { setUpNetwork } from '../support/home.js'
 import { until } from '../support/wait.js'
@@ -14,8 +15,7 @@ export const RECOVERY = { timeout: 90_000 }
 /** Downloads on a lab device, waiting for its lease if it has just rejoined. */
 export async function download(lab, device, bytes) {
   await until(() => lab.reaches(device), RECOVERY)
-  const url = `http://${lab.internet.ipv4}/bytes/${bytes}`
-  await lab.run(device, ['curl', '-fsS', '-o', '/dev/null', url])
+  await lab.run(device, packets.download(lab.internet.ipv4, bytes))
 }
 
 /** Waits for a device's usage to reach `bytes`. Headers may add 5 %, and no more. */
@@ -27,11 +27,14 @@ export async function assertUsage({ owner, path }, deviceId, bytes) {
   assert.ok(counted <= bytes * 1.05, `${counted} counted for ${bytes} sent`)
 }
 
-/** Fails unless a lab device's link is up, and yet it cannot reach the internet. */
+/** Fails unless a lab device has its IPv4 and IPv6 routes, and yet cannot reach the internet. */
 export async function assertCutOff(lab, device) {
-  const route = ['ip', 'route', 'show', 'default']
-  await until(() => lab.run(device, route), RECOVERY)
-  assert.equal(await lab.reaches(device), false, `${device} got through`)
+  for (const family of [4, 6])
+    await until(
+      () => lab.run(device, `ip -${family} route show default`),
+      RECOVERY
+    )
+  await packets.assertCutOff(lab, device)
 }
 
 /** One of an agent's files. */

@@ -4,7 +4,7 @@ import { io } from 'socket.io-client'
 import { isFinished } from '#protocol/commands.js'
 import { until } from './wait.js'
 
-/** One JSON call: `{status, body}`. */
+/** One JSON call: `{status, headers, body}`. */
 export async function call(method, url, { token, body } = {}) {
   const response = await fetch(url, {
     method,
@@ -14,8 +14,32 @@ export async function call(method, url, { token, body } = {}) {
     },
     body: JSON.stringify(body)
   })
+  const { status, headers } = response
   const text = await response.text()
-  return { status: response.status, body: text ? JSON.parse(text) : undefined }
+  return { status, headers, body: text ? JSON.parse(text) : undefined }
+}
+
+/**
+ * Calls a server with one token, or none. `request` answers as `call` does.
+ * `get`, `post` and the rest give the body, or throw with `status` and `code`.
+ */
+export function restClient(url, token) {
+  const request = (method, path, body) =>
+    call(method, url + path, { token, body })
+  const succeed = (method) => async (path, sent) => {
+    const { status, body } = await request(method, path, sent)
+    if (status < 300) return body
+    const details = { status, code: body?.error, method, path }
+    throw Object.assign(new Error(body?.message), details)
+  }
+  return {
+    request,
+    get: succeed('GET'),
+    post: succeed('POST'),
+    put: succeed('PUT'),
+    patch: succeed('PATCH'),
+    delete: succeed('DELETE')
+  }
 }
 
 /** A live connection that records each event in `events` as `{name, row, at}`. */
@@ -49,53 +73,25 @@ async function watch(url, token, networkId) {
   }
 }
 
-/**
- * Signs in, to a new account unless given `accountKey`. `request` answers
- * `{status, body}`; `get`, `post` and the rest give the body, and throw unless 2xx.
- */
+/** Signs in, to a new account unless given `accountKey`. */
 export async function signIn(url, credentials = {}) {
-  const { status, body: account } = await call('POST', `${url}/auth/signin`, {
-    body: credentials
-  })
-  if (status !== 200)
-    throw new Error(`Sign-in failed: ${JSON.stringify(account)}`)
+  const account = await restClient(url).post('/auth/signin', credentials)
   const { token } = account
+  const client = restClient(url, token)
   const watchers = []
-
-  const request = (method, path, body) =>
-    call(method, url + path, { token, body })
-  const strict = (method) => async (path, body) => {
-    const answer = await request(method, path, body)
-    if (answer.status < 300) return answer.body
-    throw new Error(
-      `${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`
-    )
-  }
-  const [get, post, put, patch, remove] = [
-    'GET',
-    'POST',
-    'PUT',
-    'PATCH',
-    'DELETE'
-  ].map(strict)
 
   return {
     ...credentials,
     ...account,
-    request,
-    get,
-    post,
-    put,
-    patch,
-    delete: remove,
+    ...client,
 
     /** Sends a command, and resolves with its row once it is applied or has failed. */
     async command(networkId, kind, payload = {}) {
       const path = `/networks/${networkId}/commands`
-      const { id } = await post(path, { kind, payload })
+      const { id } = await client.post(path, { kind, payload })
       return until(
         async () => {
-          const row = await get(`${path}/${id}`)
+          const row = await client.get(`${path}/${id}`)
           return isFinished(row) && row
         },
         { timeout: 60_000, what: `the end of ${kind}` }

@@ -1,17 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises'
+import * as wait from '../../../tests/support/wait.js'
 
-const PATIENCE = 30_000
-
-/** Resolves to the first truthy result of `probe`. */
-export async function until(probe, what = probe.toString()) {
-  const deadline = Date.now() + PATIENCE
-  while (Date.now() < deadline) {
-    const result = await probe()
-    if (result) return result
-    await sleep(5)
-  }
-  throw new Error(`Gave up waiting for ${what}`)
-}
+/** Resolves to the first truthy result of `probe`. Its error fails the test. */
+export const until = (probe, what) =>
+  wait.until(probe, { what, every: 5, strict: true })
 
 /** Records events. `next` gives each one once, whether it has come or is yet to. */
 export function createInbox() {

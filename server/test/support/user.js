@@ -1,30 +1,10 @@
+import { restClient } from '../../../tests/support/client.js'
 import { createInbox } from './inbox.js'
 import { connected, newSocket } from './sockets.js'
 
 /** A REST and socket client that holds one token, or none. */
 export function clientOf(server, token) {
-  async function call(method, path, body) {
-    const response = await fetch(server.url + path, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' })
-      },
-      body: JSON.stringify(body)
-    })
-    const text = await response.text()
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: text ? JSON.parse(text) : undefined
-    }
-  }
-
-  const succeed = (method) => async (path, sent) => {
-    const { status, body } = await call(method, path, sent)
-    if (status < 400) return body
-    throw Object.assign(new Error(body.message), { status, code: body.error })
-  }
+  const { request: call, ...methods } = restClient(server.url, token)
 
   /** Opens a phone's socket, in a network's room if one is named. */
   async function listen(networkId) {
@@ -41,16 +21,7 @@ export function clientOf(server, token) {
     return { socket, events, next, join }
   }
 
-  return {
-    token,
-    call,
-    listen,
-    get: succeed('GET'),
-    post: succeed('POST'),
-    put: succeed('PUT'),
-    patch: succeed('PATCH'),
-    delete: succeed('DELETE')
-  }
+  return { token, call, listen, ...methods }
 }
 
 export async function signIn(server, accountKey) {
