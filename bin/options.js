@@ -1,5 +1,5 @@
-// Readers of option values, and the wait for a stop signal, for every command.
-import { InvalidArgumentError } from 'commander'
+// Options and readers of their values, and the wait for a stop signal, for every command.
+import { InvalidArgumentError, Option } from 'commander'
 
 export const numberBetween = (least, most) => (text) => {
   const value = text.trim() === '' ? NaN : Number(text)
@@ -12,6 +12,13 @@ export const wholeNumberBetween = (least, most) => (text) => {
   if (Number.isInteger(value)) return value
   throw new InvalidArgumentError('Give a whole number.')
 }
+
+export const portNumber = wholeNumberBetween(0, 65535)
+
+export const portOption = () =>
+  new Option('--port <n>', 'the port to listen on')
+    .argParser(portNumber)
+    .default(8470)
 
 /** Resolves at the first request to stop. From this call on, none ends the process. */
 export const stopSignal = () =>

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto'
 import { homedir } from 'node:os'
 import { join, resolve } from 'node:path'
 import { groupCode } from '#protocol/codes.js'
-import { stopSignal, wholeNumberBetween } from '../options.js'
+import { portOption, stopSignal } from '../options.js'
 
 const HOME = { points: 2, devices: 8, onPrimary: 7, downMbps: 100, upMbps: 20 }
 
@@ -77,12 +77,7 @@ export default function register(program) {
     .description(
       'run the server, the browser app and a practice home (the default)'
     )
-    .option(
-      '--port <n>',
-      'the port to listen on',
-      wholeNumberBetween(0, 65535),
-      8470
-    )
+    .addOption(portOption())
     .option(
       '--data <dir>',
       'where to keep its data',
@@ -92,5 +87,10 @@ export default function register(program) {
       '--simulate',
       'use the simulated router, even where namespaces work'
     )
+    // As the default, it is also what a mistyped command reaches.
+    .allowExcessArguments()
+    .hook('preAction', ({ args: [word] }) => {
+      if (word) program.error(`error: unknown command '${word}'`)
+    })
     .action(practise)
 }

@@ -4,10 +4,14 @@ import { resolve } from 'node:path'
 import { createSecureContext } from 'node:tls'
 import { setFlagsFromString } from 'node:v8'
 import { Option } from 'commander'
-import { stopSignal, wholeNumberBetween } from '../options.js'
+import {
+  portNumber,
+  portOption,
+  stopSignal,
+  wholeNumberBetween
+} from '../options.js'
 import { dataOption, databaseOption, secretKey } from '../server-options.js'
 
-const port = wholeNumberBetween(0, 65535)
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent']
 
 function readTls({ tlsCert, tlsKey }) {
@@ -58,7 +62,7 @@ export default function register(program) {
   program
     .command('serve')
     .description('run the server alone')
-    .option('--port <n>', 'the port to listen on', port, 8470)
+    .addOption(portOption())
     .option('--host <address>', 'the address to listen on', '127.0.0.1')
     .addOption(dataOption())
     .addOption(databaseOption())
@@ -74,7 +78,11 @@ export default function register(program) {
       wholeNumberBetween(1, 1000),
       1
     )
-    .option('--metrics-port <n>', 'serve Prometheus metrics on this port', port)
+    .option(
+      '--metrics-port <n>',
+      'serve Prometheus metrics on this port',
+      portNumber
+    )
     .option('--metrics-host <address>', 'and on this address', '127.0.0.1')
     .addOption(
       new Option('--log-level <level>', 'how much to log')
