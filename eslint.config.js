@@ -3,17 +3,29 @@ import react from 'eslint-plugin-react'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 
-const forbidImports = (...folders) => ({
-  'no-restricted-imports': [
-    'error',
-    {
-      patterns: folders.map((folder) => ({
-        regex: `^(\\.\\./)+${folder}/`,
-        message: 'docs/architecture.md lists what each folder may import.'
-      }))
-    }
-  ]
-})
+/** What each part of the product may import beside #protocol. Its tests may import any. */
+const IMPORTS = {
+  protocol: [],
+  app: [],
+  server: [],
+  agent: [],
+  lab: ['agent'],
+  bin: ['server', 'lab']
+}
+const FOLDERS = [...Object.keys(IMPORTS), 'tests', 'bench', 'scripts']
+
+function limitImports([folder, allowed]) {
+  const others = FOLDERS.filter((each) => !allowed.includes(each))
+  const pattern = {
+    regex: `^(\\.\\./)+(${others.join('|')})/`,
+    message: 'docs/architecture.md lists what each folder may import.'
+  }
+  return {
+    files: [`${folder}/**`],
+    ignores: [`${folder}/test/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] }
+  }
+}
 
 export default [
   { ignores: ['**/dist/', '.cache/', '.data/', 'app/ios/', 'app/android/'] },
@@ -33,19 +45,9 @@ export default [
   },
   {
     files: ['protocol/**'],
-    languageOptions: { globals: globals['shared-node-browser'] },
-    rules: forbidImports('agent', 'app', 'lab', 'server')
+    languageOptions: { globals: globals['shared-node-browser'] }
   },
-  {
-    files: ['server/**'],
-    ignores: ['server/test/**'],
-    rules: forbidImports('app', 'lab', 'tests')
-  },
-  {
-    files: ['agent/**'],
-    ignores: ['agent/test/**'],
-    rules: forbidImports('app', 'lab', 'server', 'tests')
-  },
+  ...Object.entries(IMPORTS).map(limitImports),
   {
     files: ['tests/**', 'bench/**', 'scripts/**'],
     languageOptions: { globals: globals.browser }
