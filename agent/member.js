@@ -23,6 +23,7 @@ export async function startMember({ point, home, frame, events, ...parts }) {
   let watched = false
   let internet = system.observe().health.internet
   let alarm
+  let reporting
 
   const link = createLink({
     url: serverUrl,
@@ -63,7 +64,8 @@ export async function startMember({ point, home, frame, events, ...parts }) {
       alarm = setTimeout(keeper.tick, wait)
     }
     // After the reply, when a command is the cause.
-    setImmediate(reports.flush)
+    clearImmediate(reporting)
+    reporting = setImmediate(reports.flush)
   }
 
   function observed() {

@@ -1,6 +1,7 @@
 // Tells the server what has changed: health, devices and this point's clients.
 // One report is on its way at a time, so a flood costs only a larger batch.
 import { setTimeout as sleep } from 'node:timers/promises'
+import { isDeepStrictEqual } from 'node:util'
 import { LIMITS } from '#protocol/limits.js'
 import { controlledMacs } from '#protocol/state.js'
 
@@ -14,14 +15,20 @@ function withinLimit(devices, state, known) {
   return [...devices].sort((a, b) => rank(a) - rank(b)).slice(0, LIMITS.devices)
 }
 
+function differs(before, after) {
+  for (const field in after) {
+    const [was, is] = [before?.[field], after[field]]
+    if (was !== is && !isDeepStrictEqual(was, is)) return true
+  }
+  return false
+}
+
 /** The `devices` message that leads from one list to the next, or null. */
 export function deviceReport(before, after) {
   const full = { full: true, devices: [...after.values()] }
   if (!before) return full
-  const differs = (device) =>
-    JSON.stringify(device) !== JSON.stringify(before.get(device.mac))
   const devices = [
-    ...full.devices.filter(differs),
+    ...full.devices.filter((device) => differs(before.get(device.mac), device)),
     ...[...before.values()]
       .filter(({ mac }) => !after.has(mac))
       .map((device) => ({ ...device, online: false }))
@@ -130,9 +137,7 @@ export function createReports({ system, keeper, link, role, log, times }) {
     },
 
     async beat() {
-      if (!link.isUp()) return
-      await heartbeat().catch(logFailure)
-      flush()
+      if (link.isUp()) await heartbeat().catch(logFailure)
     }
   }
 }
