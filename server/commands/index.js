@@ -4,6 +4,7 @@ import { Refusal } from '#protocol/errors.js'
 import { AGENT_MESSAGES } from '#protocol/link.js'
 import { maySend } from '#protocol/roles.js'
 import * as rows from '#protocol/rows.js'
+import { forEachNetwork } from '../networks/records.js'
 import { runQueue, submitCommand } from './flow.js'
 import {
   deleteCommandsBefore,
@@ -49,12 +50,11 @@ export default function commands(core) {
     await jobs.forEach(overdue, ({ networkId }) => run(networkId))
   })
 
-  jobs.once('old commands', times.tidy, async () => {
-    const networks = await db.selectFrom('networks').select('id').execute()
-    await jobs.forEach(networks, ({ id }) =>
+  jobs.once('old commands', times.tidy, () =>
+    forEachNetwork(core, (id) =>
       deleteCommandsBefore(db, id, core.now() - times.commandsKept)
     )
-  })
+  )
 
   core.route({
     method: 'POST',

@@ -5,6 +5,7 @@ import { sql } from 'kysely'
 import pg from 'pg'
 import { SECOND } from '#protocol/limits.js'
 import { clientOptions } from '../database/postgres.js'
+import { prepared } from '../database/prepared.js'
 import { GAP } from './bus.js'
 import { explain } from './log.js'
 
@@ -12,6 +13,14 @@ const CHANNEL = 'homewifi'
 
 // A notification holds under 8,000 bytes.
 const PIECE = /.{1,7900}/g
+
+const notifyOf = prepared(
+  (db, pieces) =>
+    db
+      .selectFrom(sql`unnest(${pieces}::text[])`.as('piece'))
+      .select(sql`pg_notify(${CHANNEL}, piece)`.as('sent')),
+  { unread: true }
+)
 
 export async function postgresCarrier({ db, database, secrets, log, deliver }) {
   let listener = null
@@ -25,9 +34,7 @@ export async function postgresCarrier({ db, database, secrets, log, deliver }) {
       .seal(messages)
       .match(PIECE)
       .map((piece, index, all) => `${all.length - 1 - index} ${piece}`)
-    return sql`select pg_notify(${CHANNEL}, piece) from unnest(${pieces}::text[]) piece`.execute(
-      connection
-    )
+    return notifyOf(connection, pieces)
   }
 
   function receiver() {

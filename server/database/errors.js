@@ -3,9 +3,9 @@ import { Refusal } from '#protocol/errors.js'
 const FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/
 
 // PostgreSQL's classes 08 and 57 are lost connections and shutdowns; 53300 is
-// too many connections and 40P01 a deadlock.
+// too many connections, 40P01 a deadlock and 0A000 a plan from before a migration.
 const AWAY =
-  /^(SQLITE_BUSY.*|08...|57...|53300|40P01|25P03|ECONNRESET|EPIPE|ETIMEDOUT)$/
+  /^(SQLITE_BUSY.*|08...|57...|53300|40P01|0A000|25P03|ECONNRESET|EPIPE|ETIMEDOUT)$/
 
 // pg gives these no code.
 const DROPPED =

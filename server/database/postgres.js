@@ -1,6 +1,7 @@
 import { PostgresDialect, sql } from 'kysely'
 import pg from 'pg'
 import { MINUTE, SECOND } from '#protocol/limits.js'
+import { PipelinedClient } from './postgres-client.js'
 
 const SCHEMA_LOCK = 0x77696669
 const { INT8, NUMERIC } = pg.types.builtins
@@ -24,6 +25,7 @@ export const clientOptions = (url) => ({
 export function connectPostgres(url, log) {
   const pool = new pg.Pool({
     ...clientOptions(url),
+    Client: PipelinedClient,
     max: 16,
     idleTimeoutMillis: 10 * MINUTE,
     // A node that hangs must not keep a home locked.

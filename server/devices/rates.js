@@ -1,20 +1,38 @@
 // Live rates never touch the disk. Every node keeps each watched home's last.
 import { LRUCache } from 'lru-cache'
+import { MINUTE } from '#protocol/limits.js'
 import { AGENT_MESSAGES } from '#protocol/link.js'
 import { idsByMac } from './records.js'
 
 const WATCHED_HOMES = 10_000
 const IDLE = new Map()
 
+/** Gives a home's device ids by MAC, read again only for a new or removed device. */
+function rememberIds(core) {
+  const known = new LRUCache({ max: WATCHED_HOMES, ttl: MINUTE })
+  core.on('devices:removed', (tx) => tx.share('devices:removed', tx.networkId))
+  core.onShared('devices:removed', (networkId) => known.delete(networkId))
+
+  return async (networkId, devices) => {
+    const { ids } = known.get(networkId) ?? {}
+    if (ids && devices.every(([mac]) => ids.has(mac))) return ids
+    // Stored before the read, so that a removal meanwhile discards its result.
+    const entry = {}
+    known.set(networkId, entry)
+    return (entry.ids = await idsByMac(core.db, networkId))
+  }
+}
+
 export function relayRates(core) {
   const latest = new LRUCache({ max: WATCHED_HOMES })
+  const idsOf = rememberIds(core)
 
   core.links.on(
     'rates',
     { schema: AGENT_MESSAGES.rates, role: 'primary' },
     async ({ networkId }, { rxBps, txBps, devices }) => {
       if (!core.isWatched(networkId)) return
-      const ids = await idsByMac(core.db, networkId)
+      const ids = await idsOf(networkId, devices)
       core.share('rates', {
         networkId,
         rxBps,

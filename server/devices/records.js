@@ -74,14 +74,17 @@ export async function idsByMac(db, networkId) {
   return new Map(devices.map(({ mac, id }) => [mac, id]))
 }
 
-/** How many devices a network has, or how many it has had with it since a time. */
-export async function countDevices(db, networkId, since = 0) {
-  const { count } = await devicesOf(db, networkId)
+const selectCount = prepared((db, networkId, since) =>
+  devicesOf(db, networkId)
     .select(({ fn }) => fn.countAll().as('count'))
     .where(({ eb, or }) =>
       or([eb('online', '=', 1), eb('lastSeenAt', '>=', since)])
     )
-    .executeTakeFirst()
+)
+
+/** How many devices a network has, or how many it has had with it since a time. */
+export async function countDevices(db, networkId, since = 0) {
+  const [{ count }] = await selectCount(db, networkId, since)
   return count
 }
 
@@ -134,11 +137,14 @@ export function saveDevices({ db }, devices) {
           .columns(['networkId', 'mac'])
           .doUpdateSet(Object.fromEntries(changes))
       )
+      .execute()
   )
 }
 
 export const deleteDevices = ({ db }, ids) =>
-  inBatches(ids, (batch) => db.deleteFrom('devices').where('id', 'in', batch))
+  inBatches(ids, (batch) =>
+    db.deleteFrom('devices').where('id', 'in', batch).execute()
+  )
 
 const selectClaims = prepared((db, networkId) =>
   db

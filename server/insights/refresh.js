@@ -4,6 +4,7 @@ import { DAY } from '#protocol/limits.js'
 import { dayStart } from '#protocol/time.js'
 import { listChecks } from '../checks/records.js'
 import { iso } from '../core/times.js'
+import { prepared } from '../database/prepared.js'
 import { countDevices, findDevices } from '../devices/records.js'
 import { identityOf } from '../devices/rows.js'
 import { pointsOf } from '../points/records.js'
@@ -23,14 +24,14 @@ export const insightRow = ({ dismissedAt, createdAt, ...insight }) => ({
   dismissed: dismissedAt !== null
 })
 
-export const insightsOf = (db, networkId) =>
+export const insightsOf = prepared((db, networkId) =>
   db
     .selectFrom('insights')
     .selectAll()
     .where('networkId', '=', networkId)
     .orderBy('createdAt', 'desc')
     .orderBy('kind')
-    .execute()
+)
 
 async function usageToday({ db, network, now }) {
   const edges = [0, 1].map((days) => dayStart(now, network.timeZone, days))

@@ -11,6 +11,12 @@ export const findNetwork = (db, id) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'))
 
+/** Does `work` home by home, so that no statement holds the database for long. */
+export async function forEachNetwork({ db, jobs }, work) {
+  const networks = await db.selectFrom('networks').select('id').execute()
+  await jobs.forEach(networks, ({ id }) => work(id))
+}
+
 /** A network's confirmed state. A field that an older release lacked is filled in. */
 export const stateOf = (core, network) => ({
   ...DEFAULT_STATE,

@@ -92,15 +92,18 @@ export async function sendPeers(tx) {
   tx.toAgents('peers', { peers: peersOf(points) })
 }
 
-const pointWhere = (db, column, hash) =>
-  db
-    .selectFrom('points')
-    .select(['id', 'networkId', 'role'])
-    .where(column, '=', hash)
-    .executeTakeFirst()
+function pointFinder(column) {
+  const select = prepared((db, hash) =>
+    db
+      .selectFrom('points')
+      .select(['id', 'networkId', 'role'])
+      .where(column, '=', hash)
+  )
+  return async (db, hash) => (await select(db, hash))[0]
+}
 
-export const pointOfCredential = (db, hash) =>
-  pointWhere(db, 'credentialHash', hash)
+export const pointOfCredential = pointFinder('credentialHash')
+const pointOfToken = pointFinder('tokenHash')
 
 export const findTombstone = (db, credentialHash) =>
   db
@@ -120,7 +123,7 @@ export async function identifyAgent(db, credentialHash, tokenHash) {
   if (point) return identity(point)
   const tombstone = await findTombstone(db, credentialHash)
   if (tombstone) return { tombstone }
-  const draft = tokenHash && (await pointWhere(db, 'tokenHash', tokenHash))
+  const draft = tokenHash && (await pointOfToken(db, tokenHash))
   if (draft) return { ...identity(draft), claiming: true }
   throw new Refusal('unauthorized', 'This server does not know this point.')
 }

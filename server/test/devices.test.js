@@ -221,6 +221,25 @@ test('U2: rates reach the room by id, show in the list, and lapse', async () => 
   assert.equal((await deviceAt(home, busy.mac)).rxBps, 0)
 })
 
+test('rates follow a device that joins, is forgotten and joins again', async () => {
+  const { home, phone } = await watchedHome()
+  await home.agent.next('watch')
+  async function ratedIds() {
+    const devices = [[mac, 1, 1]]
+    await home.agent.send('rates', { rxBps: 1, txBps: 1, devices })
+    return (await phone.next('rates:update')).devices.map(({ id }) => id)
+  }
+  for (let round = 0; round < 2; round++) {
+    assert.deepEqual(await ratedIds(), [])
+    await report(home, { mac })
+    const device = await deviceAt(home, mac)
+    assert.deepEqual(await ratedIds(), [device.id])
+    await report(home, { mac, online: false })
+    await home.owner.delete(pathOf(home, device))
+    await phone.next('device:remove')
+  }
+})
+
 test('a pause and its end reach the phone as rows', async () => {
   const { home, phone } = await watchedHome(1)
   await home.command('pause', { deviceId: home.devices[0].id, minutes: 30 })

@@ -1,5 +1,7 @@
 import { sql } from 'kysely'
 import { inBatches } from '../database/batches.js'
+import { prepared, preparedWrite } from '../database/prepared.js'
+import { forEachNetwork } from '../networks/records.js'
 
 const KEY = ['networkId', 'hour', 'mac', 'epoch']
 
@@ -25,19 +27,21 @@ function distinct(rows) {
   return [...byKey.values()]
 }
 
+const raiseTotals = preparedWrite((db, rows, networkId) =>
+  db
+    .insertInto('usageHours')
+    .values(rows.map((row) => ({ ...row, networkId })))
+    .onConflict((conflict) =>
+      conflict.columns(KEY).doUpdateSet({
+        bytesDown: higher('bytesDown'),
+        bytesUp: higher('bytesUp')
+      })
+    )
+)
+
 /** Stores absolute totals, so a replay, in any order, changes nothing. */
 export const saveTotals = ({ db, networkId }, rows) =>
-  inBatches(distinct(rows), (batch) =>
-    db
-      .insertInto('usageHours')
-      .values(batch.map((row) => ({ ...row, networkId })))
-      .onConflict((conflict) =>
-        conflict.columns(KEY).doUpdateSet({
-          bytesDown: higher('bytesDown'),
-          bytesUp: higher('bytesUp')
-        })
-      )
-  )
+  inBatches(distinct(rows), (batch) => raiseTotals(db, batch, networkId))
 
 const totalsBy = (column, db, networkId, edges) =>
   db
@@ -58,16 +62,18 @@ export const totalsByHour = (db, networkId, edges, mac) =>
     .$if(Boolean(mac), (query) => query.where('mac', '=', mac))
     .execute()
 
+const selectByMac = prepared((db, networkId, from, to) =>
+  totalsBy('mac', db, networkId, [from, to])
+)
+
 /** `{mac, bytesDown, bytesUp}` between the edges, forgotten devices included. */
 export const totalsByMac = (db, networkId, edges) =>
-  totalsBy('mac', db, networkId, edges).execute()
+  selectByMac(db, networkId, edges[0], edges.at(-1))
 
-/** Home by home, so that no statement holds the database for long. */
-export async function deleteOldUsage({ db, jobs, now, times }) {
-  const before = now() - times.usageKept
-  const networks = await db.selectFrom('networks').select('id').execute()
-  await jobs.forEach(networks, ({ id }) =>
-    db
+export function deleteOldUsage(core) {
+  const before = core.now() - core.times.usageKept
+  return forEachNetwork(core, (id) =>
+    core.db
       .deleteFrom('usageHours')
       .where('networkId', '=', id)
       .where('hour', '<', before)
