@@ -65,11 +65,12 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
       owner.accountKey.toLowerCase()
     )
     expect(again).toEqual({ token: expect.any(String), user: owner.user })
-    await refused(
-      api.account.signIn(backend.server, 'A'.repeat(28)),
-      401,
-      'wrong_account_key'
-    )
+    for (const key of ['A'.repeat(28), 'no key at all'])
+      await refused(
+        api.account.signIn(backend.server, key),
+        401,
+        'wrong_account_key'
+      )
   })
 
   test('a token that is signed out gets 401, and the client says so', async () => {

@@ -55,7 +55,9 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
       networkName: 'HomeNet',
       ownerName: 'Alex'
     })
-    expectRow(rows.listedNetworkRow, await api.people.acceptInvite(invite.id))
+    const joined = await api.people.acceptInvite(invite.id)
+    expectRow(rows.listedNetworkRow, joined)
+    expect((await api.people.acceptInvite(invite.id)).id).toBe(joined.id)
     await refused(api.people.managers(id), 403, 'owner_only')
 
     actAs(owner)
@@ -70,6 +72,21 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     actAs(sam)
     await refused(api.networks.get(id), 404, 'not_found')
     await refused(api.people.acceptInvite(invite.id), 410, 'invite_closed')
+  })
+
+  test("a removal revokes the spare invites to that manager's addresses, and no other", async () => {
+    const invite = (who) => api.people.invite(id, `${who}@example.com`)
+    const used = await invite('kim')
+    const kim = await signIn()
+    actAs(kim)
+    await api.account.update({ email: 'kim.own@example.com' })
+    await api.people.acceptInvite(used.id)
+
+    actAs(owner)
+    const [, , other] = await Promise.all(['kim', 'kim.own', 'lee'].map(invite))
+    await api.people.removeManager(id, kim.user.id)
+    expect(await api.people.invites(id)).toEqual([other])
+    await api.people.revokeInvite(other.id)
   })
 
   test('pending invites count toward five, until one is revoked', async () => {

@@ -5,7 +5,7 @@ import { errorMessage } from '#protocol/errors.js'
 import { SECOND } from '#protocol/limits.js'
 
 /** A failed call. Its message is fit to show; `status` is 0 with no answer. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(code, message, status = 0) {
     super(message)
     this.name = 'ApiError'
