@@ -57,6 +57,8 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   await assertSound(owner)
 
   await sam.goto(link)
+  await shown(sam, 'Sign in to see your invite.').waitFor()
+  await sam.reload()
   await sam.evaluate(() =>
     navigation.addEventListener('navigate', (event) => {
       if (!event.destination.url.startsWith('homewifi:')) return
@@ -71,6 +73,8 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   )
   await button(sam, 'Sign in').click()
   await shown(sam, 'Alex invites you to manage this network.').waitFor()
+  await sam.reload()
+  await button(sam, 'Accept').waitFor()
   await assertSound(sam)
   await button(sam, 'Accept').click()
   await giveName(sam, 'Sam')
@@ -84,7 +88,12 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   const kept = await Promise.all(
     [owner, sam].map((page) =>
       page.evaluate(() =>
-        JSON.stringify([location.href, history.state, localStorage])
+        JSON.stringify([
+          location.href,
+          history.state,
+          localStorage,
+          sessionStorage
+        ])
       )
     )
   )

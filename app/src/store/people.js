@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { makeLink } from '#protocol/links.js'
 import * as api from 'api'
 import { defineResource, removeRow, upsertRow } from './resources'
 import { sessionChanged } from './session'
@@ -16,7 +17,7 @@ export const invitesResource = defineResource({
   reloadOn: ['managers:update']
 })
 
-/** The invites that this phone has read and not yet answered. Never stored. */
+/** The invites that this phone has read and not yet answered, newest first. */
 const slice = createSlice({
   name: 'invitations',
   initialState: [],
@@ -30,3 +31,13 @@ const slice = createSlice({
 export default slice.reducer
 export const { invitationRead, invitationClosed } = slice.actions
 export const selectInvitations = (state) => state.invitations
+
+/** The link of the newest invite that waits for sign-in or an answer, or null. */
+export function selectWaitingInvite({
+  session: { link, server },
+  invitations
+}) {
+  if (link?.kind === 'invite')
+    return makeLink('invite', link.value, link.server)
+  return invitations[0] ? makeLink('invite', invitations[0].id, server) : null
+}

@@ -33,7 +33,7 @@ export default {
     revokeMessage: 'The link for {{email}} stops working.',
     title: 'Invite',
     intro:
-      'Give this link to {{email}} and nobody else: whoever opens it first becomes a manager. It expires {{time}}.',
+      'Give this link to {{email}} and nobody else: whoever accepts it first becomes a manager. It expires {{time}}.',
     homeOnly: 'The link works only where {{server}} can be reached.',
     link: 'Invite link',
     caption: 'Or let them scan this under "Accept an invite".',
