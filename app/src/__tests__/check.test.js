@@ -11,6 +11,7 @@ import {
   waitFor,
   within
 } from 'test-utils'
+import { asManager } from './support'
 
 async function openTab(world, options) {
   await renderApp(world, {
@@ -19,12 +20,6 @@ async function openTab(world, options) {
     ...options
   })
   await screen.findByRole('button', { name: /Run check|Checking…/ })
-}
-
-function asManager(world) {
-  const user = world.fake.addUser()
-  world.home.members.set(user.id, 'manager')
-  return { ...world, user }
 }
 
 /** A world with a check on each of the last days, oldest first. */

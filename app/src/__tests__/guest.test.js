@@ -10,6 +10,7 @@ import {
   screen,
   type
 } from 'test-utils'
+import { asManager } from './support'
 
 const openGuest = (world = createWorld()) =>
   renderApp(world, { route: 'NetworkHome', params: { tab: 'guest' } })
@@ -89,15 +90,13 @@ test('a new password is saved, and outlasts switching off', async () => {
 })
 
 test('a manager can share the guest network, and not change it', async () => {
-  const world = createWorld()
-  const user = world.fake.addUser()
-  world.home.members.set(user.id, 'manager')
+  const world = asManager(createWorld())
   world.home.state.guest = {
     enabled: true,
     ssid: 'Visitors',
     password: 'welcome in'
   }
-  await openGuest({ ...world, user })
+  await openGuest(world)
   expect(await screen.findByText('welcome in')).toBeTruthy()
   expect(screen.getByLabelText('Guest network').props.disabled).toBe(true)
   expect(screen.queryByText('Change name or password')).toBeNull()

@@ -1,4 +1,3 @@
-import { Linking } from 'react-native'
 import Share from 'react-native-share'
 import { makeAppLink, makeLink } from '#protocol/links.js'
 import ScanBox from 'components/Share/ScanBox'
@@ -11,7 +10,7 @@ import {
   screen,
   type
 } from 'test-utils'
-import { button, renderHome } from './support'
+import { button, openLink, renderHome } from './support'
 
 const renderManagers = (prepare) => renderHome({ route: 'Managers', prepare })
 
@@ -108,10 +107,7 @@ describe('the invitee', () => {
 
   test('opens the link, and is not a manager until accepting', async () => {
     const { home, invite } = await renderInvitee()
-    const url = makeAppLink('invite', invite.id, SERVER)
-    await happen(() =>
-      Linking.addEventListener.mock.calls.forEach(([, hear]) => hear({ url }))
-    )
+    await openLink(makeAppLink('invite', invite.id, SERVER))
     expect(
       await screen.findByText('Alex invites you to manage this network.')
     ).toBeOnTheScreen()

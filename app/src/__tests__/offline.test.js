@@ -16,9 +16,10 @@ import {
   setPhoneOnline,
   settle,
   type,
+  waitFor,
   within
 } from 'test-utils'
-import { button, listed, pass, renderHome, row } from './support'
+import { asManager, button, listed, pass, renderHome, row } from './support'
 
 const CACHE = `homewifi:cache:${SERVER}`
 const savedText = () => AsyncStorage.getItem(CACHE)
@@ -29,12 +30,6 @@ async function closeApp() {
 }
 const coldStart = (world, route = 'NetworkHome') =>
   renderApp(world, { route, keepStorage: true })
-
-/** Signs a manager in, in place of the owner. */
-function asManager(world) {
-  world.user = world.fake.addUser()
-  world.home.members.set(world.user.id, 'manager')
-}
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -223,6 +218,21 @@ test('a slow answer does not undo an event that overtook it', async () => {
   await happen(() => fake.changeDevice(home, tablet, { online: false }))
   await happen(release)
   expect(within(row('Tablet')).getByText(/^Offline/)).toBeOnTheScreen()
+})
+
+test('a slow first answer does not show a password that was changed meanwhile', async () => {
+  const { fake, home } = await renderHome()
+  let release
+  const gate = new Promise((resolve) => (release = resolve))
+  configureClient({
+    adapter: (config) => fake.adapter(config).finally(() => gate)
+  })
+  await press('Share password')
+  await waitFor(() => expect(fake.requests.at(-1)).toMatch(/wifi$/))
+  const wifi = { ssid: 'HomeNet', password: 'a new secret' }
+  await happen(() => fake.changeHome(home, { state: { ...home.state, wifi } }))
+  await happen(release)
+  expect(screen.getByText(wifi.password)).toBeOnTheScreen()
 })
 
 test('a deleted network closes even over unsaved text, which Back asks about', async () => {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createWorld, happen, press, renderApp, screen, type } from 'test-utils'
-import { pass } from './support'
+import { asManager, pass } from './support'
 
 async function openSettings(world = createWorld()) {
   await renderApp(world, { route: 'NetworkHome', params: { tab: 'settings' } })
@@ -67,10 +67,7 @@ test.each([
 })
 
 test('a manager gets read-only fields, and nothing that only the owner may do', async () => {
-  const world = createWorld()
-  const user = world.fake.addUser()
-  world.home.members.set(user.id, 'manager')
-  await openSettings({ ...world, user })
+  await openSettings(asManager(createWorld()))
   for (const label of ['Wi-Fi name', 'Password'])
     expect(screen.getByLabelText(label).props.readOnly).toBe(true)
   for (const text of ['Save', 'Managers', 'Add a point', 'Delete network'])

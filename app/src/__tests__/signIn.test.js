@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { Linking } from 'react-native'
 import { groupCode } from '#protocol/codes.js'
 import { makeAppLink, makeLink } from '#protocol/links.js'
 import { readAccountKey, saveAccountKey } from 'platform/keychain'
@@ -14,19 +13,12 @@ import {
   screen,
   type
 } from 'test-utils'
+import { openLink } from './support'
 
 const signedOut = (world = createWorld(), options) =>
   renderApp({ ...world, user: null }, options)
-const openLink = (url) =>
-  happen(() =>
-    Linking.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener({ url })
-    )
-  )
 const signIns = (fake) =>
   fake.requests.filter((line) => line === 'POST /auth/signin')
-
-beforeEach(() => Linking.addEventListener.mockClear())
 
 test('Empty start: one tap makes an account, and a later one resumes it', async () => {
   const { fake, store } = await signedOut()

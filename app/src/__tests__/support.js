@@ -1,4 +1,5 @@
-import { act, createWorld, renderApp, screen, settle } from 'test-utils'
+import { Linking } from 'react-native'
+import { act, createWorld, happen, renderApp, screen, settle } from 'test-utils'
 
 /** HomeNet with a tablet and a laptop. `prepare` gets the world before the app opens. */
 export async function renderHome({
@@ -14,6 +15,16 @@ export async function renderHome({
   const params = route === 'DeviceDetail' ? { deviceId: world.tablet.id } : {}
   return renderApp(world, { route, params, ...options })
 }
+
+/** Makes the world's user a new manager of its home, in place of the owner. */
+export const asManager = (world) =>
+  Object.assign(world, { user: world.fake.addManager(world.home) })
+
+/** Hands the running app a link, as the phone would. */
+export const openLink = (url) =>
+  happen(() =>
+    Linking.addEventListener.mock.calls.forEach(([, hear]) => hear({ url }))
+  )
 
 /** Moves Jest's fake clock on. */
 export async function pass(milliseconds) {

@@ -71,9 +71,10 @@ function withEvent(resource, args, data, event, payload) {
 export const applyEvent = (event, payload) => (dispatch, getState) => {
   for (const [key, entry] of Object.entries(getState().resources)) {
     const resource = defined.get(entry.name)
-    if (!resource || entry.data === undefined) continue
+    if (!resource) continue
     if (resource.reloadOn.includes(event) && concerns(entry.args, payload))
       dispatch(loadResource(resource, entry.args))
+    if (entry.data === undefined) continue
     const data = withEvent(resource, entry.args, entry.data, event, payload)
     if (data !== entry.data) dispatch(entryChanged({ key, data }))
   }
