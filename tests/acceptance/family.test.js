@@ -89,6 +89,11 @@ test('a running bedtime cuts the group off and says until when; extra time lifts
   await button(page, 'Remove bedtime 2').click()
   for (const name of ['Friday', 'Saturday'])
     await page.getByRole('checkbox', { name }).click()
+  const member = page.getByRole('checkbox', { name: await rowName(kids[0]) })
+  for (const checked of [false, true]) {
+    await member.press('Space')
+    assert.equal(await member.isChecked(), checked)
+  }
   await field(page, 'Starts').fill(homeClock(-1))
   await field(page, 'Ends').fill('6 pm')
   await button(page, 'Save').click()

@@ -23,13 +23,6 @@ const useStyles = makeStyles((colors) => ({
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary }
 }))
 
-// On the web, only a button answers the space bar by itself.
-function onSpace(event, pick) {
-  if (event.key !== ' ') return
-  event.preventDefault()
-  pick()
-}
-
 /**
  * A choice among `options`, each `{value, label, icon?, count?, name?}`, where
  * `name` is a fuller label for screen readers. An array as `value` allows several.
@@ -69,7 +62,6 @@ export default function Chips({
             filled
             disabled={disabled}
             onPress={pick}
-            onKeyDown={(event) => disabled || onSpace(event, pick)}
             style={styles.target}
           >
             <View

@@ -8,6 +8,15 @@ const useStyles = makeStyles((colors) => ({
   disabled: { opacity: 0.45 }
 }))
 
+// On the web, only a button answers the space bar by itself.
+const SPACE_ROLES = ['checkbox', 'radio', 'tab']
+
+function onSpace(event, press) {
+  if (event.key !== ' ') return
+  event.preventDefault()
+  press()
+}
+
 /** Anything that can be tapped: thumb-sized, and shown as pressed and as disabled (`dim`). */
 export default function Touchable({
   role = 'button',
@@ -18,10 +27,14 @@ export default function Touchable({
   ...props
 }) {
   const styles = useStyles()
+  const takesSpace = SPACE_ROLES.includes(role) && !disabled
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      onKeyDown={
+        takesSpace ? (event) => onSpace(event, props.onPress) : undefined
+      }
       style={({ pressed, hovered }) => [
         styles.target,
         style,
