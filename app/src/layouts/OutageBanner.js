@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 import { Banner } from 'components/ui'
 import { formatDateTime } from 'format/time'
-import { useNetwork } from 'store/networks'
+import { routerProblem, useNetwork } from 'store/networks'
 import { reconnect } from 'store/sync'
 import { GUTTER } from 'theme'
 import { useColumn } from './column'
@@ -14,18 +14,13 @@ import { useColumn } from './column'
 // With these, packets may flow although a row says "Paused".
 const NOT_ENFORCING = ['apply_failed', 'flow_offload']
 
-const enforcementProblem = (network) =>
-  network?.points
-    .find(({ role }) => role === 'primary')
-    ?.problems.find(({ code }) => NOT_ENFORCING.includes(code))
-
 /** Says what is down, the nearest first: phone, server, router, its rules, provider. */
 export default function OutageBanner({ wide }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'errors.outage' })
   const dispatch = useDispatch()
   const column = useColumn(wide)
   const { network, outage } = useNetwork()
-  const problem = enforcementProblem(network)
+  const problem = routerProblem(network, NOT_ENFORCING)
   const cause =
     outage ??
     (problem && 'not_enforcing') ??

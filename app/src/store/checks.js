@@ -47,7 +47,7 @@ const checkResource = defineResource({
   }
 })
 
-/** One check, as `useResource` gives it. A recent one is also there offline. */
+/** One check, if there is an id, as `useResource` gives it. A recent one is also there offline. */
 export function useCheck(networkId, checkId) {
   const recent = useSelector((state) =>
     recentChecksResource
@@ -56,7 +56,7 @@ export function useCheck(networkId, checkId) {
   )
   const query = useResource(
     checkResource,
-    recent ? null : { networkId, checkId }
+    checkId && !recent ? { networkId, checkId } : null
   )
   return recent ? { ...query, data: recent } : query
 }

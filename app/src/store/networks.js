@@ -47,6 +47,12 @@ export const networkResource = defineResource({
   }
 })
 
+/** The first problem with one of these codes that the primary point reports. */
+export const routerProblem = (network, codes) =>
+  network?.points
+    .find(({ role }) => role === 'primary')
+    ?.problems.find(({ code }) => codes.includes(code))
+
 export const useNetworkId = () => useRoute().params?.networkId
 
 /**

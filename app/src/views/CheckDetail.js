@@ -2,25 +2,11 @@ import { useTranslation } from 'react-i18next'
 import CheckProgress from 'components/Check/CheckProgress'
 import CheckResult from 'components/Check/CheckResult'
 import MeshQualityList from 'components/Check/MeshQualityList'
-import { Card, Loaded, Row, Section, Skeleton } from 'components/ui'
+import { Card, Facts, Loaded, Section, Skeleton } from 'components/ui'
 import { formatLatency } from 'format/checks'
 import { formatBytes, formatMbps } from 'format/units'
 import Screen from 'layouts/Screen'
 import { isOver, useCheck } from 'store/checks'
-
-function Facts({ title, note, facts }) {
-  return (
-    <Section title={title} note={note}>
-      <Card list>
-        {facts
-          .filter(([, value]) => value)
-          .map(([name, value]) => (
-            <Row key={name} title={name} value={value} />
-          ))}
-      </Card>
-    </Section>
-  )
-}
 
 function Measurements({ check }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'check' })
@@ -36,30 +22,29 @@ function Measurements({ check }) {
     household && t('detail.householdNote'),
     check.medianDownMbps && t('usual.note')
   ]
+  const fact = (key, value) => ({ title: t(key), value })
+  const delays = [
+    fact('detail.idle', ms(check.latencyMs)),
+    fact('detail.downloading', ms(check.loadedDownMs)),
+    fact('detail.uploading', ms(check.loadedUpMs))
+  ]
+  const about = [
+    fact(
+      'detail.started',
+      t(check.nightly ? 'detail.nightly' : 'detail.byHand')
+    ),
+    fact('server.title', check.server),
+    fact('detail.data', formatBytes(check.bytes)),
+    fact('detail.household', household)
+  ]
   return (
     <>
-      <Facts
-        title={t('latency')}
-        note={t('detail.loadNote')}
-        facts={[
-          [t('detail.idle'), ms(check.latencyMs)],
-          [t('detail.downloading'), ms(check.loadedDownMs)],
-          [t('detail.uploading'), ms(check.loadedUpMs)]
-        ]}
-      />
-      <Facts
-        title={t('detail.about')}
-        note={notes.filter(Boolean).join(' ')}
-        facts={[
-          [
-            t('detail.started'),
-            t(check.nightly ? 'detail.nightly' : 'detail.byHand')
-          ],
-          [t('server.title'), check.server],
-          [t('detail.data'), formatBytes(check.bytes)],
-          [t('detail.household'), household]
-        ]}
-      />
+      <Section title={t('latency')} note={t('detail.loadNote')}>
+        <Facts facts={delays} />
+      </Section>
+      <Section title={t('detail.about')} note={notes.filter(Boolean).join(' ')}>
+        <Facts facts={about} />
+      </Section>
     </>
   )
 }

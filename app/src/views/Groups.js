@@ -6,19 +6,15 @@ import HoldNewSection from 'components/Groups/HoldNewSection'
 import useGroups from 'components/Groups/useGroups'
 import { Banner, Button, Card, EmptyState, Loaded } from 'components/ui'
 import Screen from 'layouts/Screen'
-import { useNetwork } from 'store/networks'
-
-/** A router that has lost the time says so, since its bedtimes then stand still. */
-const clockProblem = ({ points }) =>
-  points
-    .find(({ role }) => role === 'primary')
-    ?.problems.find(({ code }) => code === 'clock_unknown')
+import { routerProblem, useNetwork } from 'store/networks'
 
 export default function Groups({ navigation }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'groups' })
   const query = useNetwork()
   const { networkId, canAct } = query
   const groups = useGroups()
+  // A router that has lost the time says so, since its bedtimes then stand still.
+  const clock = routerProblem(query.network, ['clock_unknown'])
   const edit = (groupId) =>
     navigation.navigate('GroupEditor', { networkId, groupId })
   const add = (
@@ -35,9 +31,7 @@ export default function Groups({ navigation }) {
       <Loaded query={query}>
         {(network) => (
           <>
-            {clockProblem(network) && (
-              <Banner tone="warning" message={clockProblem(network).message} />
-            )}
+            {clock && <Banner tone="warning" message={clock.message} />}
             {groups.length === 0 ? (
               <EmptyState
                 icon={Moon}

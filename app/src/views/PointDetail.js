@@ -9,8 +9,8 @@ import {
   Button,
   Card,
   EmptyState,
+  Facts,
   Loaded,
-  Row,
   Text,
   confirm
 } from 'components/ui'
@@ -47,7 +47,7 @@ function RoomForm({ point }) {
   )
 }
 
-function Facts({ point }) {
+function PointFacts({ point }) {
   const { t } = useTranslation()
   const { online, lastSeenAt, role, backhaul, firmware, serial } = point
   const facts = {
@@ -58,16 +58,11 @@ function Facts({ point }) {
     firmware,
     serial
   }
-  return (
-    <Card list>
-      {Object.entries(facts).map(
-        ([key, value]) =>
-          value && (
-            <Row key={key} title={t(`settings.points.${key}`)} value={value} />
-          )
-      )}
-    </Card>
-  )
+  const rows = Object.entries(facts).map(([key, value]) => ({
+    title: t(`settings.points.${key}`),
+    value
+  }))
+  return <Facts facts={rows} />
 }
 
 function RemoveButton({ point: { id, room, online, role }, onRemoved }) {
@@ -124,7 +119,7 @@ export default function PointDetail({ navigation, route }) {
               {point.problems.map(({ message }) => (
                 <Banner key={message} tone="warning" message={message} />
               ))}
-              <Facts point={point} />
+              <PointFacts point={point} />
               {query.isOwner && (
                 <>
                   <Card>

@@ -2,14 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import * as z from 'zod/mini'
 import { mbps } from '#protocol/fields.js'
-import { SECOND } from '#protocol/limits.js'
 import * as api from 'api'
 import { Field, Form, SubmitButton } from 'components/Form'
 import { Banner, Button, Dialog, Text, VStack } from 'components/ui'
+import { useCheck } from 'store/checks'
 import { useCommands } from 'store/commands'
 import { useNetwork } from 'store/networks'
-import { defineResource } from 'store/resources'
-import { useResource } from 'store/useResource'
 
 const typedSpeed = z.pipe(
   z.transform((text) =>
@@ -19,26 +17,10 @@ const typedSpeed = z.pipe(
 )
 const schema = z.object({ downMbps: typedSpeed, upMbps: typedSpeed })
 
-const startedCheck = defineResource({
-  name: 'startedCheck',
-  fetch: async ({ networkId, checkId }) =>
-    (await api.checks.list(networkId, { limit: 5 })).find(
-      ({ id }) => id === checkId
-    ) ?? null,
-  events: {
-    'check:update': (check, row, { checkId }) =>
-      row.id === checkId ? row : undefined
-  },
-  every: 3 * SECOND
-})
-
-function useCheck(networkId, onDone) {
+function useLineCheck(networkId, onDone) {
   const { send } = useCommands()
   const [{ starting, checkId, refusal }, setAttempt] = useState({})
-  const { data: check } = useResource(
-    startedCheck,
-    checkId ? { networkId, checkId } : null
-  )
+  const { data: check } = useCheck(networkId, checkId)
   const done = useEffectEvent(onDone)
   useEffect(() => {
     if (check?.status === 'done') done()
@@ -60,7 +42,7 @@ function useCheck(networkId, onDone) {
 export default function LineSpeedDialog({ onKnown, onClose }) {
   const { t } = useTranslation()
   const { networkId, isOwner, update } = useNetwork()
-  const { run, running, failure } = useCheck(networkId, onKnown)
+  const { run, running, failure } = useLineCheck(networkId, onKnown)
   const [chosen, setChosen] = useState(false)
   const typing = isOwner && (chosen || Boolean(failure))
 

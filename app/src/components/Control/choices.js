@@ -24,7 +24,7 @@ export const askPauseTime = (name, isSelf) =>
     options: PAUSE_MINUTES.map((minutes) => lasting(minutes))
   })
 
-export const askExtraTime = (name) =>
+const askExtraTime = (name) =>
   choose({
     title: t('control.bedtime.title', { name }),
     message: t('control.bedtime.message'),
@@ -44,8 +44,19 @@ export const askPriorityTime = (name, holder) =>
   })
 
 /** Also true where a manual pause hides the bedtime that runs beneath it. */
-export function inBedtime({ mac }, { state }) {
+function inBedtime(macs, state) {
   const now = serverNow()
-  const spans = bedtimesByMac(state, now).get(mac) ?? []
-  return spans.some(([start, end]) => start <= now && now < end)
+  const spans = bedtimesByMac(state, now)
+  return macs.some((mac) =>
+    spans.get(mac)?.some(([start, end]) => start <= now && now < end)
+  )
+}
+
+/**
+ * For the pause button of a device or group. One tap is enough, unless it would
+ * cut this phone off or end a bedtime.
+ */
+export function askToggleTime({ name, paused, macs, isSelf }, { state }) {
+  if (!paused) return isSelf ? askPauseTime(name, true) : {}
+  return inBedtime(macs, state) ? askExtraTime(name) : {}
 }

@@ -1,16 +1,19 @@
 import { t } from 'i18next'
 import { formatUntil } from 'format/time'
 
-function whyPaused({ id, pauseReason, pausedUntil }, { groups, timeZone }) {
-  // A bedtime was set on the home's clock, so it is read on that one.
-  const zone = pauseReason === 'bedtime' ? timeZone : undefined
+/** When a pause ends. A bedtime was set on the home's clock, so it is read on that one. */
+export const formatPauseEnd = ({ pauseReason, pausedUntil }, timeZone) =>
+  formatUntil(pausedUntil, pauseReason === 'bedtime' ? timeZone : undefined)
+
+function whyPaused(device, { groups, timeZone }) {
+  const { id, pauseReason, pausedUntil } = device
   const group = groups.find(
     (each) => each.paused && each.deviceIds.includes(id)
   )
   return t(`control.reasons.${pauseReason}`, {
     group: group?.name ?? t('control.itsGroup'),
     until: pausedUntil
-      ? t('control.until', { time: formatUntil(pausedUntil, zone) })
+      ? t('control.until', { time: formatPauseEnd(device, timeZone) })
       : t('control.untilResumed')
   })
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react'
 import { useCommands } from 'store/commands'
-import { askExtraTime, askPauseTime, inBedtime } from './choices'
+import { askPauseTime, askToggleTime } from './choices'
 
 const DOUBLE_TAP = 500
 
@@ -13,25 +13,19 @@ export function pauseAction({ paused, pauseReason }) {
 /** `toggle(device)` pauses or resumes, asking only where it must; `timed` always asks. */
 export function usePause(network, selfId) {
   const { send } = useCommands()
-  const timed = useCallback(
-    async ({ id, name }) => {
-      const time = await askPauseTime(name, id === selfId)
-      if (time) await send('pause', { deviceId: id, ...time })
-    },
-    [send, selfId]
-  )
   const toggle = useCallback(
-    async (device) => {
-      const deviceId = device.id
-      if (!device.paused)
-        return deviceId === selfId ? timed(device) : send('pause', { deviceId })
-      const time = inBedtime(device, network)
-        ? await askExtraTime(device.name)
-        : {}
-      if (time) await send('resume', { deviceId, ...time })
+    async ({ id, name, paused, mac }) => {
+      const target = { name, paused, macs: [mac], isSelf: id === selfId }
+      const time = await askToggleTime(target, network)
+      if (time)
+        await send(paused ? 'resume' : 'pause', { deviceId: id, ...time })
     },
-    [send, timed, network, selfId]
+    [send, network, selfId]
   )
+  async function timed({ id, name }) {
+    const time = await askPauseTime(name, id === selfId)
+    if (time) await send('pause', { deviceId: id, ...time })
+  }
   return { toggle, timed }
 }
 

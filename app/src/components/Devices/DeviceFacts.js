@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Badge, Card, Row, Section } from 'components/ui'
+import { Badge, Facts, Section } from 'components/ui'
 import { formatDateTime } from 'format/time'
 import { roomOf } from './describe'
 
@@ -54,13 +54,7 @@ export default function DeviceFacts({ device, network }) {
       title={t('about')}
       note={device.privateAddress && t('privateNote')}
     >
-      <Card list>
-        {facts
-          .filter(({ value }) => value)
-          .map((fact) => (
-            <Row key={fact.title} {...fact} />
-          ))}
-      </Card>
+      <Facts facts={facts} />
     </Section>
   )
 }

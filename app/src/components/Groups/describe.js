@@ -1,6 +1,7 @@
 import { t } from 'i18next'
 import moment from 'moment'
-import { formatClockTime, formatUntil } from 'format/time'
+import { formatPauseEnd } from 'components/Control/describe'
+import { formatClockTime } from 'format/time'
 
 export const WEEK = [1, 2, 3, 4, 5, 6, 7]
 
@@ -33,18 +34,11 @@ export const describeSchedule = ({ days, from, to }) =>
   })
 
 /** One line on what a group is doing. `change` is its unconfirmed command's kind. */
-export function describeGroup(
-  { paused, pauseReason, pausedUntil, deviceIds, change },
-  timeZone
-) {
+export function describeGroup(group, timeZone) {
+  const { paused, pauseReason, pausedUntil, deviceIds, change } = group
   if (change) return t(`control.changes.${change}`)
   if (!paused) return t('groups.devices', { count: deviceIds.length })
   const reason = pauseReason === 'bedtime' ? 'bedtime' : 'paused'
   if (!pausedUntil) return t(`groups.${reason}`)
-  // A bedtime was set on the home's clock, so it is read on that one.
-  const time = formatUntil(
-    pausedUntil,
-    reason === 'bedtime' ? timeZone : undefined
-  )
-  return t(`groups.${reason}Until`, { time })
+  return t(`groups.${reason}Until`, { time: formatPauseEnd(group, timeZone) })
 }

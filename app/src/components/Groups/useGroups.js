@@ -1,8 +1,4 @@
-import {
-  askExtraTime,
-  askPauseTime,
-  inBedtime
-} from 'components/Control/choices'
+import { askToggleTime } from 'components/Control/choices'
 import { useCommands } from 'store/commands'
 import { selfResource } from 'store/devices'
 import { useNetwork } from 'store/networks'
@@ -20,23 +16,11 @@ export default function useGroups() {
   const selfId = useResource(selfResource, { networkId }).data?.deviceId
   const groups = useUnlapsed(network?.groups) ?? []
 
-  /** One tap is enough, unless it would cut this phone off or end a bedtime. */
-  function askTime({ id, name, paused, deviceIds }) {
-    if (!paused)
-      return deviceIds.includes(selfId) ? askPauseTime(name, true) : {}
+  async function toggle({ id, name, paused, deviceIds }) {
     const { macs } = network.state.groups.find((group) => group.id === id)
-    return macs.some((mac) => inBedtime({ mac }, network))
-      ? askExtraTime(name)
-      : {}
-  }
-
-  async function toggle(group) {
-    const time = await askTime(group)
-    if (time)
-      await send(group.paused ? 'resume' : 'pause', {
-        groupId: group.id,
-        ...time
-      })
+    const target = { name, paused, macs, isSelf: deviceIds.includes(selfId) }
+    const time = await askToggleTime(target, network)
+    if (time) await send(paused ? 'resume' : 'pause', { groupId: id, ...time })
   }
 
   return groups.map((group) => {
