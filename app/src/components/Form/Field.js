@@ -7,7 +7,7 @@ import { IconButton, Text, VStack } from 'components/ui'
 import TextBox from 'components/ui/TextBox'
 
 /** A labelled input with its hint or error below. `secret` hides it behind an eye. */
-export function TextField({ label, hint, error, secret, children, ...props }) {
+function TextField({ label, hint, error, secret, children, ...props }) {
   const { t } = useTranslation()
   const [shown, setShown] = useState(false)
   return (

@@ -1,2 +1,2 @@
-export { default as Field, TextField } from './Field'
+export { default as Field } from './Field'
 export { default as Form, SubmitButton } from './Form'

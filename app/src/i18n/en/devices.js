@@ -66,7 +66,7 @@ export default {
     forget: 'Forget this device',
     forgetTitle: 'Forget {{name}}?',
     forgetMessage:
-      'Its name and usage are deleted. If it joins again, it shows as a new device.',
+      "Its name is deleted, and its usage stays in your home's totals. If it joins again, it shows as a new device.",
     forgetConfirm: 'Forget'
   }
 }
