@@ -17,21 +17,23 @@ function releaseAfter(spans, start, end) {
   return until - start > ENDLESS ? null : until
 }
 
-/** Each grouped device's bedtimes around `now`, less its pass. */
+const spansFrom = (instant, spans) =>
+  spans
+    .filter(([, end]) => end > instant)
+    .map(([start, ...rest]) => [Math.max(start, instant), ...rest])
+
+/** Each grouped device's bedtimes around `now`, less its pass. Lists are shared. */
 export function bedtimesByMac({ groups, passes, timeZone }, now) {
   const byMac = new Map()
   for (const group of groups) {
-    const spans = bedtimes(group.schedules, timeZone, now)
+    const spans = bedtimes(group.schedules, timeZone, now).map(
+      ([start, end]) => [start, end, group.id]
+    )
     if (spans.length === 0) continue
     for (const mac of group.macs) {
-      const own = spans
-        .map(([start, end]) => [
-          Math.max(start, passes[mac] ?? start),
-          end,
-          group.id
-        ])
-        .filter(([start, end]) => start < end)
-      byMac.set(mac, [...(byMac.get(mac) ?? []), ...own].sort(byStart))
+      const own = passes[mac] ? spansFrom(passes[mac], spans) : spans
+      const others = byMac.get(mac)
+      byMac.set(mac, others ? [...others, ...own].sort(byStart) : own)
     }
   }
   return byMac
@@ -92,6 +94,19 @@ function priorityAt({ priority }, sleeping, now) {
   return until > now ? { ...priority, until } : null
 }
 
+function nextChangeAt({ pauses, groups }, sleeping, priority, now) {
+  let next = Infinity
+  const consider = (time) => {
+    if (time > now && time < next) next = time
+  }
+  for (const pause of Object.values(pauses)) consider(endOf(pause))
+  for (const { pause } of groups) if (pause) consider(endOf(pause))
+  for (const spans of new Set(sleeping.values()))
+    for (const [start, end] of spans) consider(start > now ? start : end)
+  if (priority) consider(priority.until)
+  return next === Infinity ? null : next
+}
+
 /**
  * What a state means at an instant.
  *
@@ -112,18 +127,12 @@ export function controlsAt(state, now, frozenAt = null) {
       : frozenBedtimes(state, frozenAt)
   const pauses = pausesAt(state, sleeping, now)
   const priority = priorityAt(state, sleeping, now)
-  const nextChange = [
-    ...Object.values(state.pauses).map(endOf),
-    ...state.groups.map(({ pause }) => (pause ? endOf(pause) : Infinity)),
-    ...[...sleeping.values()].flat().flatMap(([start, end]) => [start, end]),
-    priority?.until ?? Infinity
-  ].reduce((next, time) => (time > now && time < next ? time : next), Infinity)
   return {
     pauses,
     upcoming: upcomingAt(pauses, sleeping, now),
     priority,
     admitted: state.admitted && new Set(state.admitted),
-    nextChange: nextChange === Infinity ? null : nextChange
+    nextChange: nextChangeAt(state, sleeping, priority, now)
   }
 }
 

@@ -1,28 +1,29 @@
 // A "wall" time is what the home's clocks show, written as if it were UTC.
 import { DAY, HOUR, MINUTE } from './limits.js'
 
-const formats = new Map()
+const zones = new Map()
+const MOST_OFFSETS = 5000
 
-function formatOf(timeZone) {
+/** A zone's `format`, and the `offsets` that have been read with it, by minute. */
+function zoneOf(timeZone) {
   const key = timeZone.toLowerCase()
-  if (!formats.has(key)) {
-    const options = { day: 'numeric', hour: 'numeric', minute: 'numeric' }
-    formats.set(
-      key,
-      new Intl.DateTimeFormat('en-US', {
-        ...options,
-        hourCycle: 'h23',
-        timeZone
-      })
-    )
+  if (!zones.has(key)) {
+    const format = new Intl.DateTimeFormat('en-US', {
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      hourCycle: 'h23',
+      timeZone
+    })
+    zones.set(key, { format, offsets: new Map() })
   }
-  return formats.get(key)
+  return zones.get(key)
 }
 
 /** Whether this is a zone's name. Fixed offsets are not: older runtimes lack them. */
 export function isTimeZone(text) {
   try {
-    return /^[a-z]/i.test(text) && Boolean(formatOf(text))
+    return /^[a-z]/i.test(text) && Boolean(zoneOf(text))
   } catch {
     return false
   }
@@ -34,18 +35,26 @@ export const iso = (time) =>
 
 const floorTo = (time, step) => Math.floor(time / step) * step
 
-/** How far the zone's clocks are ahead of UTC at an instant, in milliseconds. */
-export function offsetAt(instant, timeZone) {
-  const [day, hour, minute] = formatOf(timeZone)
-    .format(instant)
-    .match(/\d+/g)
-    .map(Number)
+function readOffset(format, instant) {
+  const [day, hour, minute] = format.format(instant).match(/\d+/g).map(Number)
   const midnight = [0, DAY, -DAY]
     .map((shift) => floorTo(instant, DAY) + shift)
     .find((time) => new Date(time).getUTCDate() === day)
-  return (
-    midnight + (hour % 24) * HOUR + minute * MINUTE - floorTo(instant, MINUTE)
-  )
+  return midnight + (hour % 24) * HOUR + minute * MINUTE - instant
+}
+
+/**
+ * How far the zone's clocks are ahead of UTC at an instant, in milliseconds.
+ * Intl is slow, and every command asks about the same bedtimes again.
+ */
+export function offsetAt(instant, timeZone) {
+  const { format, offsets } = zoneOf(timeZone)
+  const minute = Math.floor(instant / MINUTE)
+  if (!offsets.has(minute)) {
+    if (offsets.size >= MOST_OFFSETS) offsets.clear()
+    offsets.set(minute, readOffset(format, minute * MINUTE))
+  }
+  return offsets.get(minute)
 }
 
 export const wallOf = (instant, timeZone) =>
@@ -56,9 +65,8 @@ export const wallOf = (instant, timeZone) =>
  * So a repeated time means its first occurrence, and a skipped time the jump.
  */
 export function instantOf(wall, timeZone) {
-  const [before, after] = [-DAY, DAY].map((shift) =>
-    offsetAt(wall + shift, timeZone)
-  )
+  const before = offsetAt(wall - DAY, timeZone)
+  const after = offsetAt(wall + DAY, timeZone)
   let instant = wall - Math.max(before, after)
   if (before === after) return instant
   while (wallOf(instant, timeZone) < wall) instant += MINUTE
