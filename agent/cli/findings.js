@@ -1,5 +1,5 @@
 // Each check resolves to sentences that name a fault and its remedy.
-import { findFlowOffload } from '../system/firewall/listing.js'
+import { readRuleset } from '../system/firewall/listing.js'
 import { TABLE } from '../system/firewall/rules.js'
 import { blockedRadios } from '../system/radio/blocks.js'
 import { findRadios } from '../system/radio/hardware.js'
@@ -52,7 +52,7 @@ export async function otherManagers(config) {
 }
 
 export async function flowOffload() {
-  const table = await findFlowOffload()
+  const { offload: table } = await readRuleset()
   const finding = `Flow offload is on in the nftables table ${table}, so traffic would bypass pauses. Remove its flowtable.`
   return table ? [finding] : []
 }

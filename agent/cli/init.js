@@ -38,10 +38,13 @@ async function requireFreshStart({ config, rollbackAfter }) {
 /** A file that is there is used as it is, unless a choice is given anew. */
 async function settle(options) {
   const isGiven = CHOICES.some((choice) => options[choice] !== undefined)
-  if (!isGiven && (await readIfPresent(CONFIG_FILE)) !== null) {
+  const isThere = (await readIfPresent(CONFIG_FILE)) !== null
+  if (isThere && !isGiven) {
     console.log(`Using ${CONFIG_FILE}. To choose again, delete it.`)
     return { config: await loadConfig() }
   }
+  if (isThere)
+    console.log(`Your answers will replace every setting in ${CONFIG_FILE}.`)
   const text = await interview(options)
   return { text, config: parseConfig(text, 'Your answers') }
 }

@@ -42,15 +42,19 @@ export async function takeOver(config, rivals, seconds) {
   await systemctl('start', SERVICE)
 }
 
+/** Run again, it finishes what was cut short. At each step a reboot finds a manager. */
 export async function confirmTakeover() {
   const takeover = await readTakeover()
-  if (takeover?.confirmed) return
-  if (!takeover || !(await isPending()))
-    throw new Error('There is nothing to keep. Run homewifi-agent init again.')
-  await systemctl('stop', `${ROLLBACK}.timer`)
-  await saveTakeover({ ...takeover, confirmed: true })
-  await withUnits(takeover.rivals, 'mask', '--no-reload')
+  if (!takeover?.confirmed) {
+    if (!takeover || !(await isPending()))
+      throw new Error(
+        'There is nothing to keep. Run homewifi-agent init again.'
+      )
+    await systemctl('stop', `${ROLLBACK}.timer`)
+    await saveTakeover({ ...takeover, confirmed: true })
+  }
   await systemctl('enable', SERVICE)
+  await withUnits(takeover.rivals, 'mask', '--no-reload')
   await run('sync')
 }
 
@@ -66,9 +70,11 @@ export async function giveBack({ config, rivals, resolver }) {
     () => new Transmitters(parts).stopAll(),
     () => createDhcpcd(parts).stop(),
     () => removeRouter(parts),
-    () =>
+    // After a reboot with no `confirm` the rivals are back, and the address is theirs.
+    async () =>
       config.uplink === 'dhcp' &&
       rivals.length > 0 &&
+      (await runningUnits(...rivals)).length === 0 &&
       run('ip', ['-4', 'address', 'flush', config.wan]),
     () => resolver !== null && writeFile(RESOLVER, resolver),
     () => withUnits(rivals, 'unmask', '--no-reload'),

@@ -10,6 +10,8 @@ export async function readIfPresent(path) {
   }
 }
 
+export const shellQuote = (text) => `'${text.replaceAll("'", "'\\''")}'`
+
 /** Writes a program only if it differs, which spares the flash. */
 export async function installScript(path, text) {
   if ((await readIfPresent(path)) === text) return

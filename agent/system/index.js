@@ -16,8 +16,8 @@ import { isCutOff, restricts, withDeadlines } from './plans.js'
 import { startPresence } from './presence/index.js'
 import { problemsOf } from './problems.js'
 import { createRadios } from './radio/index.js'
-import { openRouter, runAll } from './router.js'
-import { createQueue } from './serial.js'
+import { openRouter } from './router.js'
+import { createQueue, runAll } from './serial.js'
 import { createServerPlace } from './server-place.js'
 import { createUplink } from './uplink/index.js'
 
@@ -219,7 +219,7 @@ class LinuxSystem extends EventEmitter {
     return [...new Set(macs.filter(Boolean))]
   }
 
-  /** An offloaded flow skips the firewall, so the app would show what is not so. */
+  /** An offloaded flow skips the shaper, and one that a network card carries skips every rule. */
   async #refuseIfOffloaded(before, plan) {
     await this.#firewall.repair()
     if (this.#firewall.offload() && restricts(before, plan))

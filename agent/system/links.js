@@ -20,7 +20,7 @@ const TUNNEL_ID = 77
 /** A name that cannot be mistaken for anything else on a line of a batch. */
 const isPlainName = (name) => /^\w[\w.-]*$/.test(name)
 
-export function parseLinks(list) {
+function parseLinks(list) {
   const links = list
     .filter(({ ifname }) => isPlainName(ifname ?? ''))
     .map((link) => ({
@@ -91,7 +91,7 @@ export function addressCommands(links, layout) {
 }
 
 /** The bridge that a port belongs in: null for none, undefined if it is not ours. */
-export function bridgeFor(name, config, layout) {
+function bridgeFor(name, config, layout) {
   const listed = (patterns) => patterns.some((one) => portMatches(one, name))
   const guest = layout.bridges[GUEST].up ? GUEST : null
   if (name === TUNNEL) return guest

@@ -3,12 +3,12 @@ import { randomBytes } from 'node:crypto'
 import { isDeepStrictEqual } from 'node:util'
 import * as z from 'zod/mini'
 import * as fields from '#protocol/fields.js'
+import { orNull } from '#protocol/schemas.js'
 import { openStore, readOrNull } from '../store.js'
 import { createQueue } from './serial.js'
 
 const NAME = 'network'
 
-const orNull = (schema) => z._default(z.nullable(schema), null)
 const facts = z.object({
   /** What the bridges' MACs are made from. */
   seed: z.string(),

@@ -9,8 +9,6 @@ import { run } from './run.js'
 import { createShaper } from './shaper.js'
 import { setForwarding, writeSettings } from './sysctl.js'
 
-export { findFlowOffload } from './firewall/listing.js'
-
 /** The agent must have stopped. Safe to repeat. */
 export async function removeRouter({ config, log }) {
   const { runDir, wan } = config
@@ -21,7 +19,7 @@ export async function removeRouter({ config, log }) {
   const ours = [...BRIDGES, FUNNEL, TUNNEL].filter((name) => links.has(name))
   // Without our devices, the agent never ran here and the settings are not ours.
   if (ours.length > 0) {
-    await setForwarding(false, wan)
+    await setForwarding(false)
     await writeSettings({ [`ipv6/conf/${wan}/disable_ipv6`]: 0 })
     await createShaper(config).set(null, links)
   }

@@ -11,24 +11,19 @@ import {
   runBatch,
   setTunnelEnds
 } from './links.js'
-import { BRIDGES } from './names.js'
+import { BRIDGES, LAN } from './names.js'
 import { PRESENCE_TIMES } from './presence/tracker.js'
-import { failuresOf } from './serial.js'
+import { runAll } from './serial.js'
 import { createShaper } from './shaper.js'
 import { chooseSubnets, networkOf } from './subnets.js'
 import { setForwarding, writeSettings } from './sysctl.js'
+import { followAdverts } from './uplink/adverts.js'
 
 const NO_CONTROLS = { paused: [], upcoming: [], priority: null, admitted: null }
 
 /** The parts of a plan that shape the network, as against its controls. */
 const keyOf = ({ mode, role, guest, peers, serverUrl }) =>
   JSON.stringify([mode, role, guest?.enabled, peers, serverUrl])
-
-/** Runs every step, even past one that fails, and then throws the first failure. */
-export async function runAll(steps) {
-  const failures = await failuresOf(steps)
-  if (failures.length > 0) throw failures[0]
-}
 
 export async function openRouter(parts) {
   const { config, memory, firewall, uplink, server } = parts
@@ -71,6 +66,7 @@ export async function openRouter(parts) {
       ipv6Prefix,
       lease: plan.role === 'mesh' ? await dhcpClient.readLease() : null
     })
+    server.setLan(layout.bridges[LAN].addresses)
     const own = [
       ...addressesOf(config.wan),
       ...BRIDGES.flatMap((name) => layout.bridges[name].addresses)
@@ -111,7 +107,7 @@ export async function openRouter(parts) {
 
   async function arrange() {
     const routes = layout.role === 'primary'
-    if (!routes) await setForwarding(false, config.wan)
+    if (!routes) await setForwarding(false)
     await writeSettings(settingsOf(layout, config.wan))
     await runAll([
       () => runBatch('ip', addressCommands(links, layout)),
@@ -119,7 +115,8 @@ export async function openRouter(parts) {
       plugPorts,
       () => dhcpClient.set(layout),
       () => setTunnelEnds(layout.tunnelEnds),
-      () => setForwarding(routes, config.wan)
+      () => layout.role !== 'mesh' && followAdverts(config),
+      () => setForwarding(routes)
     ])
   }
 

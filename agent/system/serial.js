@@ -55,3 +55,9 @@ export async function failuresOf(steps) {
   }
   return failures
 }
+
+/** The same, and then throws the first failure. */
+export async function runAll(steps) {
+  const failures = await failuresOf(steps)
+  if (failures.length > 0) throw failures[0]
+}

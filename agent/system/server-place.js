@@ -3,6 +3,7 @@ import { lookup } from 'node:dns/promises'
 import { isIP } from 'node:net'
 import ipaddr from 'ipaddr.js'
 import { LOCAL_SERVER_NAME } from '../local-server.js'
+import { isNeighbour } from './subnets.js'
 
 const NOWHERE = { name: null, port: null, addresses: [] }
 
@@ -23,6 +24,11 @@ export function readServerUrl(url) {
 export function createServerPlace({ memory, log, onChange }) {
   let url = null
   let place = NOWHERE
+  let lan = []
+
+  /** Any device can claim any address, but only the home's own lead to a device. */
+  const addressesAtHome = () =>
+    place.addresses.filter((one) => lan.some((own) => isNeighbour(own, one)))
 
   async function refresh() {
     const { name } = place
@@ -40,7 +46,8 @@ export function createServerPlace({ memory, log, onChange }) {
 
   function hostMac() {
     const known = memory.recall().serverHost
-    return known?.url === url ? known.mac : null
+    const isAway = place.addresses.length > 0 && addressesAtHome().length === 0
+    return known?.url === url && !isAway ? known.mac : null
   }
 
   return {
@@ -54,6 +61,11 @@ export function createServerPlace({ memory, log, onChange }) {
       url = serverUrl
       place = readServerUrl(url)
       refresh()
+    },
+
+    /** Takes the router's addresses on the home network, with their prefix lengths. */
+    setLan(cidrs) {
+      lan = cidrs
     },
 
     describe: (ownAddresses) => ({
@@ -70,7 +82,7 @@ export function createServerPlace({ memory, log, onChange }) {
      * take the title from another, or borrowing the address would end a pause.
      */
     async recognize({ macAt, isCutOff }) {
-      const mac = place.addresses.map(macAt).find(Boolean)
+      const mac = addressesAtHome().map(macAt).find(Boolean)
       if (!mac || mac === hostMac() || (hostMac() && isCutOff(mac))) return
       const saving = memory.keep({ serverHost: { url, mac } })
       onChange()

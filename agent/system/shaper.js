@@ -20,7 +20,7 @@ const OTHERS_DOWNLOAD_QUEUE_MS = 200
 
 const ROOT = 'tbf'
 
-export function shapeCommands(device, mbps, othersQueueMs) {
+function shapeCommands(device, mbps, othersQueueMs) {
   const kbit = Math.round(mbps * 1000 * HEADROOM)
   const burst = Math.max(2 * FRAME_BYTES, Math.round(kbit / 4))
   const htbClass = (parent, id, share, rank) =>

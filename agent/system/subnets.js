@@ -17,6 +17,17 @@ export function overlap(one, other) {
   return a.kind() === b.kind() && a.match(b, Math.min(aBits, bBits))
 }
 
+/** Whether `address` is another host's in the subnet of `own`, such as `10.1.2.3/24`. */
+export function isNeighbour(own, address) {
+  const [host, bits] = ipaddr.parseCIDR(own)
+  const other = ipaddr.parse(address)
+  return (
+    other.kind() === host.kind() &&
+    other.match(host, bits) &&
+    `${other}` !== `${host}`
+  )
+}
+
 /** `10.1.2.3/24` gives `10.1.2.0/24`. */
 export function networkOf(cidr) {
   const family = cidr.includes(':') ? ipaddr.IPv6 : ipaddr.IPv4

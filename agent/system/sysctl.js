@@ -18,13 +18,8 @@ export async function writeSettings(settings) {
   }
 }
 
-export async function setForwarding(on, wan) {
-  // With 1, the uplink would lose its IPv6 default route once forwarding is on.
-  const acceptRa = `ipv6/conf/${wan}/accept_ra`
-  if (on && (await readSetting(acceptRa)) === '1')
-    await writeSettings({ [acceptRa]: 2 })
-  await writeSettings({
+export const setForwarding = (on) =>
+  writeSettings({
     'ipv4/ip_forward': Number(on),
     'ipv6/conf/all/forwarding': Number(on)
   })
-}

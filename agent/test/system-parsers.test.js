@@ -165,8 +165,16 @@ test("C2: a flowtable is found in anybody's table, which leaves our own shape as
   assert.equal(offload, null)
   assert.deepEqual(parseRuleset(theirs + ours), {
     shape,
-    offload: 'inet filter'
+    offload: 'inet filter',
+    offloadDevices: ['br-lan', 'wan0']
   })
+  const quoted = theirs.replace('br-lan, wan0', '"wlan0", "wan0"')
+  const empty = theirs.replace(/\t\tdevices.*\n/, '')
+  const chain = ours.replace('\t}', '\t\thook egress devices = { a, b }\n\t}')
+  assert.deepEqual(
+    parseRuleset(empty + chain + quoted + theirs).offloadDevices,
+    ['br-lan', 'wan0', 'wlan0']
+  )
   assert.notEqual(parseRuleset(ours.replace('forward', 'other')).shape, shape)
 })
 

@@ -124,6 +124,12 @@ test("a paused device does not become the server's host by borrowing its address
   const server = createServerPlace({ memory, onChange: () => {} })
   const see = (mac, cutOff) =>
     server.recognize({ macAt: () => mac, isCutOff: () => cutOff })
+  server.setLan(['192.168.76.1/22'])
+  for (const address of ['203.0.113.5', '192.168.76.1']) {
+    server.follow(`http://${address}`)
+    await see(A, false)
+    assert.equal(server.hostMac(), null, `no device has ${address}`)
+  }
   server.follow('http://192.168.76.20:8470')
   await see(A, true)
   assert.equal(
@@ -137,6 +143,8 @@ test("a paused device does not become the server's host by borrowing its address
   assert.equal(server.hostMac(), B)
   server.follow('https://203.0.113.5')
   assert.equal(server.hostMac(), null)
+  facts.serverHost.url = 'https://203.0.113.5'
+  assert.equal(server.hostMac(), null, 'a title that was wrongly given lapses')
 })
 
 test('the resolver is asked only in silence, and one lost answer is no outage', async () => {

@@ -1,6 +1,7 @@
 // The system interface itself, with plans that no command can ask for.
 import assert from 'node:assert/strict'
 import { once } from 'node:events'
+import { readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { test } from 'node:test'
@@ -32,6 +33,8 @@ const data = join(tempDir('lab'), `Sam's "home", #2`)
 const home = shareHome({ devices: 2, data }, ({ lab }) => lab.off('agent'))
 
 const onRouter = (command) => home.lab.run('point1', command)
+const leases = () =>
+  onRouter('cat /run/homewifi/leases; ls /run/homewifi/lease-notes')
 const pauseOf = (name) => [{ mac: home.macOf(name), seconds: null }]
 const priorityOf = (name, seconds) => ({
   mac: home.macOf(name),
@@ -40,8 +43,10 @@ const priorityOf = (name, seconds) => ({
   upMbps: 10
 })
 
-async function startSystem(t) {
-  const command = [process.execPath, DRIVER, `${home.lab.dataDir()}.toml`]
+const configFile = () => `${home.lab.dataDir()}.toml`
+
+async function startSystem(t, config = configFile()) {
+  const command = [process.execPath, DRIVER, config]
   const stdio = ['pipe', 'pipe', 'ignore']
   const kill = await background(t, home.lab, 'point1', command, { stdio })
   const lines = createInterface({ input: kill.child.stdout })
@@ -145,6 +150,29 @@ test("the server's host is found, and is neither paused nor held", async (t) => 
   await until(() => fetches(lab, TABLET, serverUrl))
 })
 
+test('a paused device that takes the address of a server outside the home stays paused', async (t) => {
+  const { lab } = home
+  const [address, mac] = ['198.51.100.2', home.macOf(TABLET)]
+  const plan = { serverUrl: `http://${address}`, paused: pauseOf(TABLET) }
+  const system = await startSystem(t)
+  await system.apply(plan)
+  // The device's true address takes this one's place whenever it is heard again.
+  const device = await until(async () => {
+    const { devices } = await system.call('observe')
+    await onRouter(`ip neigh flush to ${address}`)
+    await lab.run(
+      TABLET,
+      `ip address add ${address} dev eth0
+       busybox arping -U -c 1 -I eth0 ${address}
+       ip address delete ${address}/32 dev eth0`
+    )
+    return devices.find((one) => one.mac === mac && one.ipv4 === address)
+  })
+  await system.apply(plan)
+  await assertCutOff(lab, TABLET)
+  assert.equal(device.serverHost, false)
+})
+
 test('a held device can look up a server that has a name, and reach it over both families', async (t) => {
   const { lab } = home
   const system = await startSystem(t)
@@ -170,16 +198,44 @@ test("a paused device reaches a server on the provider's box's network, and noth
   assert.equal(await fetches(lab, TABLET, 'http://192.168.1.1:8471'), false)
 })
 
+test("an external uplink keeps its manager's way to an IPv6 route", async (t) => {
+  const setting = '/proc/sys/net/ipv6/conf/wan0/accept_ra'
+  for (const [found, left] of [
+    [0, 0],
+    [1, 2]
+  ]) {
+    await onRouter(`echo ${found} > ${setting}`)
+    const system = await startSystem(t)
+    await system.apply()
+    await system.kill()
+    assert.equal(await onRouter(`cat ${setting}`), `${left}\n`)
+  }
+})
+
+test("with an external uplink and no dns_servers, the home uses the machine's resolver", async (t) => {
+  const config = join(data, 'no-dns.toml')
+  const text = readFileSync(configFile(), 'utf8')
+  writeFileSync(config, text.replace(/^dns_servers.*/m, ''))
+  await (await startSystem(t, config)).apply()
+  assert.deepEqual(await lookUp(home.lab, LAPTOP, 'internet.example'), [
+    home.lab.internet.ipv4
+  ])
+})
+
+test('a point that was reset while its agent was stopped keeps no lease', async (t) => {
+  assert.match(await leases(), new RegExp(LAPTOP))
+  await (await startSystem(t)).call('apply', SETUP)
+  assert.equal(await leases(), '')
+})
+
 test('a point that returns to setup mode stops routing, and removing it leaves nothing', async (t) => {
   const system = await startSystem(t)
   await system.apply()
+  await until(leases)
   await system.call('apply', SETUP)
   assert.equal(await onRouter('cat /proc/sys/net/ipv4/ip_forward'), '0\n')
   await assertCutOff(home.lab, LAPTOP)
-  assert.equal(
-    await onRouter('cat /run/homewifi/leases; ls /run/homewifi/lease-notes'),
-    ''
-  )
+  assert.equal(await leases(), '')
 
   await system.call('stop')
   await system.call('remove')

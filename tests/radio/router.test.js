@@ -2,9 +2,12 @@
 // under real hostapd and wpa_supplicant. The steps are one story, in order.
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
+import { HOUR, MINUTE, SECOND } from '#protocol/limits.js'
 import { SETUP_URL } from '#protocol/setup.js'
+import { shellQuote } from '../../agent/system/files.js'
 import { signIn } from '../support/client.js'
 import { startServer } from '../support/server.js'
+import { sleep } from '../support/wait.js'
 import {
   INTERNET,
   INTERNET_V6,
@@ -13,15 +16,16 @@ import {
   PROVIDER_BOX,
   WPA3,
   eventually,
-  quote,
+  readLabel,
   startHouse
 } from './support/house.js'
 import { SERVER_IN_GUEST } from './support/machine.js'
+import { offloadOn, startStreams } from './support/streams.js'
 
 const WIFI = { ssid: 'Flat #2=home ☕', password: 'lamp;post 1\\' }
 const NEW_WIFI = { ...WIFI, password: 'a new password' }
 const GUEST = { ssid: 'HomeNet-Guest', password: 'kato-mibe-rusa-47' }
-const OFFLOAD = `nft 'table inet fast { flowtable f { hook ingress priority 0; devices = { lan0 }; }; }'`
+const TAKEOVER = '/etc/homewifi/takeover.json'
 
 let server, owner, house, networkId, label, phoneAddress
 let hasFailed = false
@@ -64,18 +68,12 @@ async function apply(kind, payload) {
   assert.equal(status, 'applied', message)
 }
 
-const readLabel = (text) => ({
-  ssid: /Setup Wi-Fi +(\S+)/.exec(text)[1],
-  password: /Its password +(\S+)/.exec(text)[1],
-  setupCode: /Setup code +(\S+)/.exec(text)[1]
-})
-
 async function setUp(station, { setupCode, ...setupNetwork }, grant) {
   await house.join(station, setupNetwork)
   const request = { ...grant, setupCode, networkId, serverUrl: SERVER_IN_GUEST }
   const reply = await eventually(() =>
     house.sh(`ip netns exec ${station} busybox wget -qO- ${SETUP_URL} \\
-      --header 'Content-Type: application/json' --post-data ${quote(JSON.stringify(request))}`)
+      --header 'Content-Type: application/json' --post-data ${shellQuote(JSON.stringify(request))}`)
   )
   assert.equal(JSON.parse(reply).ok, true)
 }
@@ -104,15 +102,28 @@ step('init is rolled back when nobody is there to confirm it', async () => {
     `printf '\\n\\n de \\ny\\n' | homewifi-agent init --lan lan0 --rollback-after 18`
   )
   assert.match(said, /take over:[^]*wan0[^]*wlan1[^]*systemd-networkd/)
-  await eventually(() => house.works('test ! -e /etc/homewifi/takeover.json'))
+  await eventually(() => house.works(`test ! -e ${TAKEOVER}`))
   assert.match(await house.sh('journalctl'), /Started .*Home Wi-Fi point/)
   await eventually(isManagedAsBefore)
 })
 
 step(
+  'release leaves the uplink alone once a reboot has undone init',
+  async () => {
+    const leftBehind = { rivals: ['systemd-networkd.service'], resolver: null }
+    // Nobody would bring this address back after a flush.
+    await house.sh(`echo ${shellQuote(JSON.stringify(leftBehind))} >${TAKEOVER}
+    ip address add 192.0.2.9 dev wan0
+    homewifi-agent release
+    ip address delete 192.0.2.9/32 dev wan0`)
+    await eventually(isManagedAsBefore)
+  }
+)
+
+step(
   'doctor names another manager, flow offload and a blocked radio',
   async () => {
-    await house.sh(`${OFFLOAD}
+    await house.sh(`${offloadOn('lan0')}
     echo 1 | tee /sys/class/net/wlan1/phy80211/rfkill*/soft`)
     const { ok, output } = await house.attempt('homewifi-agent doctor')
     await house.sh('nft delete table inet fast')
@@ -126,6 +137,9 @@ step(
 step('a station joins the setup network and sets up the point', async () => {
   const said = await house.sh(`printf 'y\\nkeep\\n' | homewifi-agent init`)
   assert.match(said, /Kept\./)
+  // A confirm that was cut short can be run again.
+  await house.sh(`systemctl disable --no-reload homewifi-agent
+    homewifi-agent confirm; systemctl is-enabled homewifi-agent`)
   label = readLabel(said)
   const { id, agentToken } = await owner.post('/networks', {})
   networkId = id
@@ -181,11 +195,40 @@ step("priority sorts both directions on Debian's kernel", async () => {
 step(
   'C2: with flow offload on, a pause fails and names the cause',
   async () => {
-    await house.sh(OFFLOAD)
+    // Downloads reach wlan0 directly, and wlan1 through the bridge.
+    await house.sh(offloadOn('wan0, br-lan, wlan0'))
     const deviceId = (await device('laptop')).id
     const { error } = await owner.command(networkId, 'pause', { deviceId })
-    await house.sh('nft delete table inet fast')
     assert.equal(error, 'flow_offload')
+  }
+)
+
+step(
+  'a bedtime cuts offloaded flows, both ways and in both families',
+  async () => {
+    const stations = ['phone', 'laptop']
+    const streams = await startStreams(house, stations)
+    await eventually(streams.areOffloaded)
+    await eventually(async () => (await streams.receivers()).length === 3)
+
+    const deviceIds = []
+    for (const station of stations) deviceIds.push((await device(station)).id)
+    const start = Math.ceil((Date.now() + 20 * SECOND) / MINUTE) * MINUTE
+    const [from, to] = [start, start + HOUR].map((time) =>
+      new Date(time).toISOString().slice(11, 16)
+    )
+    const schedules = [{ days: [1, 2, 3, 4, 5, 6, 7], from, to }]
+    await apply('setGroup', { name: 'Kids', deviceIds, schedules })
+
+    await sleep(start - Date.now())
+    await eventually(async () => (await streams.receivers()).length === 0)
+    assert.ok(await streams.areOffloaded())
+    const [{ id: groupId }] = (await network()).groups
+    await apply('removeGroup', { groupId })
+    await eventually(async () => (await streams.receivers()).length === 3)
+    await streams.stop()
+    await house.sh('nft delete table inet fast')
+    await eventually(async () => !(await network()).points[0].problems.length)
   }
 )
 

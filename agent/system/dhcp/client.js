@@ -4,9 +4,8 @@ import { rm, writeFile } from 'node:fs/promises'
 import { isIPv4 } from 'node:net'
 import { join } from 'node:path'
 import { createDaemon } from '../daemon.js'
-import { installScript, readIfPresent } from '../files.js'
+import { installScript, readIfPresent, shellQuote } from '../files.js'
 import { LAN } from '../names.js'
-import { shellQuote } from './leases.js'
 
 export const CLIENT_DAEMON = 'udhcpc'
 

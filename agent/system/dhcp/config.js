@@ -1,4 +1,4 @@
-// dnsmasq's two configurations. Nothing that a device or a person typed goes in.
+// dnsmasq's two configurations. Nothing that a device says goes in.
 import { SETUP_ADDRESS } from '#protocol/setup.js'
 import { LOCAL_SERVER_NAME } from '../../local-server.js'
 import {
@@ -23,7 +23,6 @@ const common = (bridges, asRoot) => [
   'keep-in-foreground',
   'log-facility=-',
   'pid-file=',
-  'no-resolv',
   'no-hosts',
   'bind-dynamic',
   'except-interface=lo',
@@ -46,7 +45,8 @@ function ranges(bridge, addresses) {
 }
 
 /** DHCP, router advertisements and DNS for the bridges that a layout serves. */
-export function openConfig(layout, { dnsServers, leaseFile, hook, asRoot }) {
+export function openConfig(layout, options) {
+  const { dnsServers, uplink, leaseFile, hook, asRoot } = options
   const { served, bridges } = layout
   const ownAddresses = [
     served.includes(LAN) && layout.address,
@@ -54,6 +54,8 @@ export function openConfig(layout, { dnsServers, leaseFile, hook, asRoot }) {
   ].filter(Boolean)
   return [
     ...common(served, asRoot),
+    // An external uplink's manager has put its resolvers in /etc/resolv.conf.
+    ...(uplink === 'external' && dnsServers.length === 0 ? [] : ['no-resolv']),
     ...dnsServers.map((address) => `server=${address}`),
     'cache-size=2000',
     'dns-forward-max=1000',
@@ -92,6 +94,7 @@ export function closedConfig(layout, { server, asRoot }) {
   const addresses = server.name ? server.addresses : []
   return [
     ...common([LAN, GUEST], asRoot),
+    'no-resolv',
     `port=${CLOSED_DNS_PORT}`,
     `host-record=${LOCAL_SERVER_NAME},${layout.address}`,
     ...(addresses.length > 0 ? [`local=/${server.name}/`] : []),

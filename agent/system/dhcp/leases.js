@@ -4,12 +4,10 @@ import { mkdir, readdir } from 'node:fs/promises'
 import { isIPv4 } from 'node:net'
 import { join } from 'node:path'
 import { cleanText, mac as macSchema } from '#protocol/fields.js'
-import { readIfPresent } from '../files.js'
+import { readIfPresent, shellQuote } from '../files.js'
 import { createQueue } from '../serial.js'
 
 const isMac = (text) => macSchema.safeParse(text).data === text
-
-export const shellQuote = (text) => `'${text.replaceAll("'", "'\\''")}'`
 
 /**
  * The script that dnsmasq runs at each change of a lease, with the action, MAC,

@@ -54,7 +54,7 @@ const holders = (text) =>
     .join()
 
 export async function openDhcpServer({ config, log }) {
-  const { runDir, dataDir } = config
+  const { runDir, dataDir, uplink } = config
   const daemons = DNSMASQ_DAEMONS.map((name) =>
     createDnsmasq(name, { runDir, log })
   )
@@ -73,7 +73,8 @@ export async function openDhcpServer({ config, log }) {
     await writeFile(leaseFile, saved)
   await installScript(hook, leaseHook(notesFolder(config)))
 
-  let role = null
+  /** Unknown at first, since a point can be reset while no agent runs. */
+  let role
 
   /** A point that is reset keeps nothing about the devices of its last home. */
   async function forgetLeases() {
@@ -87,12 +88,18 @@ export async function openDhcpServer({ config, log }) {
 
   return {
     async set(layout, { dnsServers, server }) {
-      if (role && !layout.role) await forgetLeases()
+      if (role !== null && layout.role === null) await forgetLeases()
       role = layout.role
       await Promise.all([
         open.set(
           layout.served.length > 0
-            ? openConfig(layout, { dnsServers, leaseFile, hook, asRoot })
+            ? openConfig(layout, {
+                dnsServers,
+                uplink,
+                leaseFile,
+                hook,
+                asRoot
+              })
             : null
         ),
         closed.set(

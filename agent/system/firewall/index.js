@@ -22,7 +22,6 @@ const REPAIR_DELAY_MS = 100
 /** @param onDisturbed hears that `repair()` is due */
 export async function openFirewall({ config, log, onDisturbed }) {
   const session = await openSession(config)
-  const rules = rulesFor(config.wan)
   const inTurn = createQueue()
 
   // A restarted agent finds here that the tables are still the ones it built,
@@ -71,7 +70,7 @@ export async function openFirewall({ config, log, onDisturbed }) {
     loaded = true
   }
 
-  async function rebuild() {
+  async function rebuild(rules) {
     await fill(rules)
     epoch = randomUUID()
     builtFrom = digestOf(rules)
@@ -87,10 +86,11 @@ export async function openFirewall({ config, log, onDisturbed }) {
     try {
       const found = await readRuleset()
       offload = found.offload
+      const rules = rulesFor(config.wan, found.offloadDevices)
       if (found.shape === builtShape && builtFrom === digestOf(rules))
         return await fill()
       log.info('loading the firewall')
-      await rebuild()
+      await rebuild(rules)
     } catch (error) {
       trusted = false
       throw error

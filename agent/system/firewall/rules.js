@@ -1,5 +1,5 @@
-// The rules, which never change while the router runs. Policy is only ever the
-// contents of their sets: see policy.js.
+// The rules, which no command changes. Policy is only ever the contents of
+// their sets: see policy.js.
 import { SETUP_ADDRESS } from '#protocol/setup.js'
 import {
   CHOSEN_CLASS,
@@ -14,7 +14,7 @@ import {
 } from '../names.js'
 
 export const TABLE = 'homewifi'
-export const FAMILIES = ['inet', 'netdev', 'bridge']
+const FAMILIES = ['inet', 'netdev', 'bridge']
 
 const MACS = 'type ether_addr;'
 const TIMED_MACS = `${MACS} flags timeout;`
@@ -30,8 +30,8 @@ export const SETS = {
   holding: ['type ifname;', 'inet', 'netdev'],
   admitted: [MACS, 'inet', 'netdev'],
   points: [MACS, 'inet'],
-  nearby4: ['type ipv4_addr; flags interval;', 'inet'],
-  nearby6: ['type ipv6_addr; flags interval;', 'inet'],
+  nearby4: ['type ipv4_addr; flags interval;', 'inet', 'netdev'],
+  nearby6: ['type ipv6_addr; flags interval;', 'inet', 'netdev'],
   server4: ['type ipv4_addr . inet_service;', 'inet'],
   server6: ['type ipv6_addr . inet_service;', 'inet'],
   local_server: ['type inet_service;', 'inet']
@@ -48,6 +48,9 @@ const PAUSABLE = 0x20000
 const marked = (bit) => `meta mark & ${bit} != 0`
 const mark = (bit) => `meta mark set meta mark | ${bit}`
 const unmark = (bit) => `meta mark set meta mark & ${~bit >>> 0}`
+
+/** A hook's priority, ahead of any flowtable's. */
+const FIRST = -(2 ** 31 - 1)
 
 const HOME = `{ "${LAN}", "${GUEST}" }`
 const BRIDGES = `{ "${LAN}", "${GUEST}", "${SETUP}" }`
@@ -185,6 +188,24 @@ const leaving = `
     fwd to "${FUNNEL}"
   }`
 
+// An offloaded flow skips every chain above, so a bedtime would not end it. It
+// still comes in by a device of its flowtable, and leaves by one or by a bridge.
+function aroundOffload(devices) {
+  if (devices.length === 0) return ''
+  const chain = (hook, names, own, far) => `
+
+  chain offload_${hook} {
+    type filter hook ${hook} devices = { "${names.join('", "')}" } priority ${FIRST}; policy accept;
+    meta pkttype { broadcast, multicast } accept
+    ${paused(own)} ip ${far} != @nearby4 drop
+    ${paused(own)} ip6 ${far} != @nearby6 drop
+  }`
+  return (
+    chain('ingress', devices, 'saddr', 'daddr') +
+    chain('egress', [...new Set([LAN, GUEST, ...devices])], 'daddr', 'saddr')
+  )
+}
+
 // Packets that were waiting in the shaper's queue when a pause began end here.
 const bridging = `
   chain leave {
@@ -198,8 +219,12 @@ export const REMOVAL = FAMILIES.map(
 ).join('')
 
 /** Replaces the three tables. nft makes one file one transaction, so no packet finds a gap. */
-export function rulesFor(wan) {
-  const bodies = { inet: routing(wan), netdev: leaving, bridge: bridging }
+export function rulesFor(wan, offloadDevices) {
+  const bodies = {
+    inet: routing(wan),
+    netdev: leaving + aroundOffload(offloadDevices),
+    bridge: bridging
+  }
   const tables = FAMILIES.map(
     (family) =>
       `table ${family} ${TABLE} {\n  ${setsOf(family)}${bodies[family]}\n}\n`

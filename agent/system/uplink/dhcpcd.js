@@ -3,8 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises'
 import { isIP } from 'node:net'
 import { join } from 'node:path'
 import { createDaemon } from '../daemon.js'
-import { shellQuote } from '../dhcp/leases.js'
-import { installScript, readIfPresent } from '../files.js'
+import { installScript, readIfPresent, shellQuote } from '../files.js'
 
 const CONFIG = `# The same address as under most other clients, and the same prefix each time.
 duid ll

@@ -5,7 +5,6 @@ import { follow } from '../follow.js'
 import { Lookout } from '../lookout.js'
 import { run, runJson } from '../run.js'
 import { networkOf } from '../subnets.js'
-import { readSetting, writeSettings } from '../sysctl.js'
 import { createDhcpcd } from './dhcpcd.js'
 
 const RETRY_EVERY = 5 * SECOND
@@ -73,7 +72,6 @@ class Uplink extends Lookout {
   /** The home must work without its uplink, so a failure is only reported. */
   async #startClient() {
     try {
-      await this.#solicitRoute()
       await this.#client.start()
       this.#clientEvents = watch(this.#client.folder, this.lookSoon)
       this.#failure = null
@@ -81,20 +79,6 @@ class Uplink extends Lookout {
       this.log.error(`uplink: ${error.message}`)
       this.#failure = error.message
     }
-  }
-
-  /**
-   * The kernel asks for an advertisement only as IPv6 starts on a link. If an
-   * earlier manager had them off, the next could be ten minutes away.
-   */
-  async #solicitRoute() {
-    const conf = `ipv6/conf/${this.config.wan}`
-    if ((await readSetting(`${conf}/accept_ra`)) !== '0') return
-    await writeSettings({
-      [`${conf}/accept_ra`]: 2,
-      [`${conf}/disable_ipv6`]: 1
-    })
-    await writeSettings({ [`${conf}/disable_ipv6`]: 0 })
   }
 
   async #endClient() {
@@ -116,8 +100,6 @@ class Uplink extends Lookout {
     if (!this.#leasing) return
     if (this.#failure) await this.#startClient()
     this.#leases = await this.#client.leases()
-    // The IPv6 route comes by advertisement, which an earlier manager may have turned off.
-    await writeSettings({ [`ipv6/conf/${this.config.wan}/accept_ra`]: 2 })
   }
 }
 

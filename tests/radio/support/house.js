@@ -1,5 +1,6 @@
 // The house of tests/radio/guest/, and what a person in it can do.
 import { join } from 'node:path'
+import { shellQuote } from '../../../agent/system/files.js'
 import { run } from '../../../agent/system/run.js'
 import { ROOT, tempDir } from '../../support/process.js'
 import { until } from '../../support/wait.js'
@@ -28,7 +29,11 @@ export const WPA3 = ['key_mgmt=SAE', 'ieee80211w=2']
 export const eventually = (probe, what = probe) =>
   until(probe, { timeout: 180_000, every: 500, what })
 
-export const quote = (text) => `'${text.replaceAll("'", `'\\''`)}'`
+export const readLabel = (text) => ({
+  ssid: /Setup Wi-Fi +(\S+)/.exec(text)[1],
+  password: /Its password +(\S+)/.exec(text)[1],
+  setupCode: /Setup code +(\S+)/.exec(text)[1]
+})
 
 export async function startHouse(serverPort) {
   const folder = tempDir('radio')
@@ -58,7 +63,9 @@ export async function startHouse(serverPort) {
         'scan_freq=2437 5180',
         ...settings
       ]
-      await house.sh(`join-wifi ${station} ${network.map(quote).join(' ')}`)
+      await house.sh(
+        `join-wifi ${station} ${network.map(shellQuote).join(' ')}`
+      )
       const [outcome] = await eventually(
         async () =>
           /EVENT-CONNECTED|reason=WRONG_KEY|EVENT-AUTH-REJECT.*auth_transaction=2/.exec(

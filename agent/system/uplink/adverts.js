@@ -1,0 +1,19 @@
+// The uplink's IPv6 default route, which comes by router advertisement.
+import { readSetting, writeSettings } from '../sysctl.js'
+
+/**
+ * Has the kernel follow advertisements even while it forwards. Call it before
+ * forwarding goes on, which would otherwise take the route away.
+ */
+export async function followAdverts({ wan, uplink }) {
+  const [acceptRa, disabled] = ['accept_ra', 'disable_ipv6'].map(
+    (name) => `ipv6/conf/${wan}/${name}`
+  )
+  const wasOff = (await readSetting(acceptRa)) === '0'
+  // A network manager turns the kernel's following off to do its own.
+  if (wasOff && uplink === 'external') return
+  await writeSettings({ [acceptRa]: 2 })
+  // The kernel asks for an advertisement only as IPv6 starts on a link, and the
+  // next unasked one could be ten minutes away.
+  if (wasOff) for (const off of [1, 0]) await writeSettings({ [disabled]: off })
+}
