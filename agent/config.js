@@ -140,7 +140,8 @@ export function parseConfig(source, file = CONFIG_FILE) {
 
   let table
   try {
-    table = parse(source)
+    // Text that is copied from a web page brings no-break spaces, which nobody can see.
+    table = parse(source.replaceAll('\u00a0', ' '))
   } catch (error) {
     if (!(error instanceof TomlError)) throw error
     const [cause] = error.message.replace(/^[^:]*: /, '').split('\n')
