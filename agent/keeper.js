@@ -5,6 +5,7 @@ import * as z from 'zod/mini'
 import { Refusal, parse } from '#protocol/errors.js'
 import { HOUR, TIMES } from '#protocol/limits.js'
 import { proposal, peer } from '#protocol/link.js'
+import { orNull } from '#protocol/schemas.js'
 import { newState } from '#protocol/state.js'
 import { clockCheckpoint, createClock } from './clock.js'
 import { planAt } from './plan.js'
@@ -16,7 +17,7 @@ const SPARE = 'state.spare'
 
 const savedState = z.extend(proposal, {
   peers: z._default(z.array(peer), () => []),
-  clock: z._default(z.nullable(clockCheckpoint), null)
+  clock: orNull(clockCheckpoint)
 })
 
 const CLOCK_UNKNOWN = {

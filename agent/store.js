@@ -7,7 +7,7 @@ import { parse } from '#protocol/errors.js'
 import { readIfPresent } from './system/files.js'
 
 /** Raised when a document changes in a way that an older release would misread. */
-export const FORMAT = 1
+const FORMAT = 1
 
 const reachDisk = promisify(fsync)
 

@@ -1,6 +1,7 @@
 // What the home's own devices move while a check runs. They share the line with
 // it, so their traffic is part of what the line carries.
 import { SECOND } from '#protocol/limits.js'
+import { deviceGrowth } from '../usage/counts.js'
 import { pause } from './abort.js'
 import { Tally } from './tally.js'
 
@@ -14,13 +15,10 @@ const QUIET = { ms: 3 * SECOND, mbps: 1 }
 
 function bytesBetween(before, after, direction) {
   const known = before.epoch === after.epoch ? before.devices : new Map()
-  let bytes = 0
-  for (const [mac, counts] of after.devices) {
-    const now = counts[direction]
-    const earlier = known.get(mac)?.[direction] ?? 0
-    bytes += now >= earlier ? now - earlier : now
-  }
-  return bytes * PAYLOAD_SHARE
+  return deviceGrowth(known, after.devices).reduce(
+    (sum, [, bytes]) => sum + bytes[direction] * PAYLOAD_SHARE,
+    0
+  )
 }
 
 /** Tallies of the `household` and the `wan` port one way, until `signal` aborts. */

@@ -11,7 +11,7 @@ import { failureOf, measureInternet, tryFarEnd } from './internet.js'
 const PROGRESS_MS = 250
 
 /**
- * @param send sends a message to the server, and resolves to its ack
+ * @param send sends a message to the server, and rejects unless it is taken
  * @param home returns `{serverUrl, credential, role, peers}` as they are now
  */
 export function createChecks({
@@ -69,8 +69,7 @@ export function createChecks({
     const result = unsent
     if (!result) return
     try {
-      const ack = await send('checkResult', result)
-      if (ack?.error) throw new Error(ack.message)
+      await send('checkResult', result)
       if (unsent === result) unsent = null
     } catch (err) {
       log.warn({ err }, "a check's result waits for the next connection")

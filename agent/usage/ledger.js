@@ -23,7 +23,7 @@ const fileOf = (page) => `usage.${page.id}`
 const SLICE = 15 * MINUTE
 
 /** 41 days of hours, or 10 days of slices. */
-export const MOST_PAGES = 1000
+const MOST_PAGES = 1000
 
 const count = z.int().check(z.gte(0), z.lte(2 ** 52))
 const totals = z.array(z.tuple([macAddress, count, count]))

@@ -59,7 +59,7 @@ function parentOf(pid) {
 }
 
 /** The id of a process's only child, or undefined. */
-export const childOf = (parent) =>
+const childOf = (parent) =>
   readdirSync('/proc')
     .map(Number)
     .find((pid) => pid > 0 && parentOf(pid) === parent)

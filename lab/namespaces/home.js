@@ -1,3 +1,4 @@
+import { createQueue } from '../../agent/system/serial.js'
 import { household } from '../household.js'
 import { bootDevice } from './device.js'
 import { createPoint } from './point.js'
@@ -89,12 +90,7 @@ export async function startHome(options) {
   ]
 
   // One change at a time, so that no two of them rewire the same link.
-  let last = Promise.resolve()
-  function inTurn(change) {
-    const result = last.then(change)
-    last = Promise.allSettled([result])
-    return result
-  }
+  const inTurn = createQueue()
 
   async function follow() {
     await inTurn(async () => {
