@@ -1,7 +1,7 @@
 // Who is paused, why and until when, and who has priority. The router enforces
 // what this returns, and the server and the app show it.
 import { DAY } from './limits.js'
-import { bedtimes, byStart, firstGap } from './schedule.js'
+import { bedtimes, firstGap } from './schedule.js'
 import { iso } from './time.js'
 
 export const PAUSE_REASONS = ['manual', 'group', 'bedtime', 'held']
@@ -19,23 +19,20 @@ function releaseAfter(spans, start, end) {
 
 const spansFrom = (instant, spans) =>
   spans
-    .filter(([, end]) => end > instant)
-    .map(([start, ...rest]) => [Math.max(start, instant), ...rest])
+    .filter((span) => span[1] > instant)
+    .map((span) => (span[0] < instant ? [instant, span[1], span[2]] : span))
 
-/** Each grouped device's bedtimes around `now`, less its pass. Lists are shared. */
+/** Each grouped device's `bedtimes` around `now`, less its pass. */
 export function bedtimesByMac({ groups, passes, timeZone }, now) {
+  const scheduled = groups.filter(({ schedules }) => schedules.length > 0)
   const byMac = new Map()
-  for (const group of groups) {
-    const spans = bedtimes(group.schedules, timeZone, now).map(
-      ([start, end]) => [start, end, group.id]
-    )
-    if (spans.length === 0) continue
-    for (const mac of group.macs) {
-      const own = passes[mac] ? spansFrom(passes[mac], spans) : spans
-      const others = byMac.get(mac)
-      byMac.set(mac, others ? [...others, ...own].sort(byStart) : own)
-    }
-  }
+  if (scheduled.length === 0) return byMac
+  const listOf = (mac) => byMac.get(mac) ?? byMac.set(mac, []).get(mac)
+  const lists = new Map(scheduled.map((each) => [each, each.macs.map(listOf)]))
+  for (const span of bedtimes(scheduled, timeZone, now))
+    for (const list of lists.get(span[2])) list.push(span)
+  for (const [mac, spans] of byMac)
+    if (passes[mac]) byMac.set(mac, spansFrom(passes[mac], spans))
   return byMac
 }
 
@@ -44,13 +41,19 @@ function frozenBedtimes(state, frozenAt) {
   const freeze = (spans) =>
     spans
       .filter(([start, end]) => start <= frozenAt && frozenAt < end)
-      .map(([, , groupId]) => [-Infinity, Infinity, groupId])
+      .map(([, , group]) => [-Infinity, Infinity, group])
   return new Map(
     [...bedtimesByMac(state, frozenAt)].map(([mac, spans]) => [
       mac,
       freeze(spans)
     ])
   )
+}
+
+/** The first span that holds an instant. */
+function runningAt(spans, instant) {
+  const first = spans.find((span) => span[1] > instant)
+  return first?.[0] <= instant ? first : null
 }
 
 function pausesAt(state, sleeping, now) {
@@ -66,8 +69,8 @@ function pausesAt(state, sleeping, now) {
     if (pause) for (const mac of macs) add(mac, 'group', endOf(pause), id)
   }
   for (const [mac, spans] of sleeping) {
-    for (const [start, end, id] of spans)
-      if (start <= now) add(mac, 'bedtime', end, id)
+    const running = runningAt(spans, now)
+    if (running) add(mac, 'bedtime', running[1], running[2].id)
   }
   for (const [mac, pause] of pauses)
     pause.until = releaseAfter(sleeping.get(mac) ?? [], now, pause.until)
@@ -77,8 +80,9 @@ function pausesAt(state, sleeping, now) {
 function upcomingAt(pauses, sleeping, now) {
   const upcoming = new Map()
   for (const [mac, spans] of sleeping) {
-    const [from] = spans.find(([start]) => start > now) ?? []
-    if (from && !pauses.has(mac))
+    if (pauses.has(mac)) continue
+    const from = spans.find((span) => span[0] > now)?.[0]
+    if (from)
       upcoming.set(mac, { from, until: releaseAfter(spans, from, from) })
   }
   return upcoming
@@ -101,8 +105,12 @@ function nextChangeAt({ pauses, groups }, sleeping, priority, now) {
   }
   for (const pause of Object.values(pauses)) consider(endOf(pause))
   for (const { pause } of groups) if (pause) consider(endOf(pause))
-  for (const spans of new Set(sleeping.values()))
-    for (const [start, end] of spans) consider(start > now ? start : end)
+  for (const spans of sleeping.values()) {
+    for (const span of spans) {
+      if (span[0] >= next) break
+      consider(span[0] > now ? span[0] : span[1])
+    }
+  }
   if (priority) consider(priority.until)
   return next === Infinity ? null : next
 }

@@ -8,30 +8,35 @@ const DAYS_AHEAD = 8
 
 const sinceMidnight = (time) => time.slice(0, 2) * HOUR + time.slice(3) * MINUTE
 
-/** Each bedtime around `now` as `[start, end)`, earliest first. They may overlap. */
-export function bedtimes(schedules, timeZone, now) {
-  if (schedules.length === 0) return []
+/**
+ * The groups' bedtimes around `now` as `[start, end, group]`, earliest first.
+ * They may overlap.
+ */
+export function bedtimes(groups, timeZone, now) {
   const today = wallMidnight(now, timeZone)
   const spans = []
-  for (let day = -DAYS_BACK; day <= DAYS_AHEAD; day++) {
-    const midnight = today + day * DAY
-    const weekday = new Date(midnight).getUTCDay() || 7
-    for (const { days, from, to } of schedules) {
-      if (!days.includes(weekday)) continue
-      const start = instantOf(midnight + sinceMidnight(from), timeZone)
-      const endDay = to < from ? midnight + DAY : midnight
-      const end = instantOf(endDay + sinceMidnight(to), timeZone)
-      if (start < end) spans.push([start, end])
+  for (const group of groups) {
+    for (const { days, from, to } of group.schedules) {
+      const begins = sinceMidnight(from)
+      const ends = sinceMidnight(to) + (to < from ? DAY : 0)
+      for (let day = -DAYS_BACK; day <= DAYS_AHEAD; day++) {
+        const midnight = today + day * DAY
+        if (!days.includes(new Date(midnight).getUTCDay() || 7)) continue
+        const start = instantOf(midnight + begins, timeZone)
+        const end = instantOf(midnight + ends, timeZone)
+        if (start < end) spans.push([start, end, group])
+      }
     }
   }
-  return spans.sort(byStart)
+  return spans.sort((a, b) => a[0] - b[0])
 }
 
-export const byStart = (a, b) => a[0] - b[0]
-
 /** Follows sorted, touching spans from an instant to the first gap. */
-export const firstGap = (spans, instant) =>
-  spans.reduce(
-    (gap, [start, end]) => (start <= gap && end > gap ? end : gap),
-    instant
-  )
+export function firstGap(spans, instant) {
+  let gap = instant
+  for (const span of spans) {
+    if (span[0] > gap) break
+    if (span[1] > gap) gap = span[1]
+  }
+  return gap
+}

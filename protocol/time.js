@@ -2,7 +2,7 @@
 import { DAY, HOUR, MINUTE } from './limits.js'
 
 const zones = new Map()
-const MOST_OFFSETS = 5000
+const MOST_OFFSETS = 10_000
 
 /** A zone's `format`, and the `offsets` that have been read with it, by minute. */
 function zoneOf(timeZone) {
@@ -65,10 +65,13 @@ export const wallOf = (instant, timeZone) =>
  * So a repeated time means its first occurrence, and a skipped time the jump.
  */
 export function instantOf(wall, timeZone) {
-  const before = offsetAt(wall - DAY, timeZone)
-  const after = offsetAt(wall + DAY, timeZone)
+  const midnight = floorTo(wall, DAY)
+  const before = offsetAt(midnight - DAY, timeZone)
+  const after = offsetAt(midnight + 2 * DAY, timeZone)
   let instant = wall - Math.max(before, after)
-  if (before === after) return instant
+  if (before === after || wallOf(instant, timeZone) === wall) return instant
+  const later = wall - Math.min(before, after)
+  if (wallOf(later, timeZone) === wall) return later
   while (wallOf(instant, timeZone) < wall) instant += MINUTE
   return instant
 }

@@ -186,10 +186,15 @@ const CHANGES = {
   }
 }
 
+function keepsPriority(state, now) {
+  if (!state.priority) return false
+  const { pauses, priority } = controlsAt(state, now)
+  return priority !== null && !pauses.has(priority.mac)
+}
+
 /** Drops what has run out, and a priority that a pause has cleared. */
 function settle(state, now) {
   const lasts = (pause) => pause !== null && (pause.until ?? Infinity) > now
-  const { pauses, priority } = controlsAt(state, now)
   return {
     ...state,
     pauses: keep(state.pauses, (mac, pause) => lasts(pause)),
@@ -197,10 +202,9 @@ function settle(state, now) {
     groups: state.groups.map((group) =>
       lasts(group.pause) ? group : { ...group, pause: null }
     ),
-    priority:
-      priority && !pauses.has(priority.mac)
-        ? { ...state.priority, since: now }
-        : null
+    priority: keepsPriority(state, now)
+      ? { ...state.priority, since: now }
+      : null
   }
 }
 
