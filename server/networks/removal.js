@@ -1,5 +1,7 @@
+import { DAY } from '#protocol/limits.js'
 import { pointsOf } from '../points/records.js'
 import { buryPoints, resetPoint } from '../points/removal.js'
+import { deleteUsage } from '../usage/records.js'
 import { memberIds } from './records.js'
 
 /** Deletes every row of the network. Its points are left to be reset. */
@@ -14,6 +16,8 @@ export async function eraseNetwork(tx) {
 
 /** Deletes a network, resets its points, and names those that did not answer. */
 export async function deleteNetwork(core, networkId) {
+  // Months of usage in the one write below would hold up every other home.
+  await deleteUsage(core.db, networkId, core.now() - DAY)
   const points = await core.write(networkId, eraseNetwork)
   const offlinePoints = []
   // A mesh point's link runs through the primary.

@@ -164,6 +164,18 @@ test("a device's usage is its own, and the home's outlives a forgotten device", 
   await assert.rejects(read('range=1y'), /A range is 24h or 7d/)
 })
 
+test("deleting a home deletes all its usage, and none of another's", async (t) => {
+  const { server, home, sendHourly } = await homeAt(t)
+  const hours = () => server.db.selectFrom('usageHours').selectAll().execute()
+  const other = await server.setUpHome()
+  const row = { mac: macOf(1), epoch: 'boot', bytesDown: 1, bytesUp: 1 }
+  const hour = hourStart(server.core.now() - 3 * DAY, 'UTC')
+  await other.agent.send('usage', { rows: [{ ...row, hour }] })
+  await sendHourly(200)
+  await home.owner.delete(home.path)
+  assert.deepEqual(await hours(), [{ ...row, hour, networkId: other.id }])
+})
+
 test('a full message is stored whole, and hours are kept for 90 days', async (t) => {
   const { server, sendHourly } = await homeAt(t)
   const hours = async () =>

@@ -1,6 +1,6 @@
 // The bars of a usage chart: the home's own hours or days.
 import { HOUR } from '#protocol/limits.js'
-import { dayStart, hourStart } from '#protocol/time.js'
+import { dayStart, hourStart, iso } from '#protocol/time.js'
 
 function hourEdges(now, timeZone) {
   const edges = [hourStart(now, timeZone)]
@@ -29,7 +29,7 @@ export const sumBytes = (rows) => ({
  */
 export function toSamples(hours, edges) {
   return edges.slice(0, -1).map((start, index) => ({
-    periodStart: new Date(start).toISOString(),
+    periodStart: iso(start),
     ...sumBytes(
       hours.filter(({ hour }) => start <= hour && hour < edges[index + 1])
     )

@@ -1,9 +1,11 @@
 import { sql } from 'kysely'
+import { HOUR } from '#protocol/limits.js'
 import { inBatches } from '../database/batches.js'
 import { prepared, preparedWrite } from '../database/prepared.js'
 import { forEachNetwork } from '../networks/records.js'
 
 const KEY = ['networkId', 'hour', 'mac', 'epoch']
+const DELETED_AT_ONCE = 6 * HOUR
 
 // After a power cut an agent may resend a total that is lower than the last.
 function higher(column) {
@@ -70,13 +72,28 @@ const selectByMac = prepared((db, networkId, from, to) =>
 export const totalsByMac = (db, networkId, edges) =>
   selectByMac(db, networkId, edges[0], edges.at(-1))
 
+const oldestHour = prepared((db, networkId) =>
+  db
+    .selectFrom('usageHours')
+    .select(({ fn }) => fn.min('hour').as('hour'))
+    .where('networkId', '=', networkId)
+)
+
+/** Deletes a few hours at a time, so that other homes are served in between. */
+export async function deleteUsage(db, networkId, before) {
+  for (;;) {
+    const [{ hour }] = await oldestHour(db, networkId)
+    if (hour === null || hour >= before) return
+    await db
+      .deleteFrom('usageHours')
+      .where('networkId', '=', networkId)
+      .where('hour', '<', Math.min(hour + DELETED_AT_ONCE, before))
+      .execute()
+    await new Promise(setImmediate)
+  }
+}
+
 export function deleteOldUsage(core) {
   const before = core.now() - core.times.usageKept
-  return forEachNetwork(core, (id) =>
-    core.db
-      .deleteFrom('usageHours')
-      .where('networkId', '=', id)
-      .where('hour', '<', before)
-      .execute()
-  )
+  return forEachNetwork(core, (id) => deleteUsage(core.db, id, before))
 }
