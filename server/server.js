@@ -1,5 +1,6 @@
 import { SECOND } from '#protocol/limits.js'
 import { createCore } from './core/index.js'
+import { claimFolder } from './database/folder.js'
 import { FEATURES } from './features.js'
 import { createApp } from './http/app.js'
 import { serveDocs } from './http/docs.js'
@@ -35,7 +36,7 @@ async function assemble(core) {
 }
 
 /** The whole server as a Fastify app that is not yet listening. */
-export async function buildApp(options) {
+async function buildApp(options) {
   const core = await createCore(options)
   try {
     const app = await assemble(core)
@@ -53,19 +54,24 @@ export async function buildApp(options) {
  * @param options `port` and `host`; `dataDir` for the embedded database, or
  *   `database`, PostgreSQL's address; `secretKey`, in hex; `tls`, as
  *   `{cert, key}` in PEM; `trustProxy`, the proxies' addresses; `metricsPort`
- *   and `metricsHost`; `practice`, which /health echoes; and `log`, a pino
- *   logger. Tests also pass `now`, `times`, `limits`, `webRoot` and
- *   `checkAnswers`.
+ *   and `metricsHost`; `checksAtOnce`; `practice`, which /health echoes; and
+ *   `log`, a pino logger. Tests also pass `now`, `times`, `limits`, `pace`,
+ *   `webRoot` and `checkAnswers`.
  */
 export async function startServer(options) {
   const { port = 0, host = '127.0.0.1', tls } = options
-  const app = await buildApp(options)
+  const release = options.database ? null : await claimFolder(options.dataDir)
+  const app = await buildApp(options).catch((error) => {
+    release?.()
+    throw error
+  })
   const { core, server } = app
 
   async function close() {
     const cutOff = setTimeout(() => server.closeAllConnections(), LAST_CALL)
     await app.close()
     clearTimeout(cutOff)
+    release?.()
   }
 
   try {

@@ -1,7 +1,7 @@
 // `homewifi account-key`: a new key for someone who has lost theirs.
-import { existsSync } from 'node:fs'
-import { join, resolve } from 'node:path'
+import { resolve } from 'node:path'
 import { groupCode } from '#protocol/codes.js'
+import { existingDatabase } from '../../server/database/folder.js'
 import { dataOption, databaseOption } from '../server-options.js'
 
 function describe({ id, displayName, email, createdAt, networks }) {
@@ -25,15 +25,11 @@ function onlyAccount(accounts, who) {
 }
 
 async function issue(who, { data, database }) {
-  const { DATABASE_FILE, openDatabase } =
-    await import('../../server/database/index.js')
+  const { openDatabase } = await import('../../server/database/index.js')
   const { findAccounts, issueKey } =
     await import('../../server/account/keys.js')
   const dataDir = resolve(data)
-  if (!database && !existsSync(join(dataDir, DATABASE_FILE)))
-    throw new Error(
-      `There is no database in ${dataDir}. Name its folder with --data.`
-    )
+  if (!database) existingDatabase(dataDir)
 
   const { db, close } = await openDatabase({ dataDir, database })
   try {

@@ -2,8 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto'
 import { ACCOUNT_KEY_LENGTH, makeCode } from '#protocol/codes.js'
 import { Refusal } from '#protocol/errors.js'
 import { DEFAULT_NOTIFY } from '#protocol/people.js'
+import { iso } from '#protocol/time.js'
 import { hashSecret } from '../core/secrets.js'
-import { iso } from '../core/times.js'
 import { revokeTokens } from './tokens.js'
 
 export const newAccountKey = () => makeCode(ACCOUNT_KEY_LENGTH, randomInt)

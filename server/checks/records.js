@@ -5,7 +5,7 @@ import {
   checkedSpeedOf
 } from '#protocol/checks.js'
 import { Refusal } from '#protocol/errors.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 
 export const checkRow = ({ details, ...record }) => ({
   ...UNFINISHED,

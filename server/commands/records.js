@@ -1,5 +1,5 @@
 import { publicPayload } from '#protocol/commands.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 import { inserter, prepared, updater } from '../database/prepared.js'
 
 const RECENT = 100

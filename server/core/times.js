@@ -33,6 +33,3 @@ export const SERVER_TIMES = {
   tidy: 6 * HOUR,
   commandsKept: 90 * DAY
 }
-
-export const iso = (time) =>
-  time == null ? null : new Date(time).toISOString()

@@ -1,13 +1,10 @@
-import { join } from 'node:path'
 import { Kysely } from 'kysely'
 import { migrate, missingMigrations } from './migrate.js'
-
-export const DATABASE_FILE = 'homewifi.sqlite'
 
 async function connect({ dataDir, database, log }) {
   if (!database) {
     const { connectSqlite } = await import('./sqlite.js')
-    return connectSqlite(join(dataDir, DATABASE_FILE))
+    return connectSqlite(dataDir)
   }
   if (!/^postgres(ql)?:\/\//i.test(database)) {
     throw new Error(

@@ -1,10 +1,9 @@
 // Moves an embedded database to PostgreSQL. It names no table, so a new
 // migration needs nothing here.
-import { existsSync } from 'node:fs'
-import { join } from 'node:path'
 import { sql } from 'kysely'
 import { loadKey } from '../core/key.js'
-import { DATABASE_FILE, openDatabase } from './index.js'
+import { existingDatabase } from './folder.js'
+import { openDatabase } from './index.js'
 
 // PostgreSQL takes 65,535 values a statement.
 const ROWS_A_STATEMENT = 1000
@@ -74,8 +73,7 @@ async function copyTable(source, target, table) {
  * database is left as it was.
  */
 export async function moveDatabase({ dataDir, database, secretKey }) {
-  if (!existsSync(join(dataDir, DATABASE_FILE)))
-    throw new Error(`There is no embedded database in ${dataDir}.`)
+  existingDatabase(dataDir)
   const source = await openDatabase({ dataDir })
   let target
   try {

@@ -1,9 +1,10 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs'
+import { closeSync, openSync } from 'node:fs'
 import { open } from 'node:fs/promises'
-import { dirname } from 'node:path'
+import { join } from 'node:path'
 import Database from 'better-sqlite3'
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely'
 import { LRUCache } from 'lru-cache'
+import { DATABASE_FILE, makeFolder } from './folder.js'
 
 class Driver extends SqliteDriver {
   #sqlite
@@ -36,8 +37,9 @@ class Driver extends SqliteDriver {
 }
 
 /** The embedded database: one file that only its owner can read. */
-export function connectSqlite(file) {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 })
+export function connectSqlite(dataDir) {
+  const file = join(dataDir, DATABASE_FILE)
+  makeFolder(dataDir)
   closeSync(openSync(file, 'a', 0o600))
   const sqlite = new Database(file)
   sqlite.pragma('foreign_keys = on')

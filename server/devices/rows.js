@@ -1,6 +1,6 @@
 import { controlsAt, deviceControls } from '#protocol/controls.js'
 import { controlledMacs } from '#protocol/state.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 import { pointsOf, primaryOf } from '../points/records.js'
 import { placeOf } from './claims.js'
 import { isPrivateAddress } from './makers.js'

@@ -1,9 +1,8 @@
 // Keeps a home's stored insights equal to the causes that hold.
 import { randomUUID } from 'node:crypto'
 import { DAY } from '#protocol/limits.js'
-import { dayStart } from '#protocol/time.js'
+import { dayStart, iso } from '#protocol/time.js'
 import { listChecks } from '../checks/records.js'
-import { iso } from '../core/times.js'
 import { prepared } from '../database/prepared.js'
 import { countDevices, findDevices } from '../devices/records.js'
 import { identityOf } from '../devices/rows.js'

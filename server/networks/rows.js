@@ -1,6 +1,6 @@
 import { controlsAt, groupControls } from '#protocol/controls.js'
 import { publicState } from '#protocol/state.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 import { pointRow, pointsOf, primaryOf } from '../points/records.js'
 import { stateOf } from './records.js'
 

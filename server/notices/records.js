@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { wantsNotice } from '#protocol/people.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 
 /** Of each kind, a network keeps this many, and all that are urgent. */
 const KEPT_A_KIND = 20

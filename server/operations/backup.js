@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 import { rename, rm, stat, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
 import Database from 'better-sqlite3'
-import { DATABASE_FILE } from '../database/index.js'
+import { existingDatabase } from '../database/folder.js'
 import { TAKEN_AT, checkIntegrity, flush, stampOf, using } from './files.js'
 
 async function pathFor(target, now) {
@@ -25,12 +25,7 @@ async function pathFor(target, now) {
  * that file or a folder for it. The key stays out of it.
  */
 export async function backUp({ dataDir, target, now = Date.now() }) {
-  const source = join(dataDir, DATABASE_FILE)
-  if (!existsSync(source)) {
-    throw new Error(
-      `There is no database in ${dataDir}. Name the server's folder with --data.`
-    )
-  }
+  const source = existingDatabase(dataDir)
   const path = await pathFor(target, now)
   const draft = `${path}.${process.pid}.partial`
   try {

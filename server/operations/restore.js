@@ -5,7 +5,8 @@ import * as fs from 'node:fs/promises'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
 import { KEY_FILE, loadKey } from '../core/key.js'
-import { DATABASE_FILE, openDatabase } from '../database/index.js'
+import { DATABASE_FILE, makeFolder } from '../database/folder.js'
+import { openDatabase } from '../database/index.js'
 import { distrust } from './distrust.js'
 import { checkIntegrity, flush, stampOf, using } from './files.js'
 
@@ -108,7 +109,7 @@ async function swapIn(stage, dataDir) {
  */
 export async function restore({ file, dataDir, keyFile, secretKey }) {
   refuseIfInUse(dataDir)
-  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 })
+  makeFolder(dataDir)
   const stage = await fs.mkdtemp(join(dataDir, 'restoring-'))
   try {
     await stageDatabase(file, stage)

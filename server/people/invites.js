@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { Refusal } from '#protocol/errors.js'
 import { LIMITS } from '#protocol/limits.js'
+import { iso } from '#protocol/time.js'
 import { hashSecret } from '../core/secrets.js'
-import { iso } from '../core/times.js'
 import { findNetwork } from '../networks/records.js'
 import { listedNetworkRow } from '../networks/rows.js'
 import {

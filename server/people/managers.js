@@ -1,5 +1,5 @@
 import { Refusal } from '#protocol/errors.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 
 /** Tells the owner's phones to fetch the managers and invites again. */
 export function tellOwner(tx) {

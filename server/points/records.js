@@ -1,5 +1,5 @@
 import { Refusal } from '#protocol/errors.js'
-import { iso } from '../core/times.js'
+import { iso } from '#protocol/time.js'
 import { prepared, updater } from '../database/prepared.js'
 
 function readPoint(core, record) {

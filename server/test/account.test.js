@@ -2,13 +2,9 @@ import assert from 'node:assert/strict'
 import { execFile } from 'node:child_process'
 import { join } from 'node:path'
 import { test } from 'node:test'
-import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
+import { HOMEWIFI } from '../../tests/support/process.js'
 import { startTestServer, until } from './support/index.js'
-
-const HOMEWIFI = fileURLToPath(
-  new URL('../../bin/homewifi.js', import.meta.url)
-)
 
 function accountKeyTool({ options: { dataDir, database } }, ...words) {
   const where = database ? ['--database', database] : ['--data', dataDir]

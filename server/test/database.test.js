@@ -7,7 +7,8 @@ import { HOUR } from '#protocol/limits.js'
 import { KEY_FILE } from '../core/key.js'
 import { createLog } from '../core/log.js'
 import { createSecrets } from '../core/secrets.js'
-import { DATABASE_FILE } from '../database/index.js'
+import { DATABASE_FILE } from '../database/folder.js'
+import { startServer } from '../server.js'
 import { WIFI, startTestServer } from './support/index.js'
 
 const EMBEDDED = { database: undefined }
@@ -34,6 +35,14 @@ test('only its owner can read the embedded database and its key', async (t) => {
       0o600,
       file
     )
+})
+
+test('a second server is refused the folder of one that runs', async (t) => {
+  const { options, stop } = await startTestServer(t, EMBEDDED)
+  const second = () => startServer({ dataDir: options.dataDir })
+  await assert.rejects(second(), /Another server is using/)
+  await stop()
+  await (await second()).close()
 })
 
 test('the server refuses a wrong or malformed key, and starts with the right one', async (t) => {

@@ -3,7 +3,7 @@
 import * as fs from 'node:fs/promises'
 import { join } from 'node:path'
 import Database from 'better-sqlite3'
-import { DATABASE_FILE } from '../../server/database/index.js'
+import { DATABASE_FILE } from '../../server/database/folder.js'
 import { TEST_KEY, startTestServer } from '../../server/test/support/index.js'
 import { startSimulated } from '../faults/support.js'
 import { startBrowser } from '../support/browser.js'

@@ -1,0 +1,42 @@
+// The folder that holds the embedded database.
+import { existsSync, mkdirSync } from 'node:fs'
+import { join } from 'node:path'
+
+export const DATABASE_FILE = 'homewifi.sqlite'
+const LOCK_FILE = 'server.lock'
+
+export const makeFolder = (dataDir) =>
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 })
+
+/** The database's path, for a tool that must not make an empty one. */
+export function existingDatabase(dataDir) {
+  const file = join(dataDir, DATABASE_FILE)
+  if (existsSync(file)) return file
+  throw new Error(
+    `There is no database in ${dataDir}. Name the server's folder with --data.`
+  )
+}
+
+/**
+ * Keeps a second server out, which would hear none of this one's events or
+ * sign-outs. The lock is the kernel's, so it ends with the process. Resolves to
+ * the function that ends it sooner.
+ */
+export async function claimFolder(dataDir) {
+  const { default: Database } = await import('better-sqlite3')
+  let lock
+  try {
+    makeFolder(dataDir)
+    lock = new Database(join(dataDir, LOCK_FILE), { timeout: 0 })
+    lock.exec('pragma journal_mode = memory; begin exclusive')
+  } catch (error) {
+    lock?.close()
+    throw new Error(
+      error.code === 'SQLITE_BUSY'
+        ? `Another server is using ${dataDir}. Stop it, or name another folder with --data.`
+        : `Cannot open the database in ${dataDir}: ${error.message}`,
+      { cause: error }
+    )
+  }
+  return () => lock.close()
+}
