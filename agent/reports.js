@@ -24,7 +24,7 @@ function differs(before, after) {
 }
 
 /** The `devices` message that leads from one list to the next, or null. */
-export function deviceReport(before, after) {
+function deviceReport(before, after) {
   const full = { full: true, devices: [...after.values()] }
   if (!before) return full
   const devices = [
