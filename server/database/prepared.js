@@ -2,6 +2,7 @@
 // So the queries that every request, report or command makes are built once.
 
 const statements = new Map()
+let queries = 0
 
 /** `{number, unread}` for the text of a prepared query, and else undefined. */
 export const statementOf = (text) => statements.get(text)
@@ -26,14 +27,16 @@ export function prepared(build, { count = build.length - 1, unread } = {}) {
     (_, index) => new Argument(index)
   )
   const byDialect = new WeakMap()
+  const number = ++queries
 
   return async (db, ...values) => {
     const { adapter } = db.getExecutor()
     if (!byDialect.has(adapter)) {
       const built = build(db, ...placeholders).compile()
-      byDialect.set(adapter, built)
-      if (!statements.has(built.sql))
-        statements.set(built.sql, { number: statements.size, unread })
+      // The number keeps its text apart from a like query that is built afresh.
+      const sql = `/* ${number} */ ${built.sql}`
+      byDialect.set(adapter, { ...built, sql })
+      statements.set(sql, { number, unread })
     }
     const query = byDialect.get(adapter)
     const parameters = query.parameters.map((each) =>
