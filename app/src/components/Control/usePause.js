@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useCommands } from 'store/commands'
 import { askPauseTime, askToggleTime } from './choices'
 
@@ -13,14 +13,19 @@ export function pauseAction({ paused, pauseReason }) {
 /** `toggle(device)` pauses or resumes, asking only where it must; `timed` always asks. */
 export function usePause(network, selfId) {
   const { send } = useCommands()
+  // A new `toggle` would draw every row of the list again.
+  const latest = useRef(network)
+  useEffect(() => {
+    latest.current = network
+  }, [network])
   const toggle = useCallback(
     async ({ id, name, paused, mac }) => {
       const target = { name, paused, macs: [mac], isSelf: id === selfId }
-      const time = await askToggleTime(target, network)
+      const time = await askToggleTime(target, latest.current)
       if (time)
         await send(paused ? 'resume' : 'pause', { deviceId: id, ...time })
     },
-    [send, network, selfId]
+    [send, selfId]
   )
   async function timed({ id, name }) {
     const time = await askPauseTime(name, id === selfId)

@@ -52,14 +52,13 @@ const useStyles = makeStyles((colors) => ({
   spacer: { width: 52 }
 }))
 
-/**
- * `framed`, `first` and `last` shape a run of rows into a card, on a wide
- * screen. `cramped` moves the rate under the name, for large text.
- */
-export default memo(function DeviceItem({
+const Row = memo(function Row({
   device,
-  change,
-  network,
+  label,
+  tone,
+  note,
+  place,
+  busy,
   isSelf,
   canAct,
   cramped,
@@ -70,12 +69,10 @@ export default memo(function DeviceItem({
   onToggle
 }) {
   const styles = useStyles()
-  const control = describeControl(device, change, network)
   const tags = tagsOf(device, isSelf)
   const rate = device.online && !device.paused && (
     <DeviceRate networkId={device.networkId} id={device.id} inline={cramped} />
   )
-  const place = describePlace(device, network)
 
   return (
     <View
@@ -94,7 +91,7 @@ export default memo(function DeviceItem({
         style={styles.main}
         onPress={() => onOpen(device)}
       >
-        <DeviceIcon device={device} tone={control?.tone} />
+        <DeviceIcon device={device} tone={tone} />
         <View style={styles.words}>
           <View style={styles.line}>
             <Text
@@ -111,8 +108,8 @@ export default memo(function DeviceItem({
             ))}
           </View>
           <View style={[styles.line, styles.wraps]}>
-            {control && <Badge label={control.label} tone={control.tone} />}
-            <SecondLine note={control?.note} place={place} />
+            {label && <Badge label={label} tone={tone} />}
+            <SecondLine note={note} place={place} />
           </View>
           {cramped && rate}
         </View>
@@ -123,7 +120,7 @@ export default memo(function DeviceItem({
       ) : (
         <PauseButton
           device={device}
-          busy={change !== undefined}
+          busy={busy}
           disabled={!canAct}
           onPress={() => onToggle(device)}
         />
@@ -131,3 +128,21 @@ export default memo(function DeviceItem({
     </View>
   )
 })
+
+/**
+ * `framed`, `first` and `last` shape a run of rows into a card, on a wide
+ * screen. `cramped` moves the rate under the name, for large text.
+ *
+ * Every command renews the network, so the row gets only words made from it.
+ */
+export default function DeviceItem({ device, change, network, ...props }) {
+  return (
+    <Row
+      {...props}
+      {...describeControl(device, change, network)}
+      device={device}
+      place={describePlace(device, network)}
+      busy={change !== undefined}
+    />
+  )
+}
