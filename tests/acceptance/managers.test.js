@@ -57,8 +57,6 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   await assertSound(owner)
 
   await sam.goto(link)
-  await shown(sam, 'Sign in to see your invite.').waitFor()
-  await sam.reload()
   await sam.evaluate(() =>
     navigation.addEventListener('navigate', (event) => {
       if (!event.destination.url.startsWith('homewifi:')) return
@@ -73,8 +71,6 @@ test('9. Manager invite: the invitee signs in, accepts, and sees the network as 
   )
   await button(sam, 'Sign in').click()
   await shown(sam, 'Alex invites you to manage this network.').waitFor()
-  await sam.reload()
-  await button(sam, 'Accept').waitFor()
   await assertSound(sam)
   await button(sam, 'Accept').click()
   await giveName(sam, 'Sam')

@@ -18,7 +18,6 @@ export function onLink(listener) {
 /** Passes a `homewifi://` link on to the phone app. Browsers only. */
 export const openInPhoneApp = null
 
-// A phone app has all its code with it and never reloads, so these have nothing to do.
-export const holdLink = () => {}
+// A phone app has all its code with it, so these two have nothing to do.
 export const restartApp = () => {}
 export const keepAppOffline = () => {}

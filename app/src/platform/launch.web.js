@@ -5,22 +5,6 @@ const query = new URLSearchParams(location.search)
 
 export const launchParam = (name) => query.get(name)
 
-const HELD = 'homewifi:link'
-
-// A browser that blocks storage throws, which must not stop the app.
-function inTab(access) {
-  try {
-    return access(sessionStorage)
-  } catch (error) {
-    console.warn('This tab keeps no link.', error)
-    return null
-  }
-}
-
-/** Has `onLink` give this link again after a reload, in this tab alone. Null forgets it. */
-export const holdLink = (url) =>
-  inTab((kept) => (url ? kept.setItem(HELD, url) : kept.removeItem(HELD)))
-
 export function onLink(listener) {
   function take() {
     if (!location.hash) return
@@ -29,8 +13,6 @@ export function onLink(listener) {
     history.replaceState(history.state, '', location.pathname + location.search)
     listener(url)
   }
-  const held = inTab((kept) => kept.getItem(HELD))
-  if (held) listener(held)
   take()
   addEventListener('hashchange', take)
   return () => removeEventListener('hashchange', take)

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { makeLink } from '#protocol/links.js'
 import * as api from 'api'
 import { defineResource, removeRow, upsertRow } from './resources'
 import { sessionChanged } from './session'
@@ -17,7 +16,7 @@ export const invitesResource = defineResource({
   reloadOn: ['managers:update']
 })
 
-/** The invites that this phone has read and not yet answered, newest first. */
+/** The invites that this phone has read and not yet answered. Never stored. */
 const slice = createSlice({
   name: 'invitations',
   initialState: [],
@@ -31,13 +30,3 @@ const slice = createSlice({
 export default slice.reducer
 export const { invitationRead, invitationClosed } = slice.actions
 export const selectInvitations = (state) => state.invitations
-
-/** The link of the newest invite that waits for sign-in or an answer, or null. */
-export function selectWaitingInvite({
-  session: { link, server },
-  invitations
-}) {
-  if (link?.kind === 'invite')
-    return makeLink('invite', link.value, link.server)
-  return invitations[0] ? makeLink('invite', invitations[0].id, server) : null
-}

@@ -7,13 +7,12 @@ import { configureClient, noteFailure } from 'api/client'
 import * as live from 'api/live'
 import { clearOverlays } from 'components/ui/overlays'
 import { onConnectivity } from 'platform/connectivity'
-import { holdLink, onLink } from 'platform/launch'
+import { onLink } from 'platform/launch'
 import { forgetNetwork } from './access'
 import { endSession, restoreSession } from './account'
 import { keepCache } from './cache'
 import { abandonCommands } from './commands'
 import { connectionChanged, resynced } from './connection'
-import { selectWaitingInvite } from './people'
 import { ratesArrived, ratesLapsed } from './rates'
 import { applyEvent } from './resources'
 import { linkOpened } from './session'
@@ -128,22 +127,11 @@ function followPhone({ dispatch, getState }) {
   }
 }
 
-function followLinks({ dispatch, getState, subscribe }) {
-  // An invite's link has left the address bar, so a reload would lose it.
-  let held = null
-  const unsubscribe = subscribe(() => {
-    const waiting = selectWaitingInvite(getState())
-    if (waiting !== held) holdLink((held = waiting))
-  })
-  const stop = onLink((url) => {
+const followLinks = ({ dispatch }) =>
+  onLink((url) => {
     const link = readLink(url)
     if (link) dispatch(linkOpened(link))
   })
-  return () => {
-    unsubscribe()
-    stop()
-  }
-}
 
 /** Restores the session and keeps the store current, until the result is called. */
 export function startSync(store) {
