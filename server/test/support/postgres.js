@@ -107,6 +107,9 @@ export async function startPostgres({ durable = false } = {}) {
   process.once('exit', remove)
   return {
     url,
+    get pid() {
+      return child.pid
+    },
     start,
     halt,
     async stop() {
