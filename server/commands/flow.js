@@ -21,6 +21,14 @@ const PRIMARY = { role: 'primary' }
 /** About the milliseconds that a command takes of the server, start to end. */
 const PILE_COST = 5
 
+/** And what bedtimes add, which is next to nothing in a household. */
+const bedtimeCost = ({ groups }) =>
+  groups.reduce(
+    (cost, { macs, schedules }) =>
+      cost + (schedules.length * (macs.length + 20)) / 400,
+    0
+  )
+
 export const syncMessage = ({ network, state, core }) => ({
   revision: network.revision,
   state,
@@ -128,9 +136,9 @@ export async function submitCommand(tx, request, user, paceKey) {
     deadline: tx.now + tx.core.times.command
   }
   await runQueue(tx, { incoming }, (queue) => {
-    // Commands that come one after another are never slowed, only piles of them.
-    if (paceKey && queue.commands.length > 0)
-      tx.core.pacer.charge(paceKey, PILE_COST)
+    // A household's commands are slowed only if they pile up.
+    const piled = queue.commands.length > 0 ? PILE_COST : 0
+    if (paceKey) tx.core.pacer.charge(paceKey, piled + bedtimeCost(tx.state))
     queue.submit(incoming)
   })
   return commandRow({ ...incoming, status: 'queued' })

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { LIMITS } from '#protocol/limits.js'
 import { MESSAGE_BYTES } from '#protocol/link.js'
 import { RATES } from '../core/limits.js'
 import { PACE, createPacer } from '../core/pacer.js'
@@ -128,6 +129,27 @@ test('an account that has the server to itself is never held back', async (t) =>
   const neighbour = await server.setUpHome()
   await neighbour.owner.get(neighbour.path)
   assert.equal((await owner.call('GET', path)).status, 429)
+})
+
+test("a household's commands are never held back, but a home with endless bedtimes is", async (t) => {
+  const pace = { share: 1e-9, waiting: 0, wanted: 3600_000 }
+  const server = await startTestServer(t, { pace: { ...pace, most: 0 } })
+  async function addGroups(count, devices, bedtimes) {
+    const home = await server.setUpHome({ devices })
+    const bedtime = { days: [1], from: '21:00', to: '07:00' }
+    const group = {
+      deviceIds: home.devices.map(({ id }) => id),
+      schedules: Array(bedtimes).fill(bedtime)
+    }
+    for (let index = 0; index < count; index++)
+      await home.command('setGroup', { ...group, name: `Group ${index}` })
+  }
+  await server.setUpHome({ devices: 1 })
+  await addGroups(LIMITS.groups, 5, 2)
+  await assert.rejects(
+    addGroups(LIMITS.groups, LIMITS.groupDevices, LIMITS.groupSchedules),
+    { code: 'rate_limited' }
+  )
 })
 
 test('a message over the size limit closes the link', async (t) => {
