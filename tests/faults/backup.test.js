@@ -23,8 +23,9 @@ async function assertRefused(running, cause) {
   assert.match(stderr, cause)
 }
 
+/** Every file but the server's lock, which is empty and stays where it is. */
 async function contentsOf(dir) {
-  const names = await fs.readdir(dir)
+  const names = (await fs.readdir(dir)).filter((name) => name !== 'server.lock')
   return Promise.all(
     names.map(async (name) => [name, await fs.readFile(join(dir, name))])
   )
