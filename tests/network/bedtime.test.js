@@ -3,10 +3,9 @@ import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { HOUR, MINUTE, SECOND } from '#protocol/limits.js'
 import { wallOf } from '#protocol/time.js'
-import { RECOVERY } from '../faults/support.js'
+import { RECOVERY, assertCutOff } from '../faults/support.js'
 import { startHome } from '../support/home.js'
 import { sleep, until } from '../support/wait.js'
-import { addressOf, assertCutOff } from './support/packets.js'
 
 const timeZone = 'Asia/Kolkata'
 const clockTime = (time) =>
@@ -44,7 +43,6 @@ test('with the server stopped, a bedtime cuts a running download and lifts at it
   let lastByteAt = null
   stream.stdout.on('data', () => (lastByteAt = Date.now()))
   await until(() => lastByteAt)
-  await addressOf(lab, riser)
   await assertCutOff(lab, riser)
 
   await sleep(turn - Date.now())
@@ -60,6 +58,5 @@ test('and both stay so across a power cut', async () => {
   await lab.off('point1')
   await lab.on('point1')
   await until(() => lab.reaches(riser), RECOVERY)
-  await addressOf(lab, sleeper)
   await assertCutOff(lab, sleeper)
 })
