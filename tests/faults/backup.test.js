@@ -23,9 +23,8 @@ async function assertRefused(running, cause) {
   assert.match(stderr, cause)
 }
 
-/** Every file but the server's lock, which is empty and stays where it is. */
 async function contentsOf(dir) {
-  const names = (await fs.readdir(dir)).filter((name) => name !== 'server.lock')
+  const names = await fs.readdir(dir)
   return Promise.all(
     names.map(async (name) => [name, await fs.readFile(join(dir, name))])
   )
@@ -105,7 +104,9 @@ test('an old backup readmits nobody, and the router keeps its newer state', asyn
   assert.equal(code, 0)
   assert.match(stdout, /key that was replaced since works again/)
   const [, aside] = /replaced is in (.+)/.exec(stdout)
-  assert.deepEqual(await contentsOf(aside), before)
+  // The server's lock holds nothing, and stays where it is.
+  const moved = before.filter(([name]) => name !== 'server.lock')
+  assert.deepEqual(await contentsOf(aside), moved)
   await server.start()
 
   for (const { token } of [home.owner, manager]) {
