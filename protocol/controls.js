@@ -51,7 +51,7 @@ function frozenBedtimes(state, frozenAt) {
 }
 
 /** The first span that holds an instant. */
-function runningAt(spans, instant) {
+export function runningAt(spans, instant) {
   const first = spans.find((span) => span[1] > instant)
   return first?.[0] <= instant ? first : null
 }

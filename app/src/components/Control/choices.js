@@ -2,7 +2,7 @@
 // payload, or undefined if the user backs out.
 import { t } from 'i18next'
 import { PRIORITY_HOURS } from '#protocol/commands.js'
-import { bedtimesByMac } from '#protocol/controls.js'
+import { bedtimesByMac, runningAt } from '#protocol/controls.js'
 import { MINUTE } from '#protocol/limits.js'
 import { choose } from 'components/ui'
 import { formatMinutes, formatUntil } from 'format/time'
@@ -47,9 +47,7 @@ export const askPriorityTime = (name, holder) =>
 function inBedtime(macs, state) {
   const now = serverNow()
   const spans = bedtimesByMac(state, now)
-  return macs.some((mac) =>
-    spans.get(mac)?.some(([start, end]) => start <= now && now < end)
-  )
+  return macs.some((mac) => runningAt(spans.get(mac) ?? [], now))
 }
 
 /**
