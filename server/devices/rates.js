@@ -9,6 +9,7 @@ const IDLE = new Map()
 
 /** Gives a home's device ids by MAC, read again only for a new or removed device. */
 function rememberIds(core) {
+  // The minute covers a removal that this node did not hear of.
   const known = new LRUCache({ max: WATCHED_HOMES, ttl: MINUTE })
   core.on('devices:removed', (tx) => tx.share('devices:removed', tx.networkId))
   core.onShared('devices:removed', (networkId) => known.delete(networkId))
